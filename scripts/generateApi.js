@@ -4,27 +4,20 @@ const {execFile} = require('node:child_process');
 const fs = require('node:fs');
 const path = require('node:path');
 const {parseArgs, promisify} = require('node:util');
+const {buildEnvironment} = require('../dev/runner/environment');
 const {PROJECT_ROOT, SERVER_DIRECTORY, getServerExecutable} = require('../dev/runner/paths');
+const {runScript} = require('../dev/runner/processes');
 
 const BUILD_DIRECTORY = path.join(PROJECT_ROOT, 'build/api');
 const SCHEMA_PATH = path.join(BUILD_DIRECTORY, 'openapi.yaml');
 const SOURCE_PATH = path.join(PROJECT_ROOT, 'js/api/generatedApi.ts');
-
-// The settings refuse to load without these values. Generating the schema opens no connection.
-const SCHEMA_ENVIRONMENT = {
-  DATABASE_URL: 'postgres:///fovea',
-  REDIS_URL: 'redis://127.0.0.1',
-  EMAIL_URL: 'consolemail://',
-  SECRET_KEY: 'schema-generation',
-  ALLOWED_HOSTS: 'localhost',
-};
 
 async function generateSchema() {
   fs.mkdirSync(BUILD_DIRECTORY, {recursive: true});
   await promisify(execFile)(
     getServerExecutable('python'),
     ['manage.py', 'spectacular', '--fail-on-warn', '--file', SCHEMA_PATH],
-    {cwd: SERVER_DIRECTORY, env: {...process.env, ...SCHEMA_ENVIRONMENT}},
+    {cwd: SERVER_DIRECTORY, env: buildEnvironment(process.env)},
   );
   return fs.readFileSync(SCHEMA_PATH, 'utf8');
 }
@@ -96,7 +89,4 @@ async function main() {
   }
 }
 
-main().catch((error) => {
-  console.error(error.message);
-  process.exitCode = 1;
-});
+runScript(main);

@@ -1,9 +1,11 @@
 const path = require('node:path');
 const HtmlWebpackPlugin = require('html-webpack-plugin');
 const webpack = require('webpack');
+const {LOOPBACK_HOST, buildEnvironment, getListenHost} = require('../runner/environment');
 const {PROJECT_ROOT} = require('../runner/paths');
 
-const {API_PORT = 8000, PREVIEW_PORT = 8080, DEV_HOST} = process.env;
+const environment = buildEnvironment(process.env);
+const {API_PORT, PREVIEW_PORT, DEV_HOST} = environment;
 const CACHE_DIRECTORY = path.join(PROJECT_ROOT, 'build/cache');
 
 // `--env release` builds the app as a release runs it: without development checks and live reload.
@@ -62,7 +64,7 @@ module.exports = ({release = false}) => ({
     new webpack.DefinePlugin({__DEV__: !release, 'process.env.JEST_WORKER_ID': undefined}),
   ],
   devServer: {
-    host: DEV_HOST ? '0.0.0.0' : '127.0.0.1',
+    host: getListenHost(environment),
     port: PREVIEW_PORT,
     allowedHosts: DEV_HOST ? [DEV_HOST] : 'auto',
     static: false,
@@ -71,6 +73,6 @@ module.exports = ({release = false}) => ({
     devMiddleware: {etag: 'weak'},
     client: release ? false : {overlay: {warnings: false}},
     webSocketServer: release ? false : 'ws',
-    proxy: [{context: ['/api/'], target: `http://127.0.0.1:${API_PORT}`, pathRewrite: {'^/api': ''}, ws: true}],
+    proxy: [{context: ['/api/'], target: `http://${LOOPBACK_HOST}:${API_PORT}`, pathRewrite: {'^/api': ''}, ws: true}],
   },
 });

@@ -7,8 +7,4 @@ function getServerExecutable(name) {
   return path.join(SERVER_DIRECTORY, '.venv/bin', name);
 }
 
-function getNodeExecutable(name) {
-  return path.join(PROJECT_ROOT, 'node_modules/.bin', name);
-}
-
-module.exports = {PROJECT_ROOT, SERVER_DIRECTORY, getNodeExecutable, getServerExecutable};
+module.exports = {PROJECT_ROOT, SERVER_DIRECTORY, getServerExecutable};

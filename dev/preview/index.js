@@ -1,0 +1,22 @@
+import {AppRegistry} from 'react-native';
+import {App} from '../../js/App';
+import {createFakeDevice} from '../fakeDevice';
+import {emulateFontScale} from './fontScale';
+import {loadFonts} from './fonts';
+
+const searchParams = new URLSearchParams(window.location.search);
+if (searchParams.has('fontScale')) {
+  emulateFontScale(Number(searchParams.get('fontScale')));
+}
+
+const device = createFakeDevice({store: window.localStorage, browserWindow: window});
+// For the browser console and the Playwright tests.
+window.fakeDevice = device;
+
+AppRegistry.registerComponent('Fovea', () => App);
+loadFonts().then(() =>
+  AppRegistry.runApplication('Fovea', {
+    rootTag: document.getElementById('root'),
+    initialProps: {device, apiUrl: `${window.location.origin}/api`},
+  }),
+);

@@ -1,0 +1,3 @@
+const baseConfig = require('../../playwright.config');
+
+module.exports = {...baseConfig, testDir: __dirname, testMatch: 'capture.js'};
