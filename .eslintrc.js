@@ -74,12 +74,12 @@ module.exports = {
   },
   overrides: [
     {
-      files: ['index.js', 'js/**', 'dev/**', 'test/**'],
+      files: ['./index.js', 'js/**', 'dev/**', 'test/**'],
       excludedFiles: TEST_FILES,
       rules: {'import/no-restricted-paths': ['error', {zones: importZones}]},
     },
     {
-      files: ['index.js', 'js/**'],
+      files: ['./index.js', 'js/**'],
       excludedFiles: TEST_FILES,
       rules: {
         'no-restricted-globals': ['error', ...BROWSER_GLOBALS],
