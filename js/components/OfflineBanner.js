@@ -1,0 +1,37 @@
+import {View} from 'react-native';
+import {createStyles} from '../theme';
+import {useConnection} from '../utilities/ConnectionContext';
+import {formatRelativeDateTime, getDeviceTimeZone} from '../utilities/DateTime';
+import {Icon} from './Icon';
+import {Row} from './Layout';
+import {Text} from './Text';
+
+export function OfflineBanner() {
+  const styles = useStyles();
+  const {isOffline, lastUpdatedAt} = useConnection();
+  if (!isOffline) {
+    return null;
+  }
+  return (
+    <View role="status" aria-live="polite" style={styles.banner}>
+      <Row>
+        <Icon name="cloud-off-outline" size={18} color="warning" />
+        <View style={styles.content}>
+          <Text variant="label" color="warning">
+            Offline — changes disabled
+          </Text>
+          {lastUpdatedAt ? (
+            <Text variant="caption" color="warning">
+              Last updated {formatRelativeDateTime(lastUpdatedAt, getDeviceTimeZone())}
+            </Text>
+          ) : null}
+        </View>
+      </Row>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({colors, spacing}) => ({
+  banner: {paddingHorizontal: spacing.lg, paddingVertical: spacing.sm, backgroundColor: colors.warningTint},
+  content: {flex: 1},
+}));

@@ -1,0 +1,69 @@
+import {createContext, useCallback, useContext, useEffect, useState} from 'react';
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {createStyles} from '../theme';
+import {useAnnouncement} from '../utilities/useAnnouncement';
+import {Icon} from './Icon';
+import {Text} from './Text';
+
+const DURATIONS_MS = {success: 4000, error: 8000};
+// Clears a tab bar with a footer button above it.
+const BOTTOM_OFFSET = 144;
+
+const SnackbarContext = createContext(null);
+
+function Snackbar({message, tone}) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  useAnnouncement(message);
+  return (
+    <View role="status" aria-live="polite" style={[styles.snackbar, {bottom: BOTTOM_OFFSET + insets.bottom}]}>
+      <Icon name={tone === 'error' ? 'alert-circle-outline' : 'check-circle-outline'} size={20} color="background" />
+      <Text color="background" style={styles.message}>
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+export function SnackbarProvider({children}) {
+  const [snackbar, setSnackbar] = useState(null);
+  const showSnackbar = useCallback((message, {tone = 'success'} = {}) => setSnackbar({message, tone}), []);
+
+  useEffect(() => {
+    if (!snackbar) {
+      return undefined;
+    }
+    const timer = setTimeout(() => setSnackbar(null), DURATIONS_MS[snackbar.tone]);
+    return () => clearTimeout(timer);
+  }, [snackbar]);
+
+  return (
+    <SnackbarContext.Provider value={showSnackbar}>
+      {children}
+      {snackbar ? <Snackbar {...snackbar} /> : null}
+    </SnackbarContext.Provider>
+  );
+}
+
+/** Returns `showSnackbar(message, {tone})`, where `tone` is 'success' or 'error'. */
+export function useSnackbar() {
+  return useContext(SnackbarContext);
+}
+
+const useStyles = createStyles(({colors, radius, spacing}) => ({
+  snackbar: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radius.field,
+    backgroundColor: colors.text,
+    pointerEvents: 'none',
+  },
+  message: {flex: 1},
+}));

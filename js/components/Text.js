@@ -1,0 +1,19 @@
+import {Text as NativeText} from 'react-native';
+import {createStyles, useTheme} from '../theme';
+
+const SECONDARY_VARIANTS = ['secondary', 'caption'];
+
+/** `variant` is a key of `theme.typography`; `color` is a key of `theme.colors`. */
+export function Text({variant = 'body', color, align, tabular = false, style, ...props}) {
+  const {colors} = useTheme();
+  const styles = useStyles();
+  const colorName = color ?? (SECONDARY_VARIANTS.includes(variant) ? 'textSecondary' : 'text');
+  return (
+    <NativeText
+      style={[styles[variant], {color: colors[colorName], textAlign: align}, tabular && styles.tabular, style]}
+      {...props}
+    />
+  );
+}
+
+const useStyles = createStyles(({typography}) => ({...typography, tabular: {fontVariant: ['tabular-nums']}}));
