@@ -4,7 +4,7 @@ const {createNetworkControls} = require('./network');
 const SAFE_AREA_INSETS = {top: 47, bottom: 34};
 
 function buildStorageState(account) {
-  const keychain = {name: 'fovea.keychain', value: JSON.stringify(account ? {sessionToken: account.token} : {})};
+  const keychain = {name: 'fovea.keychain', value: JSON.stringify(account ? {token: account.token} : {})};
   return {cookies: [], origins: [{origin: PREVIEW_URL, localStorage: [keychain]}]};
 }
 

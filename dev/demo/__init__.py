@@ -1,0 +1,1 @@
+"""The demo practice, Harbor Eye Care. Every person in it is fictional."""
