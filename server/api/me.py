@@ -1,0 +1,67 @@
+from django.urls import path
+from drf_spectacular.utils import extend_schema
+from rest_framework import serializers
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from accounts.models import Account
+from api.common.permissions import is_member, is_signed_in
+from api.common.serializers import BaseSerializer
+from api.common.views import ApiView
+from api.practice import PracticeSerializer
+from members.memberships import delete_account, update_preferences
+from members.models import Member, Role
+from members.sessions import find_member
+
+
+class AccountSerializer(BaseSerializer):
+    id = serializers.UUIDField()
+    email = serializers.EmailField()
+
+
+class MemberSerializer(BaseSerializer):
+    id = serializers.UUIDField()
+    role = serializers.ChoiceField(Role.values)
+    is_owner = serializers.BooleanField()
+    patient_id = serializers.UUIDField(allow_null=True)
+    optometrist_id = serializers.UUIDField(allow_null=True)
+    push_enabled = serializers.BooleanField()
+    email_enabled = serializers.BooleanField()
+
+
+class MeSerializer(BaseSerializer):
+    account = AccountSerializer()
+    member = MemberSerializer(allow_null=True)
+    practice = PracticeSerializer(allow_null=True)
+
+
+class PreferencesSerializer(BaseSerializer):
+    push_enabled = serializers.BooleanField()
+    email_enabled = serializers.BooleanField()
+
+
+def build_me_response(account: Account, member: Member | None) -> Response:
+    practice = member.practice if member else None
+    return Response(MeSerializer({"account": account, "member": member, "practice": practice}).data)
+
+
+class MeView(ApiView):
+    access = {"GET": is_signed_in, "PATCH": is_member, "DELETE": is_signed_in}
+
+    @extend_schema(operation_id="getMe", tags=["me"], responses=MeSerializer)
+    def get(self, request: Request) -> Response:
+        return build_me_response(self.account, find_member(self.account))
+
+    @extend_schema(operation_id="updatePreferences", tags=["me"], request=PreferencesSerializer, responses=MeSerializer)
+    def patch(self, request: Request) -> Response:
+        update_preferences(member=self.member, changes=self.validate_body(PreferencesSerializer))
+        return build_me_response(self.account, self.member)
+
+    @extend_schema(operation_id="deleteAccount", tags=["auth"], responses={204: None})
+    def delete(self, request: Request) -> Response:
+        """Deletes the login and its link to the practice, which keeps its records."""
+        delete_account(account=self.account)
+        return Response(status=204)
+
+
+urlpatterns = [path("me", MeView.as_view())]

@@ -1,0 +1,161 @@
+"""Settings. Every default is the production one; a setting without a default is required."""
+
+from datetime import timedelta
+from pathlib import Path
+
+import django_stubs_ext
+import environ
+
+# Makes Django's and DRF's generic classes subscriptable at run time, as type annotations require.
+django_stubs_ext.monkeypatch()
+
+env = environ.Env()
+
+BASE_DIR = Path(__file__).resolve().parent.parent
+
+# Security
+
+DEBUG = env.bool("DEBUG", default=False)
+SECRET_KEY = env.str("SECRET_KEY")
+ALLOWED_HOSTS = env.list("ALLOWED_HOSTS")
+PUBLIC_URL = env.str("PUBLIC_URL", default=f"https://{ALLOWED_HOSTS[0]}")
+
+SECURE_SSL_REDIRECT = env.bool("REQUIRE_HTTPS", default=True)
+SECURE_REDIRECT_EXEMPT = [r"^health$"]
+SECURE_HSTS_SECONDS = int(timedelta(days=365).total_seconds())
+SECURE_HSTS_INCLUDE_SUBDOMAINS = True
+SECURE_HSTS_PRELOAD = True
+
+# The API sets no cookie and accepts only bearer tokens, so CSRF does not apply.
+SILENCED_SYSTEM_CHECKS = ["security.W003"]
+
+# Application
+
+INSTALLED_APPS = [
+    "django.contrib.contenttypes",
+    "django.contrib.auth",
+    "django.contrib.postgres",
+    "rest_framework",
+    "drf_spectacular",
+    "core",
+    "accounts",
+    "practices",
+    "patients",
+    "members",
+]
+
+MIDDLEWARE = [
+    "django.middleware.security.SecurityMiddleware",
+    "django.middleware.common.CommonMiddleware",
+    "django.middleware.clickjacking.XFrameOptionsMiddleware",
+]
+
+ROOT_URLCONF = "api.urls"
+APPEND_SLASH = False
+TEMPLATES = [{"BACKEND": "django.template.backends.django.DjangoTemplates", "APP_DIRS": True}]
+TIME_ZONE = "UTC"
+USE_I18N = False
+
+# PostgreSQL
+
+DATABASES = {"default": env.db_url("DATABASE_URL")}
+DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
+DATABASES["default"].setdefault("OPTIONS", {}).update(
+    pool={"min_size": 1, "max_size": env.int("DATABASE_POOL_SIZE", default=10), "timeout": 10},
+    options="-c lock_timeout=10s",
+)
+DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
+
+# Accounts
+
+AUTH_USER_MODEL = "accounts.Account"
+PASSWORD_HASHERS = ["django.contrib.auth.hashers.Argon2PasswordHasher"]
+AUTH_PASSWORD_VALIDATORS = [
+    {"NAME": "django.contrib.auth.password_validation.UserAttributeSimilarityValidator"},
+    {"NAME": "django.contrib.auth.password_validation.MinimumLengthValidator"},
+    {"NAME": "django.contrib.auth.password_validation.CommonPasswordValidator"},
+    {"NAME": "django.contrib.auth.password_validation.NumericPasswordValidator"},
+]
+
+# Rate limits: name -> (request count, window)
+
+RATE_LIMIT_FACTOR = env.int("RATE_LIMIT_FACTOR", default=1)
+RATE_LIMITS = {
+    "code_per_email": (10, timedelta(days=1)),
+    "code_per_address": (30, timedelta(hours=1)),
+    "code_attempt_per_address": (60, timedelta(hours=1)),
+    "password_attempt_per_email": (10, timedelta(minutes=15)),
+    "password_attempt_per_address": (100, timedelta(minutes=15)),
+    "password_check_per_account": (10, timedelta(minutes=15)),
+    "redemption_per_account": (20, timedelta(hours=1)),
+    "redemption_per_address": (60, timedelta(hours=1)),
+}
+
+# API
+
+MAX_JSON_BODY_BYTES = 256 * 1024
+
+REST_FRAMEWORK = {
+    "DEFAULT_AUTHENTICATION_CLASSES": ["api.common.authentication.BearerAuthentication"],
+    "DEFAULT_PARSER_CLASSES": ["api.common.camel_case.CamelCaseJsonParser"],
+    "DEFAULT_RENDERER_CLASSES": ["api.common.camel_case.CamelCaseJsonRenderer"],
+    "DEFAULT_CONTENT_NEGOTIATION_CLASS": "api.common.negotiation.FirstRendererNegotiation",
+    "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
+    "EXCEPTION_HANDLER": "api.common.errors.handle_exception",
+    "NUM_PROXIES": env.int("PROXY_COUNT", default=0),
+    "UNAUTHENTICATED_USER": None,
+    # The renderer formats these values.
+    "COERCE_DECIMAL_TO_STRING": False,
+    "DATE_FORMAT": None,
+    "DATETIME_FORMAT": None,
+}
+
+SPECTACULAR_SETTINGS = {
+    "TITLE": "Fovea API",
+    "VERSION": "1.0.0",
+    "COMPONENT_SPLIT_REQUEST": True,
+    "POSTPROCESSING_HOOKS": ["api.common.schema.add_error_responses", "api.common.schema.camelize_schema"],
+}
+
+# Redis: background jobs and live updates
+
+REDIS_URL = env.str("REDIS_URL")
+REDIS_KEY_PREFIX = env.str("REDIS_KEY_PREFIX", default="fovea")
+REDIS_TIMEOUT_SECONDS = 2
+
+CHANNEL_LAYERS = {
+    "default": {
+        "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",
+        "CONFIG": {
+            "hosts": [{"address": REDIS_URL, "socket_connect_timeout": REDIS_TIMEOUT_SECONDS}],
+            "prefix": REDIS_KEY_PREFIX,
+        },
+    }
+}
+
+CELERY_BROKER_URL = REDIS_URL
+CELERY_BROKER_TRANSPORT_OPTIONS = {
+    "global_keyprefix": f"{REDIS_KEY_PREFIX}:",
+    "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+}
+CELERY_BROKER_CONNECTION_MAX_RETRIES = None
+CELERY_TASK_IGNORE_RESULT = True
+CELERY_TASK_PUBLISH_RETRY = False
+CELERY_BEAT_SCHEDULE = {
+    "send-outbox": {"task": "core.tasks.send_outbox", "schedule": timedelta(seconds=30), "options": {"expires": 30}},
+}
+
+# Email and the outbox
+
+_email_settings = env.email_url("EMAIL_URL")
+EMAIL_BACKEND = _email_settings["EMAIL_BACKEND"]
+EMAIL_HOST = _email_settings["EMAIL_HOST"]
+EMAIL_PORT = _email_settings["EMAIL_PORT"]
+EMAIL_HOST_USER = _email_settings["EMAIL_HOST_USER"]
+EMAIL_HOST_PASSWORD = _email_settings["EMAIL_HOST_PASSWORD"]
+EMAIL_USE_TLS = _email_settings.get("EMAIL_USE_TLS", False)
+EMAIL_USE_SSL = _email_settings.get("EMAIL_USE_SSL", False)
+EMAIL_TIMEOUT = 10
+DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL", default=f"no-reply@{ALLOWED_HOSTS[0]}")
+
+OUTBOX_SENDERS = {"email": "core.emails.send_email"}

@@ -1,0 +1,1282 @@
+openapi: 3.0.3
+info:
+  title: Fovea API
+  version: 1.0.0
+paths:
+  /auth/code:
+    post:
+      operationId: requestCode
+      description: Emails an eight-digit code, whether or not the address has an account.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CodeRequest'
+        required: true
+      responses:
+        '202':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+  /auth/password:
+    post:
+      operationId: setPassword
+      description: Creates the account, or resets its password and ends its sessions.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewPasswordRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /auth/password/change:
+    post:
+      operationId: changePassword
+      description: Also ends the account's other sessions.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordChangeRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+  /auth/signin:
+    post:
+      operationId: signIn
+      description: A route that needs no session.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignInRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /auth/signout:
+    post:
+      operationId: signOut
+      description: A route that needs a session. `access` holds the role check of
+        each HTTP method; an unlisted one is refused.
+      tags:
+      - auth
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+  /auth/verify:
+    post:
+      operationId: verifyPassword
+      description: Checks the caller's password, to unlock the staff app.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordVerificationRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+  /health:
+    get:
+      operationId: getHealth
+      description: 'Answers 503 only without the database: the API keeps working while
+        Redis is down.'
+      tags:
+      - health
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Health'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Health'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /invites:
+    get:
+      operationId: listInvites
+      description: Pending invites, newest first. Only admins get staff invites.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 1000
+      tags:
+      - invites
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InvitePage'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createInvite
+      description: A route that needs a session. `access` holds the role check of
+        each HTTP method; an unlisted one is refused.
+      tags:
+      - invites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewInviteRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Invite'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /invites/{inviteId}:
+    delete:
+      operationId: revokeInvite
+      description: A route that needs a session. `access` holds the role check of
+        each HTTP method; an unlisted one is refused.
+      parameters:
+      - in: path
+        name: inviteId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - invites
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+  /invites/redeem:
+    post:
+      operationId: redeemInvite
+      description: A valid code that needs a name or date of birth gives 400 `details_required`,
+        with those in `fields`.
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RedemptionRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Me'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /me:
+    get:
+      operationId: getMe
+      description: A route that needs a session. `access` holds the role check of
+        each HTTP method; an unlisted one is refused.
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Me'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: updatePreferences
+      description: A route that needs a session. `access` holds the role check of
+        each HTTP method; an unlisted one is refused.
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedPreferencesRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Me'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: deleteAccount
+      description: Deletes the login and its link to the practice, which keeps its
+        records.
+      tags:
+      - auth
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+  /optometrists:
+    get:
+      operationId: listOptometrists
+      description: All profiles in one page. Patients get only the active ones.
+      tags:
+      - optometrists
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OptometristPage'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createOptometrist
+      description: A route that needs a session. `access` holds the role check of
+        each HTTP method; an unlisted one is refused.
+      tags:
+      - optometrists
+      - slots
+      - staff
+      - invites
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewOptometristRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Optometrist'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /optometrists/{optometristId}:
+    patch:
+      operationId: updateOptometrist
+      description: A route that needs a session. `access` holds the role check of
+        each HTTP method; an unlisted one is refused.
+      parameters:
+      - in: path
+        name: optometristId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - optometrists
+      - slots
+      - staff
+      - invites
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedOptometristValuesRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Optometrist'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /practice:
+    get:
+      operationId: getPractice
+      description: A route that needs a session. `access` holds the role check of
+        each HTTP method; an unlisted one is refused.
+      tags:
+      - practice
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Practice'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: updatePractice
+      description: A route that needs a session. `access` holds the role check of
+        each HTTP method; an unlisted one is refused.
+      tags:
+      - practice
+      - me
+      - slots
+      - appointments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedPracticeValuesRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Practice'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: deletePractice
+      description: Refused once the practice has a patient.
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+  /practices:
+    post:
+      operationId: createPractice
+      description: Makes the caller the new practice's admin and owner.
+      tags:
+      - practice
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewPracticeRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Practice'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /services:
+    get:
+      operationId: listServices
+      description: All services in one page. Patients get only the active ones.
+      tags:
+      - services
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ServicePage'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createService
+      description: A route that needs a session. `access` holds the role check of
+        each HTTP method; an unlisted one is refused.
+      tags:
+      - services
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewServiceRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Service'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /services/{serviceId}:
+    patch:
+      operationId: updateService
+      description: A route that needs a session. `access` holds the role check of
+        each HTTP method; an unlisted one is refused.
+      parameters:
+      - in: path
+        name: serviceId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - services
+      - slots
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedServiceValuesRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Service'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /staff:
+    get:
+      operationId: listStaff
+      description: A route that needs a session. `access` holds the role check of
+        each HTTP method; an unlisted one is refused.
+      tags:
+      - staff
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffMemberPage'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /staff/{memberId}:
+    delete:
+      operationId: removeStaffMember
+      description: Ends their sessions and revokes the invites that they created.
+        Only the owner removes an admin.
+      parameters:
+      - in: path
+        name: memberId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - staff
+      - optometrists
+      - invites
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+  /staff/{memberId}/ownership:
+    post:
+      operationId: transferOwnership
+      description: A route that needs a session. `access` holds the role check of
+        each HTTP method; an unlisted one is refused.
+      parameters:
+      - in: path
+        name: memberId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - staff
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffMember'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /staff/{memberId}/role:
+    put:
+      operationId: changeStaffRole
+      description: Only the owner demotes an admin.
+      parameters:
+      - in: path
+        name: memberId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - staff
+      - invites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StaffRoleRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffMember'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+components:
+  schemas:
+    Account:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        id:
+          type: string
+          format: uuid
+        email:
+          type: string
+          format: email
+      required:
+      - email
+      - id
+    CodeRequest:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+      required:
+      - email
+    Health:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        database:
+          type: boolean
+        redis:
+          type: boolean
+      required:
+      - database
+      - redis
+    Invite:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        id:
+          type: string
+          format: uuid
+        code:
+          type: string
+        role:
+          enum:
+          - admin
+          - optometrist
+          - patient
+          type: string
+          description: |-
+            * `admin` - admin
+            * `optometrist` - optometrist
+            * `patient` - patient
+          x-spec-enum-id: c039f7a6b76b171d
+        targetId:
+          type: string
+          format: uuid
+          nullable: true
+        targetName:
+          type: string
+          nullable: true
+        expiresAt:
+          type: string
+          format: date-time
+      required:
+      - code
+      - expiresAt
+      - id
+      - role
+      - targetId
+      - targetName
+    InvitePage:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Invite'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    Me:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        account:
+          $ref: '#/components/schemas/Account'
+        member:
+          allOf:
+          - $ref: '#/components/schemas/Member'
+          nullable: true
+        practice:
+          allOf:
+          - $ref: '#/components/schemas/Practice'
+          nullable: true
+      required:
+      - account
+      - member
+      - practice
+    Member:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        id:
+          type: string
+          format: uuid
+        role:
+          enum:
+          - admin
+          - optometrist
+          - patient
+          type: string
+          description: |-
+            * `admin` - admin
+            * `optometrist` - optometrist
+            * `patient` - patient
+          x-spec-enum-id: c039f7a6b76b171d
+        isOwner:
+          type: boolean
+        patientId:
+          type: string
+          format: uuid
+          nullable: true
+        optometristId:
+          type: string
+          format: uuid
+          nullable: true
+        pushEnabled:
+          type: boolean
+        emailEnabled:
+          type: boolean
+      required:
+      - emailEnabled
+      - id
+      - isOwner
+      - optometristId
+      - patientId
+      - pushEnabled
+      - role
+    NewInviteRequest:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Chosen by the client, so that a retry has no second effect.
+        role:
+          enum:
+          - admin
+          - optometrist
+          - patient
+          type: string
+          description: |-
+            * `admin` - admin
+            * `optometrist` - optometrist
+            * `patient` - patient
+          x-spec-enum-id: c039f7a6b76b171d
+        targetId:
+          type: string
+          format: uuid
+          nullable: true
+          description: An existing patient record or optometrist profile.
+      required:
+      - role
+    NewOptometristRequest:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Chosen by the client, so that a retry has no second effect.
+        displayName:
+          type: string
+          minLength: 1
+          maxLength: 100
+        specialties:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 40
+          maxItems: 12
+        yearsExperience:
+          type: integer
+          maximum: 60
+          minimum: 0
+        bio:
+          type: string
+          maxLength: 1000
+        licenseNumber:
+          type: string
+          maxLength: 40
+        serviceIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 100
+        active:
+          type: boolean
+        isMe:
+          type: boolean
+          description: Links the calling admin to this profile, or unlinks.
+      required:
+      - displayName
+    NewPasswordRequest:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        code:
+          type: string
+          minLength: 1
+          maxLength: 8
+        password:
+          type: string
+          minLength: 8
+          maxLength: 128
+      required:
+      - code
+      - email
+      - password
+    NewPracticeRequest:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Chosen by the client, so that a retry has no second effect.
+        name:
+          type: string
+          minLength: 1
+          maxLength: 100
+        timeZone:
+          type: string
+          minLength: 1
+          maxLength: 64
+        phone:
+          type: string
+        address:
+          type: string
+          maxLength: 300
+        reminderLeadHours:
+          type: integer
+          maximum: 72
+          minimum: 1
+        cancelCutoffHours:
+          type: integer
+          maximum: 72
+          minimum: 0
+      required:
+      - name
+      - timeZone
+    NewServiceRequest:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Chosen by the client, so that a retry has no second effect.
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+        durationMin:
+          type: integer
+          maximum: 180
+          minimum: 10
+          description: A multiple of 5.
+        active:
+          type: boolean
+      required:
+      - durationMin
+      - name
+    Optometrist:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        specialties:
+          type: array
+          items:
+            type: string
+        yearsExperience:
+          type: integer
+        bio:
+          type: string
+        licenseNumber:
+          type: string
+        serviceIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        active:
+          type: boolean
+        hasAccount:
+          type: boolean
+      required:
+      - active
+      - bio
+      - displayName
+      - hasAccount
+      - id
+      - licenseNumber
+      - serviceIds
+      - specialties
+      - yearsExperience
+    OptometristPage:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Optometrist'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    PasswordChangeRequest:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        currentPassword:
+          type: string
+          minLength: 1
+          maxLength: 128
+        newPassword:
+          type: string
+          minLength: 8
+          maxLength: 128
+      required:
+      - currentPassword
+      - newPassword
+    PasswordVerificationRequest:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        password:
+          type: string
+          minLength: 1
+          maxLength: 128
+      required:
+      - password
+    PatchedOptometristValuesRequest:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        displayName:
+          type: string
+          minLength: 1
+          maxLength: 100
+        specialties:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 40
+          maxItems: 12
+        yearsExperience:
+          type: integer
+          maximum: 60
+          minimum: 0
+        bio:
+          type: string
+          maxLength: 1000
+        licenseNumber:
+          type: string
+          maxLength: 40
+        serviceIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 100
+        active:
+          type: boolean
+        isMe:
+          type: boolean
+          description: Links the calling admin to this profile, or unlinks.
+    PatchedPracticeValuesRequest:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 100
+        timeZone:
+          type: string
+          minLength: 1
+          maxLength: 64
+        phone:
+          type: string
+        address:
+          type: string
+          maxLength: 300
+        reminderLeadHours:
+          type: integer
+          maximum: 72
+          minimum: 1
+        cancelCutoffHours:
+          type: integer
+          maximum: 72
+          minimum: 0
+    PatchedPreferencesRequest:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        pushEnabled:
+          type: boolean
+        emailEnabled:
+          type: boolean
+    PatchedServiceValuesRequest:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+        durationMin:
+          type: integer
+          maximum: 180
+          minimum: 10
+          description: A multiple of 5.
+        active:
+          type: boolean
+    Practice:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        timeZone:
+          type: string
+        phone:
+          type: string
+        address:
+          type: string
+        reminderLeadHours:
+          type: integer
+        cancelCutoffHours:
+          type: integer
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - address
+      - cancelCutoffHours
+      - createdAt
+      - id
+      - name
+      - phone
+      - reminderLeadHours
+      - timeZone
+    RedemptionRequest:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        code:
+          type: string
+          minLength: 1
+          maxLength: 40
+        fullName:
+          type: string
+          maxLength: 100
+        dateOfBirth:
+          type: string
+          format: date
+          nullable: true
+      required:
+      - code
+    Service:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        durationMin:
+          type: integer
+        active:
+          type: boolean
+      required:
+      - active
+      - durationMin
+      - id
+      - name
+    ServicePage:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Service'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    Session:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        token:
+          type: string
+      required:
+      - token
+    SignInRequest:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        password:
+          type: string
+          minLength: 1
+          maxLength: 128
+      required:
+      - email
+      - password
+    StaffMember:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        email:
+          type: string
+          format: email
+        role:
+          enum:
+          - admin
+          - optometrist
+          type: string
+          description: |-
+            * `admin` - admin
+            * `optometrist` - optometrist
+          x-spec-enum-id: cfd56bde971fcd14
+        isOwner:
+          type: boolean
+        optometristId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - displayName
+      - email
+      - id
+      - isOwner
+      - optometristId
+      - role
+    StaffMemberPage:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/StaffMember'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    StaffRoleRequest:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        role:
+          enum:
+          - admin
+          - optometrist
+          type: string
+          description: |-
+            * `admin` - admin
+            * `optometrist` - optometrist
+          x-spec-enum-id: cfd56bde971fcd14
+      required:
+      - role
+    Error:
+      type: object
+      properties:
+        code:
+          type: string
+        message:
+          type: string
+          description: Written for users.
+        fields:
+          type: object
+          additionalProperties:
+            type: string
+          description: One message per invalid field, keyed by its dotted path.
+      required:
+      - code
+      - message
+  securitySchemes:
+    tokenAuth:
+      type: http
+      scheme: bearer
+  responses:
+    Error:
+      description: The request was refused.
+      content:
+        application/json:
+          schema:
+            $ref: '#/components/schemas/Error'
