@@ -1,0 +1,210 @@
+import { baseApi as api } from "./baseApi";
+export const addTagTypes = [
+    "auth",
+    "health",
+    "invites",
+    "me",
+    "optometrists",
+    "slots",
+    "staff",
+    "practice",
+    "appointments",
+    "services",
+];
+const injectedRtkApi = api
+    .enhanceEndpoints({
+    addTagTypes,
+})
+    .injectEndpoints({
+    endpoints: (build) => ({
+        requestCode: build.mutation({
+            query: (queryArg) => ({
+                url: `/auth/code`,
+                method: "POST",
+                body: queryArg.codeRequest,
+            }),
+            invalidatesTags: ["auth"],
+        }),
+        setPassword: build.mutation({
+            query: (queryArg) => ({
+                url: `/auth/password`,
+                method: "POST",
+                body: queryArg.newPasswordRequest,
+            }),
+            invalidatesTags: ["auth"],
+        }),
+        changePassword: build.mutation({
+            query: (queryArg) => ({
+                url: `/auth/password/change`,
+                method: "POST",
+                body: queryArg.passwordChangeRequest,
+            }),
+            invalidatesTags: ["auth"],
+        }),
+        signIn: build.mutation({
+            query: (queryArg) => ({
+                url: `/auth/signin`,
+                method: "POST",
+                body: queryArg.signInRequest,
+            }),
+            invalidatesTags: ["auth"],
+        }),
+        signOut: build.mutation({
+            query: () => ({ url: `/auth/signout`, method: "POST" }),
+            invalidatesTags: ["auth"],
+        }),
+        verifyPassword: build.mutation({
+            query: (queryArg) => ({
+                url: `/auth/verify`,
+                method: "POST",
+                body: queryArg.passwordVerificationRequest,
+            }),
+            invalidatesTags: ["auth"],
+        }),
+        getHealth: build.query({
+            query: () => ({ url: `/health` }),
+            providesTags: ["health"],
+        }),
+        listInvites: build.query({
+            query: (queryArg) => ({
+                url: `/invites`,
+                params: {
+                    cursor: queryArg.cursor,
+                },
+            }),
+            providesTags: ["invites"],
+        }),
+        createInvite: build.mutation({
+            query: (queryArg) => ({
+                url: `/invites`,
+                method: "POST",
+                body: queryArg.newInviteRequest,
+            }),
+            invalidatesTags: ["invites"],
+        }),
+        revokeInvite: build.mutation({
+            query: (queryArg) => ({
+                url: `/invites/${encodeURIComponent(String(queryArg.inviteId))}`,
+                method: "DELETE",
+            }),
+            invalidatesTags: ["invites"],
+        }),
+        redeemInvite: build.mutation({
+            query: (queryArg) => ({
+                url: `/invites/redeem`,
+                method: "POST",
+                body: queryArg.redemptionRequest,
+            }),
+            invalidatesTags: ["me"],
+        }),
+        getMe: build.query({
+            query: () => ({ url: `/me` }),
+            providesTags: ["me"],
+        }),
+        updatePreferences: build.mutation({
+            query: (queryArg) => ({
+                url: `/me`,
+                method: "PATCH",
+                body: queryArg.patchedPreferencesRequest,
+            }),
+            invalidatesTags: ["me"],
+        }),
+        deleteAccount: build.mutation({
+            query: () => ({ url: `/me`, method: "DELETE" }),
+            invalidatesTags: ["auth"],
+        }),
+        listOptometrists: build.query({
+            query: () => ({ url: `/optometrists` }),
+            providesTags: ["optometrists"],
+        }),
+        createOptometrist: build.mutation({
+            query: (queryArg) => ({
+                url: `/optometrists`,
+                method: "POST",
+                body: queryArg.newOptometristRequest,
+            }),
+            invalidatesTags: ["optometrists", "slots", "staff", "invites", "me"],
+        }),
+        updateOptometrist: build.mutation({
+            query: (queryArg) => ({
+                url: `/optometrists/${encodeURIComponent(String(queryArg.optometristId))}`,
+                method: "PATCH",
+                body: queryArg.patchedOptometristValuesRequest,
+            }),
+            invalidatesTags: ["optometrists", "slots", "staff", "invites", "me"],
+        }),
+        getPractice: build.query({
+            query: () => ({ url: `/practice` }),
+            providesTags: ["practice"],
+        }),
+        updatePractice: build.mutation({
+            query: (queryArg) => ({
+                url: `/practice`,
+                method: "PATCH",
+                body: queryArg.patchedPracticeValuesRequest,
+            }),
+            invalidatesTags: ["practice", "me", "slots", "appointments"],
+        }),
+        deletePractice: build.mutation({
+            query: () => ({ url: `/practice`, method: "DELETE" }),
+            invalidatesTags: ["me"],
+        }),
+        createPractice: build.mutation({
+            query: (queryArg) => ({
+                url: `/practices`,
+                method: "POST",
+                body: queryArg.newPracticeRequest,
+            }),
+            invalidatesTags: ["practice", "me"],
+        }),
+        listServices: build.query({
+            query: () => ({ url: `/services` }),
+            providesTags: ["services"],
+        }),
+        createService: build.mutation({
+            query: (queryArg) => ({
+                url: `/services`,
+                method: "POST",
+                body: queryArg.newServiceRequest,
+            }),
+            invalidatesTags: ["services"],
+        }),
+        updateService: build.mutation({
+            query: (queryArg) => ({
+                url: `/services/${encodeURIComponent(String(queryArg.serviceId))}`,
+                method: "PATCH",
+                body: queryArg.patchedServiceValuesRequest,
+            }),
+            invalidatesTags: ["services", "slots"],
+        }),
+        listStaff: build.query({
+            query: () => ({ url: `/staff` }),
+            providesTags: ["staff"],
+        }),
+        removeStaffMember: build.mutation({
+            query: (queryArg) => ({
+                url: `/staff/${encodeURIComponent(String(queryArg.memberId))}`,
+                method: "DELETE",
+            }),
+            invalidatesTags: ["staff", "optometrists", "invites"],
+        }),
+        transferOwnership: build.mutation({
+            query: (queryArg) => ({
+                url: `/staff/${encodeURIComponent(String(queryArg.memberId))}/ownership`,
+                method: "POST",
+            }),
+            invalidatesTags: ["staff", "me"],
+        }),
+        changeStaffRole: build.mutation({
+            query: (queryArg) => ({
+                url: `/staff/${encodeURIComponent(String(queryArg.memberId))}/role`,
+                method: "PUT",
+                body: queryArg.staffRoleRequest,
+            }),
+            invalidatesTags: ["staff", "invites"],
+        }),
+    }),
+    overrideExisting: false,
+});
+export { injectedRtkApi as generatedApi };
+export const { useRequestCodeMutation, useSetPasswordMutation, useChangePasswordMutation, useSignInMutation, useSignOutMutation, useVerifyPasswordMutation, useGetHealthQuery, useLazyGetHealthQuery, useListInvitesQuery, useLazyListInvitesQuery, useCreateInviteMutation, useRevokeInviteMutation, useRedeemInviteMutation, useGetMeQuery, useLazyGetMeQuery, useUpdatePreferencesMutation, useDeleteAccountMutation, useListOptometristsQuery, useLazyListOptometristsQuery, useCreateOptometristMutation, useUpdateOptometristMutation, useGetPracticeQuery, useLazyGetPracticeQuery, useUpdatePracticeMutation, useDeletePracticeMutation, useCreatePracticeMutation, useListServicesQuery, useLazyListServicesQuery, useCreateServiceMutation, useUpdateServiceMutation, useListStaffQuery, useLazyListStaffQuery, useRemoveStaffMemberMutation, useTransferOwnershipMutation, useChangeStaffRoleMutation, } = injectedRtkApi;
