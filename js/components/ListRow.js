@@ -42,10 +42,10 @@ export function ListRow({
 }
 
 /** A card with a divider between its children. */
-export function RowGroup({children, ...props}) {
+export function RowGroup({style, children, ...props}) {
   const styles = useStyles();
   return (
-    <Card padded={false} style={styles.group} {...props}>
+    <Card padded={false} style={[styles.group, style]} {...props}>
       {Children.toArray(children).map((child, index) => (
         <Fragment key={child.key}>
           {index > 0 && <Divider bold />}
