@@ -5,7 +5,8 @@ from collections.abc import Iterable
 from functools import cache
 from uuid import UUID
 
-from channels.layers import DEFAULT_CHANNEL_LAYER, channel_layers
+from channels import DEFAULT_CHANNEL_LAYER
+from channels.layers import channel_layers
 from django.conf import settings
 
 from core.background import run_after_commit
