@@ -8,12 +8,11 @@ const {buildEnvironment} = require('../dev/runner/environment');
 const {PROJECT_ROOT, SERVER_DIRECTORY, getServerExecutable} = require('../dev/runner/paths');
 const {runScript} = require('../dev/runner/processes');
 
-const BUILD_DIRECTORY = path.join(PROJECT_ROOT, 'build/api');
-const SCHEMA_PATH = path.join(BUILD_DIRECTORY, 'openapi.yaml');
-const SOURCE_PATH = path.join(PROJECT_ROOT, 'js/api/generatedApi.ts');
+const SCHEMA_PATH = path.join(PROJECT_ROOT, 'build/openapi.yaml');
+const NOTICE = '// Generated from server/openapi.yaml by `npm run generate:api`. Do not edit.\n';
 
 async function generateSchema() {
-  fs.mkdirSync(BUILD_DIRECTORY, {recursive: true});
+  fs.mkdirSync(path.dirname(SCHEMA_PATH), {recursive: true});
   await promisify(execFile)(
     getServerExecutable('python'),
     ['manage.py', 'spectacular', '--fail-on-warn', '--file', SCHEMA_PATH],
@@ -22,39 +21,12 @@ async function generateSchema() {
   return fs.readFileSync(SCHEMA_PATH, 'utf8');
 }
 
-// The generator emits TypeScript only, so the compiler converts it to JavaScript and declarations, unchecked.
-function emitClient(ts, source) {
-  const options = {
-    allowJs: true,
-    declaration: true,
-    noCheck: true,
-    strict: true,
-    types: [],
-    lib: ['lib.es2022.d.ts'],
-    outDir: BUILD_DIRECTORY,
-    target: ts.ScriptTarget.ESNext,
-    module: ts.ModuleKind.ESNext,
-    moduleResolution: ts.ModuleResolutionKind.Bundler,
-    preserveSymlinks: true,
-  };
-  const host = ts.createCompilerHost(options);
-  host.readFile = (fileName) => (path.resolve(fileName) === SOURCE_PATH ? source : ts.sys.readFile(fileName));
-  const program = ts.createProgram([SOURCE_PATH], options, host);
-  const files = {};
-  const {emitSkipped, diagnostics} = program.emit(program.getSourceFile(SOURCE_PATH), (fileName, text) => {
-    files[`js/api/${path.basename(fileName)}`] = text;
-  });
-  if (emitSkipped) {
-    throw new Error(`TypeScript skipped the emit: ${ts.formatDiagnostics(diagnostics, host)}`);
-  }
-  return files;
-}
-
 async function generateFiles() {
   const schemaPromise = generateSchema();
   // These take about as long to load as Django takes to write the schema, so they load while it runs.
   const {generateEndpoints} = require('@rtk-query/codegen-openapi');
   const ts = require('typescript');
+  const {buildDeclarations} = require('./apiDeclarations');
   const schema = await schemaPromise;
   const source = await generateEndpoints({
     schemaFile: SCHEMA_PATH,
@@ -65,7 +37,13 @@ async function generateFiles() {
     tag: true,
     encodePathParams: true,
   });
-  return {'server/openapi.yaml': schema, ...emitClient(ts, source)};
+  // The generator emits TypeScript only.
+  const compilerOptions = {target: ts.ScriptTarget.ESNext, module: ts.ModuleKind.ESNext};
+  return {
+    'server/openapi.yaml': schema,
+    'js/api/generatedApi.js': NOTICE + ts.transpileModule(source, {compilerOptions}).outputText,
+    'js/api/generatedApi.d.ts': NOTICE + buildDeclarations(source),
+  };
 }
 
 function isCurrent(filePath, content) {

@@ -1,5 +1,6 @@
 const {spawn} = require('node:child_process');
 const {once} = require('node:events');
+const {Writable} = require('node:stream');
 const {setTimeout: sleep} = require('node:timers/promises');
 const {concurrently} = require('concurrently');
 const {SERVER_DIRECTORY, getServerExecutable} = require('./paths');
@@ -26,13 +27,18 @@ async function runPythonModule(moduleName, args, env) {
   }
 }
 
-/** Runs `commands` until SIGINT or SIGTERM arrives or one of them exits, then stops them all. */
+/** Runs `commands` until a stop signal arrives or one of them exits, then stops them all. */
 async function runCommands(commands) {
   let wasSignalled = false;
-  for (const signal of ['SIGINT', 'SIGTERM']) {
+  for (const signal of ['SIGHUP', 'SIGINT', 'SIGTERM']) {
     process.once(signal, () => (wasSignalled = true));
   }
+  // Interrupted Python processes print tracebacks, which are noise in a requested stop.
+  const outputStream = new Writable({
+    write: (chunk, _encoding, callback) => (wasSignalled ? callback() : process.stdout.write(chunk, callback)),
+  });
   const {result} = concurrently(commands, {
+    outputStream,
     prefix: 'name',
     padPrefix: true,
     prefixColors: ['auto'],
