@@ -53,17 +53,20 @@ async function runCommands(commands) {
 
 async function waitUntilPortOpens(port) {
   while (!(await isPortOpen(port))) {
-    // An unreferenced timer lets the runner exit if the server fails to start.
-    await sleep(POLL_INTERVAL_MS, undefined, {ref: false});
+    await sleep(POLL_INTERVAL_MS);
   }
 }
 
 /** Runs a script's `main`, and reports a failure as its message alone. */
-function runScript(main) {
-  main().catch((error) => {
+async function runScript(main) {
+  try {
+    await main();
+  } catch (error) {
     console.error(error.message);
     process.exitCode = 1;
-  });
+  }
+  // Pending timers, such as concurrently's kill timeout, must not delay the exit.
+  process.exit();
 }
 
 module.exports = {runCommands, runPythonModule, runScript, waitUntilPortOpens};
