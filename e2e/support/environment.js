@@ -23,6 +23,8 @@ const environment = buildEnvironment({
   DEBUG: 'false',
   REQUIRE_HTTPS: 'false',
   RATE_LIMIT_FACTOR: '1000',
+  // CI runs as root, about which Celery prints eight lines at every start.
+  PYTHONWARNINGS: "ignore:You're running the worker with superuser privileges",
 });
 
 module.exports = {API_URL, MAILDIR_PATH, PREVIEW_URL, SMTP_PORT, environment};

@@ -24,6 +24,9 @@ function createNetworkControls(page) {
     );
   const respond = (endpoint, json, status = 200) => intercept(endpoint, (route) => route.fulfill({status, json}));
 
+  // Chromium resets navigator.onLine on a reload, even in offline mode.
+  const reportOffline = () => page.evaluate(() => window.fakeDevice.controls.setOnline(false));
+
   return {
     respond,
     hold: (endpoint) => intercept(endpoint, (route) => pendingRequests.delete(route.request())),
@@ -42,10 +45,13 @@ function createNetworkControls(page) {
           : route.fulfill({response: await route.fetch()}),
       );
       await page.context().setOffline(true);
+      page.on('load', reportOffline);
     },
     async restore() {
       await page.unrouteAll({behavior: 'ignoreErrors'});
       await page.context().setOffline(false);
+      page.off('load', reportOffline);
+      await page.evaluate(() => window.fakeDevice?.controls.setOnline(true));
     },
     waitUntilIdle: () =>
       expect.poll(() => [...pendingRequests].map((request) => request.url()), {intervals: [50]}).toEqual([]),
