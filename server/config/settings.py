@@ -42,6 +42,7 @@ INSTALLED_APPS = [
     "practices",
     "patients",
     "members",
+    "scheduling",
 ]
 
 MIDDLEWARE = [
