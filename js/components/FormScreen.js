@@ -37,7 +37,7 @@ export function UnsavedChangesGuard({form}) {
   );
 
   usePreventRemove(isDirty, async ({data}) => {
-    if (await (!isDirtyRef.current || confirm(DISCARD_QUESTION))) {
+    if (!isDirtyRef.current || (await confirm(DISCARD_QUESTION))) {
       navigation.dispatch(data.action);
     }
   });
@@ -101,7 +101,7 @@ export function FormSheet({form, onSubmit, submitLabel, submitProps, onClose, fo
 
   async function requestClose() {
     if (!isDirty || (await confirm(DISCARD_QUESTION))) {
-      form.reset();
+      form.reset(undefined, {keepDirtyValues: false});
       onClose();
     }
   }

@@ -1,11 +1,14 @@
 import {Children, Fragment} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {createStyles} from '../theme';
 import {Card} from './Card';
 import {Icon} from './Icon';
 import {Divider} from './Layout';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
+
+// With less room for the text than this, times the font scale, `trailing` moves under it.
+const MIN_CONTENT_WIDTH = 120;
 
 /** A row without horizontal padding, for a RowGroup, a PagedList, a Card or a Sheet. */
 export function ListRow({
@@ -22,20 +25,23 @@ export function ListRow({
   ...props
 }) {
   const styles = useStyles();
+  const {fontScale} = useWindowDimensions();
   const Container = onPress ? Touchable : View;
   const hasChevron = chevron ?? Boolean(onPress && !trailing);
   const stateColor = disabled ? 'textDisabled' : destructive ? 'error' : undefined;
   return (
     <Container style={styles.row} {...(onPress && {onPress, disabled})} {...props}>
       {icon ? <Icon name={icon} color={stateColor ?? 'primary'} /> : leading}
-      <View style={styles.content}>
-        <Text variant="rowTitle" color={stateColor}>
-          {title}
-        </Text>
-        {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
-        {children}
+      <View style={styles.body}>
+        <View style={[styles.content, {flexBasis: MIN_CONTENT_WIDTH * fontScale}]}>
+          <Text variant="rowTitle" color={stateColor}>
+            {title}
+          </Text>
+          {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+          {children}
+        </View>
+        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       </View>
-      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       {hasChevron && <Icon name="chevron-right" />}
     </Container>
   );
@@ -76,7 +82,15 @@ const useStyles = createStyles(({sizes, spacing}) => ({
     minHeight: sizes.control,
     paddingVertical: spacing.md,
   },
-  content: {flex: 1},
-  trailing: {maxWidth: '45%'},
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+  },
+  content: {flexGrow: 1, flexShrink: 1},
+  trailing: {maxWidth: '100%'},
   group: {paddingHorizontal: spacing.lg, paddingVertical: spacing.xs},
 }));

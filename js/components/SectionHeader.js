@@ -14,8 +14,8 @@ export function SectionHeader({title, action, style}) {
   );
 }
 
-const useStyles = createStyles(({spacing}) => ({
+const useStyles = createStyles(({sizes, spacing}) => ({
   title: {flexShrink: 1, paddingVertical: spacing.xs / 2},
   // A 48-point action keeps its touch target without making the header taller.
-  action: {flexShrink: 1, marginVertical: -spacing.md, minHeight: 48},
+  action: {flexShrink: 1, marginVertical: -spacing.md, minHeight: sizes.touchTarget},
 }));

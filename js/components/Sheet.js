@@ -1,5 +1,5 @@
-import {useEffect, useMemo, useState} from 'react';
-import {Animated, Easing, PanResponder, ScrollView, View} from 'react-native';
+import {useEffect, useMemo, useRef, useState} from 'react';
+import {Animated, Easing, Keyboard, PanResponder, ScrollView, TextInput, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createStyles, spacing} from '../theme';
 import {IconButton} from './Button';
@@ -9,6 +9,7 @@ import {Text} from './Text';
 
 const ENTRY_OFFSET = 160;
 const DISMISS_DISTANCE = 64;
+const FIELD_LABEL_HEIGHT = 56;
 
 function animateToRest(offset) {
   const animation = Animated.timing(offset, {
@@ -19,6 +20,30 @@ function animateToRest(offset) {
   });
   animation.start();
   return () => animation.stop();
+}
+
+function SheetScrollView({children}) {
+  const styles = useStyles();
+  const scrollRef = useRef(null);
+  const contentRef = useRef(null);
+
+  // The keyboard shrinks the sheet, which can leave the focused input outside the viewport.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+      TextInput.State.currentlyFocusedInput()?.measureLayout(contentRef.current, (_, top) =>
+        scrollRef.current?.scrollTo({y: Math.max(0, top - FIELD_LABEL_HEIGHT)}),
+      );
+    });
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" style={styles.scroll}>
+      <View ref={contentRef} collapsable={false} style={styles.content}>
+        {children}
+      </View>
+    </ScrollView>
+  );
 }
 
 function SheetPanel({onClose, title, label = title, footer, scroll = true, children}) {
@@ -60,13 +85,7 @@ function SheetPanel({onClose, title, label = title, footer, scroll = true, child
           <IconButton icon="close" label="Close" onPress={onClose} />
         </Row>
       ) : null}
-      {scroll ? (
-        <ScrollView keyboardShouldPersistTaps="handled" style={styles.scroll} contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
-      ) : (
-        <View style={styles.fill}>{children}</View>
-      )}
+      {scroll ? <SheetScrollView>{children}</SheetScrollView> : <View style={styles.fill}>{children}</View>}
       {footer ? <View style={styles.footer}>{footer}</View> : null}
     </Animated.View>
   );

@@ -5,9 +5,10 @@ import {useSnackbar} from './Snackbar';
 
 const FALLBACK_MESSAGE = 'Something went wrong. Try again.';
 
-/** `useForm` validated by the zod `schema`. */
+/** `useForm` validated by the zod `schema`. When `options.values` changes after a refetch, edited fields keep their input. */
 export function useSchemaForm(schema, defaultValues, options) {
-  return useForm({resolver: zodResolver(schema), defaultValues, ...options});
+  const resetOptions = {keepDirtyValues: Boolean(options?.values)};
+  return useForm({resolver: zodResolver(schema), defaultValues, resetOptions, ...options});
 }
 
 /** Returns the form field for the server's `path`. An item of a list of strings belongs to the list's field. */
@@ -53,7 +54,7 @@ export function useSubmit(form, save, {successMessage, onSuccess, onError} = {})
       }
       return;
     }
-    form.reset(submittedInput, {keepValues: true});
+    form.reset(submittedInput, {keepValues: true, keepDirtyValues: false});
     if (successMessage) {
       showSnackbar(successMessage);
     }

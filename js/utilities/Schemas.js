@@ -2,8 +2,8 @@ import {z} from 'zod';
 import {getDeviceTimeZone, getToday} from './DateTime';
 import {isValidDate} from './PlainDate';
 
-export const NAME_MAX_LENGTH = 120;
-export const EMAIL_MAX_LENGTH = 254;
+const NAME_MAX_LENGTH = 150;
+const EMAIL_MAX_LENGTH = 254;
 const EARLIEST_DATE_OF_BIRTH = '1900-01-01';
 const EMAIL_MESSAGE = 'Enter an email address like name@example.com';
 
@@ -23,10 +23,10 @@ export function createNumberSchema({min, max, step = 1, optional = false, messag
     .multipleOf(step, errorMessage);
   return z.preprocess(
     (value) => {
-      // Decimal keypads have a comma in many locales.
+      // Decimal keypads have a comma in many locales. Before three digits it could be a thousands separator.
       const text = String(value ?? '')
         .trim()
-        .replace(',', '.');
+        .replace(/,(?=\d{1,2}$)/, '.');
       return text === '' ? null : Number(text);
     },
     optional ? numberSchema.nullable() : numberSchema,
@@ -47,9 +47,10 @@ export const optionalEmailSchema = z
   .toLowerCase()
   .refine((text) => text === '' || isEmail(text), EMAIL_MESSAGE);
 
+// A number copied from a contact card carries typographic hyphens and invisible direction marks.
 export const optionalPhoneSchema = z
   .string()
-  .overwrite((text) => text.replace(/[\s.()-]/g, ''))
+  .overwrite((text) => text.replace(/[\s.()\u2010-\u2015\u202a-\u202e-]/g, ''))
   .regex(/^(\+?\d{5,15})?$/, 'Enter 5 to 15 digits, with an optional + in front');
 
 export const phoneSchema = optionalPhoneSchema.min(1, 'Enter a phone number');

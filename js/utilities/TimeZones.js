@@ -2,10 +2,10 @@ import {moment} from './Moment';
 
 // The time zone database names one city per zone. These are large ones that it omits.
 const OTHER_CITIES_BY_ZONE = {
-  'America/New_York': 'Atlanta, Baltimore, Boston, Charlotte, Miami, Orlando, Philadelphia, Washington, Eastern',
-  'America/Chicago': 'Austin, Dallas, Houston, Minneapolis, Nashville, New Orleans, San Antonio, St Louis, Central',
-  'America/Denver': 'Albuquerque, Salt Lake City, Mountain',
-  'America/Los_Angeles': 'Las Vegas, Portland, Sacramento, San Diego, San Francisco, San Jose, Seattle, Pacific',
+  'America/New_York': 'Atlanta, Baltimore, Boston, Charlotte, Miami, Orlando, Philadelphia, Washington',
+  'America/Chicago': 'Austin, Dallas, Houston, Minneapolis, Nashville, New Orleans, San Antonio, St Louis',
+  'America/Denver': 'Albuquerque, Salt Lake City',
+  'America/Los_Angeles': 'Las Vegas, Portland, Sacramento, San Diego, San Francisco, San Jose, Seattle',
   'America/Toronto': 'Montreal, Ottawa, Quebec',
   'America/Edmonton': 'Calgary',
   'Europe/London': 'Belfast, Birmingham, Bristol, Cardiff, Edinburgh, Glasgow, Leeds, Liverpool, Manchester',
@@ -13,7 +13,7 @@ const OTHER_CITIES_BY_ZONE = {
   'Europe/Madrid': 'Barcelona',
   'Europe/Rome': 'Milan',
   'Africa/Johannesburg': 'Cape Town, Durban',
-  'Asia/Kolkata': 'Bengaluru, Chennai, Hyderabad, Mumbai, New Delhi, India',
+  'Asia/Kolkata': 'Bengaluru, Chennai, Hyderabad, Mumbai, New Delhi',
   'Asia/Shanghai': 'Beijing',
   'Australia/Sydney': 'Canberra',
   'Pacific/Auckland': 'Christchurch, Wellington',
@@ -38,22 +38,26 @@ export function formatUtcOffset(timeZone) {
   return `UTC${moment.tz(timeZone).format('Z').replace('-', '−')}`;
 }
 
-/** Returns every current zone as `{timeZone, city, words}`, sorted by city. Deprecated aliases are omitted. */
-export function listTimeZones() {
+function createCity(timeZone, city) {
+  return {timeZone, city, words: splitWords(city)};
+}
+
+/** Returns `{timeZone, city, words}` for each searchable city, sorted by name. Deprecated zone aliases are omitted. */
+export function listCities() {
   const timeZones = new Set(moment.tz.countries().flatMap((country) => moment.tz.zonesForCountry(country)));
   return [...timeZones]
-    .map((timeZone) => ({
-      timeZone,
-      city: getTimeZoneCity(timeZone),
-      words: splitWords(`${timeZone} ${OTHER_CITIES_BY_ZONE[timeZone] ?? ''}`),
-    }))
+    .flatMap((timeZone) =>
+      [getTimeZoneCity(timeZone), ...(OTHER_CITIES_BY_ZONE[timeZone]?.split(', ') ?? [])].map((city) =>
+        createCity(timeZone, city),
+      ),
+    )
     .sort((first, second) => (first.city < second.city ? -1 : 1));
 }
 
-/** Keeps the `zones` in which each word of `searchText` starts a word, ignoring case and accents. */
-export function searchTimeZones(zones, searchText) {
+/** Keeps the `cities` in which each word of `searchText` starts a word, ignoring case and accents. */
+export function searchCities(cities, searchText) {
   const searchWords = splitWords(searchText);
-  return zones.filter(({words}) =>
+  return cities.filter(({words}) =>
     searchWords.every((searchWord) => words.some((word) => word.startsWith(searchWord))),
   );
 }

@@ -74,12 +74,12 @@ export function DatePicker({monthOnly = false, onRangeChange, onChange, ...selec
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={monthOnly ? styles.fill : styles.title}
     >
-      {formatDateAs(visibleDate, 'MMMM YYYY')}
+      {formatDateAs(visibleDate, monthOnly ? 'MMM YYYY' : 'MMMM YYYY')}
     </Text>
   );
   const Days = isExpanded ? MonthGrid : WeekStrip;
   return (
-    <View>
+    <View style={monthOnly && styles.sixWeeks}>
       {monthOnly ? (
         <Row gap="none">
           <IconButton icon="chevron-double-left" {...getPagingProps('year', -1)} />
@@ -104,6 +104,8 @@ export function DatePicker({monthOnly = false, onRangeChange, onChange, ...selec
 }
 
 const useStyles = createStyles(({sizes, spacing}) => ({
+  // A constant height keeps the paging buttons of a bottom sheet in place from month to month.
+  sixWeeks: {minHeight: 7 * sizes.touchTarget + spacing.xxl},
   fill: {flex: 1},
   title: {flexShrink: 1},
   toggle: {

@@ -4,7 +4,7 @@ import {FlatList, StyleSheet} from 'react-native';
 import {spacing} from '../../theme';
 import {formatTime} from '../../utilities/DateTime';
 import {joinDetails} from '../../utilities/Formatting';
-import {formatUtcOffset, getTimeZoneCity, listTimeZones, searchTimeZones} from '../../utilities/TimeZones';
+import {formatUtcOffset, getTimeZoneCity, listCities, searchCities} from '../../utilities/TimeZones';
 import {EmptyState} from '../EmptyState';
 import {SearchField} from '../SearchField';
 import {Sheet} from '../Sheet';
@@ -12,21 +12,21 @@ import {ChoiceRow} from './ChoiceFields';
 import {PickerButton} from './PickerButton';
 
 function TimeZoneSearch({value, onSelect}) {
-  const [zones] = useState(listTimeZones);
+  const [cities] = useState(listCities);
   const [searchText, setSearchText] = useState('');
   return (
     <>
       <SearchField label="Search by city" value={searchText} onChangeText={setSearchText} frameStyle={styles.search} />
       <FlatList
-        data={searchTimeZones(zones, searchText)}
-        keyExtractor={({timeZone}) => timeZone}
+        data={searchCities(cities, searchText)}
+        keyExtractor={({timeZone, city}) => `${timeZone} ${city}`}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
         renderItem={({item: {timeZone, city}}) => (
           <ChoiceRow
             title={city}
             subtitle={joinDetails(`${formatTime(Date.now(), timeZone)} now`, formatUtcOffset(timeZone))}
-            checked={timeZone === value}
+            checked={timeZone === value && city === getTimeZoneCity(value)}
             onPress={() => onSelect(timeZone)}
           />
         )}
@@ -58,7 +58,7 @@ export function TimeZoneField({control, name, label = 'Time zone', ...props}) {
       <PickerButton
         label={label}
         icon="earth"
-        text={field.value && `${getTimeZoneCity(field.value)} (${formatUtcOffset(field.value)})`}
+        text={field.value && `${getTimeZoneCity(field.value)} time (${formatUtcOffset(field.value)})`}
         error={fieldState.error?.message}
         onPress={() => setIsOpen(true)}
         {...props}

@@ -1,0 +1,27 @@
+import {screen} from '@testing-library/react-native';
+import {ConnectionContext} from '../../utilities/ConnectionContext';
+import {Button} from '../Button';
+import {pressControl, renderComponent} from './renderComponent';
+
+test('does not fire again while the first press is pending', async () => {
+  const onPress = jest.fn(() => new Promise(() => {}));
+  await renderComponent(<Button label="Save" onPress={onPress} />);
+
+  await pressControl('Save');
+  await pressControl('Save');
+
+  expect(onPress).toHaveBeenCalledTimes(1);
+  expect(screen.getByRole('button', {name: 'Save'})).toBeBusy();
+});
+
+test('only a button that requires a connection is disabled offline', async () => {
+  await renderComponent(
+    <ConnectionContext.Provider value={{isOffline: true}}>
+      <Button label="Book" requiresConnection />
+      <Button label="Call" />
+    </ConnectionContext.Provider>,
+  );
+
+  expect(screen.getByRole('button', {name: 'Book'})).toBeDisabled();
+  expect(screen.getByRole('button', {name: 'Call'})).toBeEnabled();
+});

@@ -1,0 +1,54 @@
+import {act, screen} from '@testing-library/react-native';
+import {useForm} from 'react-hook-form';
+import {BackHandler, Platform} from 'react-native';
+import {Button, FormSheet, Sheet, TextField} from '..';
+import {enterText, pressControl, renderComponent} from './renderComponent';
+
+function NoteSheet({onClose}) {
+  const form = useForm({defaultValues: {note: ''}});
+  return (
+    <FormSheet title="Time off" form={form} onClose={onClose}>
+      <TextField name="note" label="Note" />
+    </FormSheet>
+  );
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test('hides the screen under it from screen readers', async () => {
+  await renderComponent(
+    <>
+      <Button label="Under" />
+      <Sheet title="Actions" />
+    </>,
+  );
+
+  expect(screen.queryByRole('button', {name: 'Under'})).toBeNull();
+  expect(screen.getByRole('heading', {name: 'Actions'})).toBeOnTheScreen();
+});
+
+test("closes on Android's back button", async () => {
+  const onClose = jest.fn();
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  jest.replaceProperty(Platform, 'OS', 'android');
+  await renderComponent(<Sheet title="Actions" onClose={onClose} />);
+
+  const [, handleBackPress] = addListener.mock.lastCall;
+  await act(async () => handleBackPress());
+
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  ['Keep editing', 0],
+  ['Discard', 1],
+])('closing a form sheet with unsaved input and answering "%s" calls onClose %i times', async (answer, expected) => {
+  const onClose = jest.fn();
+  await renderComponent(<NoteSheet onClose={onClose} />);
+  await enterText('Note', 'Conference');
+
+  await pressControl('Close');
+  await pressControl(answer);
+
+  expect(onClose).toHaveBeenCalledTimes(expected);
+});
