@@ -1,1 +1,56 @@
-module.exports = [{name: 'sign-in'}];
+const {createAccount, createPractice} = require('../support');
+
+const tapButton = (phone, name) => phone.getByRole('button', {name, exact: true}).click();
+const fillField = (phone, label, text) => phone.getByRole('textbox', {name: label, exact: true}).fill(text);
+
+async function openCodeRequest(phone) {
+  await tapButton(phone, 'Create an account');
+  await phone.getByRole('heading', {name: 'What’s your email?'}).waitFor();
+}
+
+module.exports = [
+  {name: 'sign-in'},
+  {
+    name: 'sign-in-failed',
+    async steps(phone) {
+      await fillField(phone, 'Email', 'nobody@example.com');
+      await fillField(phone, 'Password', 'not the password');
+      await tapButton(phone, 'Sign in');
+      await phone.getByRole('alert').waitFor();
+    },
+  },
+  {name: 'request-code', steps: openCodeRequest},
+  {
+    name: 'set-password-invalid',
+    beforeLaunch: ({network}) => network.respond('POST /auth/code', {}, 202),
+    async steps(phone) {
+      await openCodeRequest(phone);
+      await fillField(phone, 'Email', 'maya.chen@example.com');
+      await tapButton(phone, 'Send code');
+      await fillField(phone, 'Code', '1234');
+      await tapButton(phone, 'Create account');
+    },
+  },
+  {name: 'welcome', createAccount},
+  {
+    name: 'invite-details',
+    createAccount,
+    async steps(phone) {
+      const {admin} = await createPractice();
+      const {code} = await admin.api.post('/invites', {role: 'patient'});
+      await fillField(phone, 'Invite code', code);
+      await tapButton(phone, 'Join practice');
+      await phone.getByRole('heading', {name: 'Tell us about you'}).waitFor();
+    },
+  },
+  {name: 'account-error', role: 'patient', beforeLaunch: ({network}) => network.fail('GET /me')},
+  {
+    name: 'locked',
+    role: 'optometrist',
+    async steps(phone) {
+      await phone.clock.setFixedTime(Date.now() + 16 * 60 * 1000);
+      await phone.reload();
+      await phone.getByRole('heading', {name: 'Fovea is locked'}).waitFor();
+    },
+  },
+];

@@ -4,8 +4,10 @@ const {createNetworkControls} = require('./network');
 const SAFE_AREA_INSETS = {top: 47, bottom: 34};
 
 function buildStorageState(account) {
-  const keychain = {name: 'fovea.keychain', value: JSON.stringify(account ? {token: account.token} : {})};
-  return {cookies: [], origins: [{origin: PREVIEW_URL, localStorage: [keychain]}]};
+  const keychain = {name: 'fovea.keychain', value: JSON.stringify({token: account?.token})};
+  // Without a recent activity time, the staff app starts locked.
+  const storage = {name: 'fovea.storage', value: JSON.stringify({'signIn.lastActivityAt': String(Date.now())})};
+  return {cookies: [], origins: [{origin: PREVIEW_URL, localStorage: account ? [keychain, storage] : []}]};
 }
 
 /** Returns an object whose methods call the same-named `controls` of the fake device in `page`. */

@@ -1,0 +1,86 @@
+import {isFulfilled, isRejectedWithValue} from '@reduxjs/toolkit';
+import {baseApi} from '../baseApi';
+import {queryRefreshed, queryRestored} from '../connectionSlice';
+import {isPersistable, isVolatile} from './cachePolicy';
+
+const OWNER_ENDPOINT = 'getMe';
+const REFUSAL_STATUSES = [403, 404];
+
+const selectQuery = (state, queryCacheKey) => state.api.queries[queryCacheKey];
+const selectTagTypes = (state, queryCacheKey) => (state.api.provided.keys[queryCacheKey] ?? []).map(({type}) => type);
+
+function clearQueryData({endpointName, originalArgs}) {
+  return baseApi.util.patchQueryData(endpointName, originalArgs, [{op: 'replace', path: [], value: undefined}]);
+}
+
+/** Fills a query that has no data from the cache, while its request is in flight. */
+export async function restoreQuery({queryCacheKey, dispatch, getState, extra}) {
+  const isAwaitingData = () => {
+    const query = selectQuery(getState(), queryCacheKey);
+    return query?.status === 'pending' && query.data === undefined;
+  };
+  const record = isAwaitingData() ? await extra.cache.read(queryCacheKey) : null;
+  if (record && isAwaitingData()) {
+    const {endpointName, originalArgs} = selectQuery(getState(), queryCacheKey);
+    dispatch(
+      baseApi.util.upsertQueryEntries([{endpointName, arg: originalArgs, value: record.data}], {
+        keepRequestState: true,
+      }),
+    );
+    dispatch(queryRestored({queryCacheKey, fetchedAt: record.fetchedAt}));
+  }
+}
+
+/** Persists each query's response, and drops the data that the server has refused or that may not be shown stale. */
+export function createCacheMiddleware(cache) {
+  return ({dispatch, getState}) =>
+    (next) =>
+    (action) => {
+      const {queryCacheKey, endpointName} = action.meta?.arg ?? {};
+      const previousData = selectQuery(getState(), queryCacheKey)?.data;
+      const result = next(action);
+      const query = selectQuery(getState(), queryCacheKey);
+      if (!query || endpointName === OWNER_ENDPOINT) {
+        return result;
+      }
+
+      const tagTypes = selectTagTypes(getState(), queryCacheKey);
+      if (isFulfilled(action)) {
+        dispatch(queryRefreshed({queryCacheKey}));
+        if (isPersistable(tagTypes, query.originalArgs)) {
+          // Structural sharing keeps the reference when the response equals the previous one.
+          cache.write(queryCacheKey, {
+            data: query.data,
+            fetchedAt: Date.now(),
+            isUnchanged: query.data === previousData,
+          });
+        }
+      } else if (
+        isRejectedWithValue(action) &&
+        (REFUSAL_STATUSES.includes(action.payload.status) || isVolatile(tagTypes))
+      ) {
+        cache.remove(queryCacheKey);
+        dispatch(clearQueryData(query));
+      }
+      return result;
+    };
+}
+
+/** Returns a thunk that removes, from memory and storage, every response that mentions one of `patientIds`. */
+export function evictPatients(patientIds) {
+  const mentionsPatient = (queryCacheKey, data) => {
+    const text = queryCacheKey + JSON.stringify(data);
+    return patientIds.some((patientId) => text.includes(patientId));
+  };
+
+  return async (dispatch, getState, {cache}) => {
+    const removal = cache.removeMatching(mentionsPatient);
+    for (const [queryCacheKey, query] of Object.entries(getState().api.queries)) {
+      if (query.endpointName !== OWNER_ENDPOINT && mentionsPatient(queryCacheKey, query.data)) {
+        dispatch(clearQueryData(query));
+        dispatch(baseApi.util.invalidateTags(selectTagTypes(getState(), queryCacheKey)));
+      }
+    }
+    await removal;
+  };
+}
