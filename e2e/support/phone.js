@@ -3,11 +3,13 @@ const {createNetworkControls} = require('./network');
 
 const SAFE_AREA_INSETS = {top: 47, bottom: 34};
 
+/** Returns what the fake device holds just after a sign-in. Without a recent activity time, staff start locked. */
 function buildStorageState(account) {
-  const keychain = {name: 'fovea.keychain', value: JSON.stringify({token: account?.token})};
-  // Without a recent activity time, the staff app starts locked.
-  const storage = {name: 'fovea.storage', value: JSON.stringify({'signIn.lastActivityAt': String(Date.now())})};
-  return {cookies: [], origins: [{origin: PREVIEW_URL, localStorage: account ? [keychain, storage] : []}]};
+  const localStorage = [
+    {name: 'fovea.keychain', value: JSON.stringify({token: account.token})},
+    {name: 'fovea.storage', value: JSON.stringify({'signIn.lastActivityAt': String(Date.now())})},
+  ];
+  return {cookies: [], origins: [{origin: PREVIEW_URL, localStorage}]};
 }
 
 /** Returns an object whose methods call the same-named `controls` of the fake device in `page`. */
@@ -19,7 +21,7 @@ async function createDeviceControls(page) {
 
 /** Returns a page with a phone's storage and safe areas, and `network` controls, that has not loaded the app yet. */
 async function createPhone(browser, account, contextOptions) {
-  const context = await browser.newContext({...contextOptions, storageState: buildStorageState(account)});
+  const context = await browser.newContext({...contextOptions, storageState: account && buildStorageState(account)});
   const page = await context.newPage();
   const session = await context.newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', {insets: SAFE_AREA_INSETS});

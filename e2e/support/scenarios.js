@@ -1,6 +1,5 @@
 const fs = require('node:fs');
 const path = require('node:path');
-const {expect} = require('@playwright/test');
 
 const SCENARIO_DIRECTORY = path.join(__dirname, '../screens');
 const QUIET_PERIOD_MS = 200;
@@ -57,7 +56,7 @@ async function getAccount({id, role, createAccount}, demoAccounts) {
 async function openScenario(scenario, {openPhone, demoAccounts}, phoneOptions) {
   const account = await getAccount(scenario, demoAccounts);
   const phone = await openPhone(account, {...phoneOptions, beforeLaunch: scenario.beforeLaunch});
-  await expect(phone.locator('#root')).not.toBeEmpty();
+  await phone.locator('#root > *').first().waitFor();
   await waitUntilSettled(phone);
   if (scenario.steps) {
     await scenario.steps(phone, account);
