@@ -359,6 +359,88 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
+  /optometrists/{optometristId}/photo:
+    put:
+      operationId: setOptometristPhoto
+      description: Takes a JPEG, PNG or WebP image of up to 10 MB and 50 megapixels.
+      parameters:
+      - in: path
+        name: optometristId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - optometrists
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/UploadRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Photo'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: removeOptometristPhoto
+      description: A route that needs a session. `access` holds the role check of
+        each HTTP method; an unlisted one is refused.
+      parameters:
+      - in: path
+        name: optometristId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - optometrists
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+  /optometrists/{optometristId}/photo/{photoId}:
+    get:
+      operationId: getOptometristPhoto
+      description: A route that needs a session. `access` holds the role check of
+        each HTTP method; an unlisted one is refused.
+      parameters:
+      - in: path
+        name: optometristId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: photoId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - optometrists
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
   /practice:
     get:
       operationId: getPractice
@@ -412,6 +494,28 @@ paths:
       responses:
         '204':
           description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+  /practice/setup:
+    get:
+      operationId: getSetupProgress
+      description: A route that needs a session. `access` holds the role check of
+        each HTTP method; an unlisted one is refused.
+      tags:
+      - services
+      - optometrists
+      - availability
+      - invites
+      - patients
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SetupProgress'
+          description: ''
         4XX:
           $ref: '#/components/responses/Error'
   /practices:
@@ -935,6 +1039,10 @@ components:
             format: uuid
         active:
           type: boolean
+        photoId:
+          type: string
+          format: uuid
+          nullable: true
         hasAccount:
           type: boolean
       required:
@@ -944,6 +1052,7 @@ components:
       - hasAccount
       - id
       - licenseNumber
+      - photoId
       - serviceIds
       - specialties
       - yearsExperience
@@ -1077,6 +1186,16 @@ components:
           description: A multiple of 5.
         active:
           type: boolean
+    Photo:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        photoId:
+          type: string
+          format: uuid
+      required:
+      - photoId
     Practice:
       type: object
       description: Describes one request or response shape. Serializers validate and
@@ -1170,6 +1289,30 @@ components:
           type: string
       required:
       - token
+    SetupProgress:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        hasService:
+          type: boolean
+          description: An active service exists.
+        hasOptometrist:
+          type: boolean
+        isBookable:
+          type: boolean
+          description: An active optometrist has hours and offers an active service.
+        hasInvitedPatient:
+          type: boolean
+          description: A patient has an account or a pending invite.
+        hasPatients:
+          type: boolean
+      required:
+      - hasInvitedPatient
+      - hasOptometrist
+      - hasPatients
+      - hasService
+      - isBookable
     SignInRequest:
       type: object
       description: Describes one request or response shape. Serializers validate and
@@ -1253,6 +1396,16 @@ components:
           x-spec-enum-id: cfd56bde971fcd14
       required:
       - role
+    UploadRequest:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        file:
+          type: string
+          format: binary
+      required:
+      - file
     Error:
       type: object
       properties:

@@ -33,6 +33,7 @@ class OptometristSerializer(BaseSerializer):
     license_number = serializers.CharField()
     service_ids = serializers.ListField(child=serializers.UUIDField())
     active = serializers.BooleanField()
+    photo_id = serializers.UUIDField(allow_null=True)
     has_account = serializers.BooleanField()
 
 

@@ -1,4 +1,4 @@
-from api import auth, health, invites, me, optometrists, practice, services, staff
+from api import auth, health, invites, me, optometrists, photos, practice, services, setup, staff
 from api.common import errors
 
 urlpatterns = [
@@ -7,8 +7,10 @@ urlpatterns = [
     *invites.urlpatterns,
     *me.urlpatterns,
     *optometrists.urlpatterns,
+    *photos.urlpatterns,
     *practice.urlpatterns,
     *services.urlpatterns,
+    *setup.urlpatterns,
     *staff.urlpatterns,
 ]
 

@@ -146,6 +146,17 @@ CELERY_BEAT_SCHEDULE = {
     "send-outbox": {"task": "core.tasks.send_outbox", "schedule": timedelta(seconds=30), "options": {"expires": 30}},
 }
 
+# Files: on local disk, or in the S3-compatible bucket S3_BUCKET, for which boto3 reads the standard AWS_* variables
+
+MEDIA_ROOT = env.str("MEDIA_ROOT", default=str(BASE_DIR / "media"))
+AWS_STORAGE_BUCKET_NAME = env.str("S3_BUCKET", default="")
+_storage_backend = (
+    "storages.backends.s3.S3Storage" if AWS_STORAGE_BUCKET_NAME else "django.core.files.storage.FileSystemStorage"
+)
+STORAGES = {"default": {"BACKEND": _storage_backend}}
+FILE_UPLOAD_PERMISSIONS = 0o600
+DATA_UPLOAD_MAX_NUMBER_FILES = 1
+
 # Email and the outbox
 
 _email_settings = env.email_url("EMAIL_URL")

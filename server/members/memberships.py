@@ -11,6 +11,7 @@ from core.errors import ConflictError
 from core.events import get_account_group, get_staff_group, publish_access_change, publish_change
 from members.models import Member, Role
 from practices.models import Practice
+from practices.photos import delete_photo_after_commit
 
 
 def lock_practice(practice: Practice) -> None:
@@ -44,6 +45,8 @@ def delete_practice(*, practice: Practice) -> None:
         raise ConflictError("A practice that has patients can’t be deleted.", code="practice_has_patients")
     for account_id in practice.members.values_list("account_id", flat=True):
         publish_access_change(account_id)
+    for photo_id in practice.optometrists.values_list("photo_id", flat=True):
+        delete_photo_after_commit(photo_id)
     practice.delete()
 
 

@@ -62,6 +62,7 @@ class Optometrist(UuidModel):
     years_experience = models.PositiveSmallIntegerField(default=0)
     bio = models.CharField(max_length=1000, blank=True)
     license_number = models.CharField(max_length=40, blank=True)
+    photo_id = models.UUIDField(null=True)
     # Services are deactivated, never deleted, so these ids cannot dangle.
     service_ids = ArrayField(models.UUIDField(), default=list, blank=True)
     active = models.BooleanField(default=True)

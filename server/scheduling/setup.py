@@ -1,0 +1,29 @@
+from dataclasses import dataclass
+
+from members.invites import filter_pending
+from members.models import Role
+from practices.models import Practice
+
+
+@dataclass(frozen=True)
+class SetupProgress:
+    has_service: bool
+    has_optometrist: bool
+    is_bookable: bool
+    has_invited_patient: bool
+    has_patients: bool
+
+
+def get_setup_progress(practice: Practice) -> SetupProgress:
+    service_ids = list(practice.services.filter(active=True).values_list("id", flat=True))
+    bookable_optometrists = practice.optometrists.filter(
+        active=True, service_ids__overlap=service_ids, weekly_hours__isnull=False
+    )
+    return SetupProgress(
+        has_service=bool(service_ids),
+        has_optometrist=practice.optometrists.exists(),
+        is_bookable=bookable_optometrists.exists(),
+        has_invited_patient=practice.members.filter(role=Role.PATIENT).exists()
+        or filter_pending(practice.invites.filter(role=Role.PATIENT)).exists(),
+        has_patients=practice.patients.exists(),
+    )
