@@ -29,7 +29,7 @@ export function PickerButton({
         <Text color={text ? 'text' : 'textSecondary'} style={styles.text}>
           {text || placeholder}
         </Text>
-        <Icon name={icon} size={20} style={styles.icon} />
+        {icon ? <Icon name={icon} size={20} style={styles.icon} /> : null}
       </Touchable>
     </Field>
   );

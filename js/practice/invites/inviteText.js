@@ -1,0 +1,44 @@
+import {formatTime, getDateInZone} from '../../utilities/DateTime';
+import {formatWeekdayDate} from '../../utilities/PlainDate';
+
+export const INVITE_ROLES = {
+  patient: {label: 'Patient', icon: 'account-outline', description: 'Books visits and reads their own care'},
+  optometrist: {label: 'Optometrist', icon: 'doctor', description: 'Sees the schedule and writes patient records'},
+  admin: {label: 'Admin', icon: 'shield-account-outline', description: 'Runs the practice and sees every record'},
+};
+
+const needsDateOfBirth = ({role, targetId}) => role === 'patient' && Boolean(targetId);
+
+export function formatInviteCode(code) {
+  return `${code.slice(0, 4)}-${code.slice(4)}`;
+}
+
+export function formatInviteExpiry({expiresAt}, timeZone) {
+  return `${formatWeekdayDate(getDateInZone(expiresAt, timeZone))} at ${formatTime(expiresAt, timeZone)}`;
+}
+
+export function getInviteTitle({role, targetName}) {
+  return targetName ? `Invite for ${targetName}` : `${INVITE_ROLES[role].label} invite`;
+}
+
+export function getInviteInstructions(invite) {
+  const steps = 'They install Fovea, create an account and enter this code';
+  if (invite.role !== 'patient') {
+    return `${steps}. It gives access to patient records, so send it only to them.`;
+  }
+  return needsDateOfBirth(invite)
+    ? `${steps}, then the date of birth on their record.`
+    : `${steps}. Their record is created when they join.`;
+}
+
+/** The shared text names no patient, since it can reach the wrong person. */
+export function getInviteMessage(invite, practice) {
+  return [
+    `${practice.name} has invited you to Fovea.`,
+    `Install the app, create an account and enter this code: ${formatInviteCode(invite.code)}`,
+    needsDateOfBirth(invite) && 'You’ll also be asked for your date of birth.',
+    `The code works once, until ${formatInviteExpiry(invite, practice.timeZone)}.`,
+  ]
+    .filter(Boolean)
+    .join('\n');
+}

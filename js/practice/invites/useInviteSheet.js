@@ -1,0 +1,31 @@
+import {useRef, useState} from 'react';
+import uuid from 'react-native-uuid';
+import {useCreateInviteMutation} from '../../api/generatedApi';
+import {useMutationFeedback} from '../../components';
+import {InviteSheet} from './InviteSheet';
+
+/**
+ * Render `inviteSheet` in the screen. `createInvite({role, targetId?})` creates a code and shows it, or shows the
+ * failure; `showInvite(invite)` shows an existing one.
+ */
+export function useInviteSheet() {
+  const [invite, showInvite] = useState(null);
+  const [sendInvite] = useCreateInviteMutation();
+  const runMutation = useMutationFeedback();
+  // A retry reuses the client id of the failed request with the same role and target.
+  const pendingClientIds = useRef({});
+
+  async function createInvite({role, targetId}) {
+    const requestKey = `${role}:${targetId}`;
+    pendingClientIds.current[requestKey] ??= uuid.v4();
+    const id = pendingClientIds.current[requestKey];
+    const {data} = await runMutation(sendInvite({newInviteRequest: {id, role, targetId}}));
+    if (data) {
+      delete pendingClientIds.current[requestKey];
+      showInvite(data);
+    }
+  }
+
+  const inviteSheet = invite && <InviteSheet invite={invite} onClose={() => showInvite(null)} />;
+  return {createInvite, showInvite, inviteSheet};
+}
