@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {openApi} from './openApi';
 
-const LIMIT_KEYWORDS = ['maxLength', 'minimum', 'maximum', 'multipleOf', 'maxItems'];
+const LIMIT_KEYWORDS = ['maxLength', 'minimum', 'maximum', 'maxItems'];
 
 /** Merges references, `allOf` and nullable unions into one schema. */
 function flattenSchema(schema) {

@@ -1,4 +1,5 @@
 import {AppRegistry} from 'react-native';
+import {enableScreens} from 'react-native-screens';
 import {App} from '../../js/App';
 import {createFakeDevice} from '../fakeDevice';
 import {emulateFontScale} from './fontScale';
@@ -8,6 +9,9 @@ const searchParams = new URLSearchParams(window.location.search);
 if (searchParams.has('fontScale')) {
   emulateFontScale(Number(searchParams.get('fontScale')));
 }
+
+// On by default on a phone. Without it, inactive tabs stay visible to the keyboard and to tests.
+enableScreens();
 
 const device = createFakeDevice({store: window.localStorage, browserWindow: window});
 // For the browser console and the Playwright tests.

@@ -47,10 +47,6 @@ module.exports = [
   {
     name: 'locked',
     role: 'optometrist',
-    async steps(phone) {
-      await phone.clock.setFixedTime(Date.now() + 16 * 60 * 1000);
-      await phone.reload();
-      await phone.getByRole('heading', {name: 'Fovea is locked'}).waitFor();
-    },
+    beforeLaunch: (phone) => phone.clock.setFixedTime(Date.now() + 16 * 60 * 1000),
   },
 ];

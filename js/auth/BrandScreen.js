@@ -8,6 +8,8 @@ import {createStyles, spacing, useTheme} from '../theme';
 const KEYBOARD_CLEARANCE = 112;
 const HEADER_HEIGHT_RATIO = 0.38;
 const MIN_FORM_HEIGHT = 460;
+const RINGS_TOP = 72;
+const RINGS_RIGHT = 60;
 
 /** A form under the brand header. `isFocused` is false while another screen covers it and needs its own status bar. */
 export function BrandScreen({title, titleVariant = 'title', message, footer, isFocused = true, children}) {
@@ -21,7 +23,9 @@ export function BrandScreen({title, titleVariant = 'title', message, footer, isF
   return (
     <View style={styles.screen}>
       {isFocused && <StatusBar barStyle="light-content" />}
-      <View style={[styles.brand, {height: insets.top}]} />
+      <View style={[styles.brand, {height: insets.top}]}>
+        <Rings top={RINGS_TOP + insets.top} right={RINGS_RIGHT} color={color} />
+      </View>
       <KeyboardAwareScrollView
         bottomOffset={KEYBOARD_CLEARANCE}
         bounces={false}
@@ -29,7 +33,7 @@ export function BrandScreen({title, titleVariant = 'title', message, footer, isF
         contentContainerStyle={[styles.content, {paddingBottom: insets.bottom + spacing.sm}]}
       >
         <View style={[styles.brand, styles.header, {minHeight: headerHeight - insets.top}]}>
-          <Rings top={72} right={60} color={color} />
+          <Rings top={RINGS_TOP} right={RINGS_RIGHT} color={color} />
           <EyeMark color={color} />
           <Text variant={titleVariant} color={color} role="heading" aria-level={1} style={styles.title}>
             {title}
@@ -47,8 +51,8 @@ export function BrandScreen({title, titleVariant = 'title', message, footer, isF
 const useStyles = createStyles(({colors, isDark}) => ({
   screen: {flex: 1, backgroundColor: colors.background},
   content: {flexGrow: 1},
-  brand: {backgroundColor: isDark ? colors.primaryTint : colors.primary},
-  header: {justifyContent: 'flex-end', gap: spacing.xs, padding: spacing.xl, overflow: 'hidden'},
+  brand: {backgroundColor: isDark ? colors.primaryTint : colors.primary, overflow: 'hidden'},
+  header: {justifyContent: 'flex-end', gap: spacing.xs, padding: spacing.xl},
   title: {marginTop: spacing.md},
   form: {flexGrow: 1, gap: spacing.lg, padding: spacing.xl, paddingBottom: spacing.sm},
   footer: {paddingHorizontal: spacing.xl},

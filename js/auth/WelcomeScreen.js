@@ -38,7 +38,7 @@ export function WelcomeScreen({navigation}) {
   return (
     <BrandScreen
       title="Welcome to Fovea"
-      message="Join your eye care practice with the code it gave you."
+      message="Enter the code from your practice to join it."
       isFocused={isFocused}
       footer={
         <Row wrap justify="center" gap="xs">
@@ -63,7 +63,7 @@ export function WelcomeScreen({navigation}) {
       <Divider />
       <Column gap="sm">
         <Text color="textSecondary" align="center">
-          Setting up Fovea for your own practice?
+          Running your own practice?
         </Text>
         <Button variant="tonal" label="Create practice" onPress={() => navigation.navigate('CreatePractice')} />
       </Column>

@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {OverlayProvider} from '../components';
 import {LaunchScreen} from '../navigation/LaunchScreen';
 import {useSession} from '../utilities/SessionContext';
+import {useIsAppActive} from '../utilities/useIsAppActive';
 import {LockScreen} from './LockScreen';
 import {useIdleLock} from './useIdleLock';
 
@@ -10,6 +11,7 @@ const UNLOCKED_ORIGINS = ['signedIn', 'joined', 'practiceCreated'];
 function StaffIdleLock({children}) {
   const {origin} = useSession();
   const {status, recordActivity, unlock} = useIdleLock({startsUnlocked: UNLOCKED_ORIGINS.includes(origin)});
+  const isAppActive = useIsAppActive();
   const isLocked = status === 'locked';
 
   function observeTouch() {
@@ -32,6 +34,12 @@ function StaffIdleLock({children}) {
       >
         {children}
       </View>
+      {/* Otherwise the records would show for a frame on a return to the foreground, before the lock renders. */}
+      {!isAppActive && (
+        <View style={StyleSheet.absoluteFill}>
+          <LaunchScreen />
+        </View>
+      )}
       {isLocked && (
         <View aria-modal role="dialog" aria-label="Fovea is locked" style={StyleSheet.absoluteFill}>
           <OverlayProvider>
