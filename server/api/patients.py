@@ -1,0 +1,145 @@
+from uuid import UUID
+
+from django.db.models import QuerySet
+from django.urls import path
+from drf_spectacular.utils import extend_schema
+from rest_framework import serializers
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from api.common.fields import DateOfBirthField, EmailField, LineField, PhoneField
+from api.common.pagination import Page, PageQuerySerializer, build_page_serializer, get_page
+from api.common.permissions import is_member, is_staff
+from api.common.serializers import BaseSerializer, ClientIdSerializer
+from api.common.views import ApiView
+from core.database import get_or_raise_not_found
+from members.access import get_accessible_patients
+from members.models import Member
+from patients.audit import AuditAction, AuditSubject, record_audit_entry
+from patients.models import Patient
+from patients.search import filter_by_date_of_birth, find_search_words, parse_search_query
+from patients.services import add_patient, update_patient
+
+
+class PatientSummarySerializer(BaseSerializer):
+    id = serializers.UUIDField()
+    full_name = serializers.CharField()
+    date_of_birth = serializers.DateField()
+    email = serializers.CharField()
+    phone = serializers.CharField()
+    archived = serializers.BooleanField()
+
+
+PatientPageSerializer = build_page_serializer(PatientSummarySerializer)
+
+
+class PatientSerializer(PatientSummarySerializer):
+    created_at = serializers.DateTimeField()
+    has_account = serializers.SerializerMethodField()
+
+    def get_has_account(self, patient: Patient) -> bool:
+        return hasattr(patient, "member")
+
+
+class PatientQuerySerializer(PageQuerySerializer):
+    q = serializers.CharField(required=False, allow_blank=True, max_length=200)
+    archived = serializers.BooleanField(default=False)
+
+
+class PatientValuesSerializer(BaseSerializer):
+    full_name = LineField(max_length=150)
+    date_of_birth = DateOfBirthField()
+    email = EmailField(required=False, allow_blank=True)
+    phone = PhoneField(required=False, allow_blank=True)
+
+
+class NewPatientSerializer(ClientIdSerializer, PatientValuesSerializer):
+    allow_duplicate = serializers.BooleanField(default=False)
+
+
+class PatientChangesSerializer(PatientValuesSerializer):
+    archived = serializers.BooleanField(required=False)
+
+
+def get_patients_with_accounts(member: Member) -> QuerySet[Patient]:
+    return get_accessible_patients(member).select_related("member")
+
+
+def search_patients(member: Member, *, q: str = "", archived: bool, cursor: str | None = None) -> Page[Patient]:
+    query = parse_search_query(q)
+    if query.prefixes and query.dates_of_birth is None:
+        search_words = find_search_words(practice_id=member.practice_id, archived=archived, prefixes=query.prefixes)
+        page = get_page(search_words.select_related("patient"), order_by="sort_key", cursor=cursor)
+        return Page([search_word.patient for search_word in page.results], page.next)
+    patients = get_accessible_patients(member).filter(archived=archived)
+    if query.dates_of_birth is not None:
+        patients = filter_by_date_of_birth(patients, query)
+    return get_page(patients, order_by="normalized_name", cursor=cursor)
+
+
+class PatientListView(ApiView):
+    access = {"GET": is_staff, "POST": is_staff}
+
+    @extend_schema(
+        operation_id="listPatients",
+        tags=["patients"],
+        parameters=[PatientQuerySerializer],
+        responses=PatientPageSerializer,
+    )
+    def get(self, request: Request) -> Response:
+        """`q` holds the starts of words of the name, a date of birth, or both."""
+        page = search_patients(self.member, **self.validate_query(PatientQuerySerializer))
+        return Response(PatientPageSerializer(page).data)
+
+    @extend_schema(
+        operation_id="createPatient",
+        tags=["patients"],
+        request=NewPatientSerializer,
+        responses={201: PatientSerializer},
+    )
+    def post(self, request: Request) -> Response:
+        """The name and date of birth of an existing record give 409 `duplicate_patient`, unless `allowDuplicate`."""
+        values = self.validate_body(NewPatientSerializer)
+        allow_duplicate = values.pop("allow_duplicate")
+        patient = self.create_once(
+            values,
+            create=lambda: add_patient(
+                actor=self.member, practice=self.member.practice, values=values, allow_duplicate=allow_duplicate
+            ),
+            existing=get_patients_with_accounts(self.member),
+        )
+        return Response(PatientSerializer(patient).data, status=201)
+
+
+class PatientView(ApiView):
+    access = {"GET": is_member, "PATCH": is_member}
+
+    @extend_schema(operation_id="getPatient", tags=["patients"], responses=PatientSerializer)
+    def get(self, request: Request, patient_id: UUID) -> Response:
+        patient = get_or_raise_not_found(get_patients_with_accounts(self.member), id=patient_id)
+        record_audit_entry(
+            actor=self.member, patient_id=patient.id, action=AuditAction.READ, subject=AuditSubject.DETAILS
+        )
+        return Response(PatientSerializer(patient).data)
+
+    @extend_schema(
+        operation_id="updatePatient",
+        tags=["patients", "appointments"],
+        request=PatientChangesSerializer,
+        responses=PatientSerializer,
+    )
+    def patch(self, request: Request, patient_id: UUID) -> Response:
+        """A patient can change only `email` and `phone`."""
+        patient = update_patient(
+            actor=self.member,
+            patients=get_patients_with_accounts(self.member),
+            patient_id=patient_id,
+            changes=self.validate_body(PatientChangesSerializer),
+        )
+        return Response(PatientSerializer(patient).data)
+
+
+urlpatterns = [
+    path("patients", PatientListView.as_view()),
+    path("patients/<uuid:patient_id>", PatientView.as_view()),
+]

@@ -1,0 +1,4 @@
+from clinical.models.exams import Exam, ExamVersion
+from clinical.models.history import HistoryEntry, HistoryKind
+
+__all__ = ["Exam", "ExamVersion", "HistoryEntry", "HistoryKind"]
