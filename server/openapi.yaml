@@ -441,6 +441,118 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
+  /patients:
+    get:
+      operationId: listPatients
+      description: '`q` holds the starts of words of the name, a date of birth, or
+        both.'
+      parameters:
+      - in: query
+        name: archived
+        schema:
+          type: boolean
+          default: false
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 1000
+      - in: query
+        name: q
+        schema:
+          type: string
+          maxLength: 200
+      tags:
+      - patients
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PatientSummaryPage'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createPatient
+      description: The name and date of birth of an existing record give 409 `duplicate_patient`,
+        unless `allowDuplicate`.
+      tags:
+      - patients
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewPatientRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Patient'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /patients/{patientId}:
+    get:
+      operationId: getPatient
+      description: A route that needs a session. `access` holds the role check of
+        each HTTP method; an unlisted one is refused.
+      parameters:
+      - in: path
+        name: patientId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - patients
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Patient'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: updatePatient
+      description: A patient can change only `email` and `phone`.
+      parameters:
+      - in: path
+        name: patientId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - patients
+      - appointments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedPatientChangesRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Patient'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
   /practice:
     get:
       operationId: getPractice
@@ -956,6 +1068,37 @@ components:
       - code
       - email
       - password
+    NewPatientRequest:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Chosen by the client, so that a retry has no second effect.
+        fullName:
+          type: string
+          minLength: 1
+          maxLength: 150
+        dateOfBirth:
+          type: string
+          format: date
+        email:
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+        phone:
+          type: string
+        allowDuplicate:
+          type: boolean
+          default: false
+      required:
+      - dateOfBirth
+      - fullName
     NewPracticeRequest:
       type: object
       description: Describes one request or response shape. Serializers validate and
@@ -1135,6 +1278,29 @@ components:
         isMe:
           type: boolean
           description: Links the calling admin to this profile, or unlinks.
+    PatchedPatientChangesRequest:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        fullName:
+          type: string
+          minLength: 1
+          maxLength: 150
+        dateOfBirth:
+          type: string
+          format: date
+        email:
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+        phone:
+          type: string
+        archived:
+          type: boolean
     PatchedPracticeValuesRequest:
       type: object
       description: Describes one request or response shape. Serializers validate and
@@ -1186,6 +1352,81 @@ components:
           description: A multiple of 5.
         active:
           type: boolean
+    Patient:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        id:
+          type: string
+          format: uuid
+        fullName:
+          type: string
+        dateOfBirth:
+          type: string
+          format: date
+        email:
+          type: string
+        phone:
+          type: string
+        archived:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+        hasAccount:
+          type: boolean
+          readOnly: true
+      required:
+      - archived
+      - createdAt
+      - dateOfBirth
+      - email
+      - fullName
+      - hasAccount
+      - id
+      - phone
+    PatientSummary:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        id:
+          type: string
+          format: uuid
+        fullName:
+          type: string
+        dateOfBirth:
+          type: string
+          format: date
+        email:
+          type: string
+        phone:
+          type: string
+        archived:
+          type: boolean
+      required:
+      - archived
+      - dateOfBirth
+      - email
+      - fullName
+      - id
+      - phone
+    PatientSummaryPage:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/PatientSummary'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     Photo:
       type: object
       description: Describes one request or response shape. Serializers validate and

@@ -1,4 +1,4 @@
-from api import auth, health, invites, me, optometrists, photos, practice, services, setup, staff
+from api import auth, health, invites, me, optometrists, patients, photos, practice, services, setup, staff
 from api.common import errors
 
 urlpatterns = [
@@ -8,6 +8,7 @@ urlpatterns = [
     *me.urlpatterns,
     *optometrists.urlpatterns,
     *photos.urlpatterns,
+    *patients.urlpatterns,
     *practice.urlpatterns,
     *services.urlpatterns,
     *setup.urlpatterns,

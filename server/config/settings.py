@@ -43,6 +43,7 @@ INSTALLED_APPS = [
     "patients",
     "members",
     "scheduling",
+    "clinical",
 ]
 
 MIDDLEWARE = [
