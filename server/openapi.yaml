@@ -281,6 +281,206 @@ paths:
           description: No response body
         4XX:
           $ref: '#/components/responses/Error'
+  /messages:
+    get:
+      operationId: listMessages
+      description: A patient's inbox, or for an admin the practice's sent messages.
+        Newest first.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 1000
+      - in: query
+        name: patientId
+        schema:
+          type: string
+          format: uuid
+        description: Whose inbox; by default the caller's own.
+      tags:
+      - messages
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MessagePage'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: sendMessage
+      description: A route that needs a session. `access` holds the role check of
+        each HTTP method; an unlisted one is refused.
+      tags:
+      - messages
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewMessageRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Message'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /messages/{messageId}:
+    get:
+      operationId: getMessage
+      description: A route that needs a session. `access` holds the role check of
+        each HTTP method; an unlisted one is refused.
+      parameters:
+      - in: path
+        name: messageId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: patientId
+        schema:
+          type: string
+          format: uuid
+        description: Whose inbox; by default the caller's own.
+      tags:
+      - messages
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Message'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /messages/{messageId}/read:
+    post:
+      operationId: markMessageRead
+      description: A route that needs a session. `access` holds the role check of
+        each HTTP method; an unlisted one is refused.
+      parameters:
+      - in: path
+        name: messageId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: patientId
+        schema:
+          type: string
+          format: uuid
+        description: Whose inbox; by default the caller's own.
+      tags:
+      - messages
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+  /messages/audience:
+    get:
+      operationId: getAudience
+      description: A route that needs a session. `access` holds the role check of
+        each HTTP method; an unlisted one is refused.
+      parameters:
+      - in: query
+        name: patientId
+        schema:
+          type: string
+          format: uuid
+        description: Without it, the audience of a broadcast.
+      tags:
+      - patients
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Audience'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /messages/email-quota:
+    get:
+      operationId: getEmailQuota
+      description: A route that needs a session. `access` holds the role check of
+        each HTTP method; an unlisted one is refused.
+      tags:
+      - messages
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EmailQuota'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /messages/unread-count:
+    get:
+      operationId: getUnreadCount
+      description: A route that needs a session. `access` holds the role check of
+        each HTTP method; an unlisted one is refused.
+      parameters:
+      - in: query
+        name: patientId
+        schema:
+          type: string
+          format: uuid
+        description: Whose inbox; by default the caller's own.
+      tags:
+      - messages
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnreadCount'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /notifications:
+    get:
+      operationId: getNotificationState
+      description: The pushes sent since this session began, and a local reminder
+        for each upcoming appointment.
+      tags:
+      - notifications
+      - appointments
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationState'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
   /optometrists:
     get:
       operationId: listOptometrists
@@ -823,6 +1023,52 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
+  /unsubscribe/{token}:
+    get:
+      operationId: getUnsubscribePage
+      description: A route that needs no session.
+      parameters:
+      - in: path
+        name: token
+        schema:
+          type: string
+        required: true
+      tags:
+      - unsubscribe
+      responses:
+        '200':
+          content:
+            text/html:
+              schema:
+                type: string
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: unsubscribe
+      description: Also the one-click target of RFC 8058. The body is ignored.
+      parameters:
+      - in: query
+        name: subscribe
+        schema:
+          type: boolean
+          default: false
+      - in: path
+        name: token
+        schema:
+          type: string
+        required: true
+      tags:
+      - unsubscribe
+      responses:
+        '200':
+          content:
+            text/html:
+              schema:
+                type: string
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
 components:
   schemas:
     Account:
@@ -839,6 +1085,19 @@ components:
       required:
       - email
       - id
+    Audience:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        recipientCount:
+          type: integer
+        accountCount:
+          type: integer
+          description: The recipients who can read the message in the app.
+      required:
+      - accountCount
+      - recipientCount
     CodeRequest:
       type: object
       description: Describes one request or response shape. Serializers validate and
@@ -851,6 +1110,22 @@ components:
           maxLength: 254
       required:
       - email
+    EmailQuota:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        dailyLimit:
+          type: integer
+        remainingCount:
+          type: integer
+        waitingCount:
+          type: integer
+          description: Queued emails that do not fit into today's quota.
+      required:
+      - dailyLimit
+      - remainingCount
+      - waitingCount
     Health:
       type: object
       description: Describes one request or response shape. Serializers validate and
@@ -916,6 +1191,29 @@ components:
       required:
       - next
       - results
+    LocalReminder:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        id:
+          type: string
+          description: Also the id of the server's push for this reminder.
+        appointmentId:
+          type: string
+          format: uuid
+        patientId:
+          type: string
+          format: uuid
+        fireAt:
+          type: string
+          format: date-time
+          description: May be in the past.
+      required:
+      - appointmentId
+      - fireAt
+      - id
+      - patientId
     Me:
       type: object
       description: Describes one request or response shape. Serializers validate and
@@ -976,6 +1274,85 @@ components:
       - patientId
       - pushEnabled
       - role
+    Message:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          type: string
+          description: '`message` if an admin wrote it; otherwise the kind of automatic
+            notice.'
+        recipientPatientId:
+          type: string
+          format: uuid
+          nullable: true
+          description: 'Null: everyone.'
+        appointmentId:
+          type: string
+          format: uuid
+          nullable: true
+        subject:
+          type: string
+        body:
+          type: string
+        sentAt:
+          type: string
+          format: date-time
+        readAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: Only in a patient's inbox.
+        delivery:
+          allOf:
+          - $ref: '#/components/schemas/MessageDelivery'
+          description: Only for admins.
+      required:
+      - appointmentId
+      - body
+      - id
+      - kind
+      - recipientPatientId
+      - sentAt
+      - subject
+    MessageDelivery:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        recipientName:
+          type: string
+          nullable: true
+        senderName:
+          type: string
+        recipientCount:
+          type: integer
+        readCount:
+          type: integer
+      required:
+      - readCount
+      - recipientCount
+      - recipientName
+      - senderName
+    MessagePage:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Message'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     NewInviteRequest:
       type: object
       description: Describes one request or response shape. Serializers validate and
@@ -1003,6 +1380,32 @@ components:
           description: An existing patient record or optometrist profile.
       required:
       - role
+    NewMessageRequest:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Chosen by the client, so that a retry has no second effect.
+        recipientPatientId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null sends a broadcast.
+        subject:
+          type: string
+          minLength: 1
+          maxLength: 80
+        body:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      required:
+      - body
+      - recipientPatientId
+      - subject
     NewOptometristRequest:
       type: object
       description: Describes one request or response shape. Serializers validate and
@@ -1155,6 +1558,22 @@ components:
       required:
       - durationMin
       - name
+    NotificationState:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        pushes:
+          type: array
+          items:
+            $ref: '#/components/schemas/Push'
+        reminders:
+          type: array
+          items:
+            $ref: '#/components/schemas/LocalReminder'
+      required:
+      - pushes
+      - reminders
     Optometrist:
       type: object
       description: Describes one request or response shape. Serializers validate and
@@ -1469,6 +1888,27 @@ components:
       - phone
       - reminderLeadHours
       - timeZone
+    Push:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        id:
+          type: string
+        title:
+          type: string
+        body:
+          type: string
+        target:
+          type: object
+          additionalProperties:
+            type: string
+          description: What a tap opens.
+      required:
+      - body
+      - id
+      - target
+      - title
     RedemptionRequest:
       type: object
       description: Describes one request or response shape. Serializers validate and
@@ -1637,6 +2077,16 @@ components:
           x-spec-enum-id: cfd56bde971fcd14
       required:
       - role
+    UnreadCount:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        unreadCount:
+          type: integer
+          maximum: 100
+      required:
+      - unreadCount
     UploadRequest:
       type: object
       description: Describes one request or response shape. Serializers validate and

@@ -1,4 +1,19 @@
-from api import auth, health, invites, me, optometrists, patients, photos, practice, services, setup, staff
+from api import (
+    auth,
+    health,
+    invites,
+    me,
+    messages,
+    notifications,
+    optometrists,
+    patients,
+    photos,
+    practice,
+    services,
+    setup,
+    staff,
+    unsubscribe,
+)
 from api.common import errors
 
 urlpatterns = [
@@ -6,6 +21,8 @@ urlpatterns = [
     *health.urlpatterns,
     *invites.urlpatterns,
     *me.urlpatterns,
+    *messages.urlpatterns,
+    *notifications.urlpatterns,
     *optometrists.urlpatterns,
     *photos.urlpatterns,
     *patients.urlpatterns,
@@ -13,6 +30,7 @@ urlpatterns = [
     *services.urlpatterns,
     *setup.urlpatterns,
     *staff.urlpatterns,
+    *unsubscribe.urlpatterns,
 ]
 
 handler400 = errors.handle_bad_request

@@ -5,6 +5,7 @@ from pathlib import Path
 
 import django_stubs_ext
 import environ
+from celery.schedules import crontab
 
 # Makes Django's and DRF's generic classes subscriptable at run time, as type annotations require.
 django_stubs_ext.monkeypatch()
@@ -42,6 +43,7 @@ INSTALLED_APPS = [
     "practices",
     "patients",
     "members",
+    "messaging",
     "scheduling",
     "clinical",
 ]
@@ -144,7 +146,10 @@ CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_TASK_PUBLISH_RETRY = False
 CELERY_BEAT_SCHEDULE = {
-    "send-outbox": {"task": "core.tasks.send_outbox", "schedule": timedelta(seconds=30), "options": {"expires": 30}},
+    "sweep-outbox": {"task": "core.tasks.sweep_outbox", "schedule": timedelta(seconds=15), "options": {"expires": 15}},
+    "send-reminders": {"task": "scheduling.tasks.send_reminders", "schedule": crontab(minute="*/15")},
+    "purge-outbox": {"task": "core.tasks.purge_outbox", "schedule": crontab(minute="5")},
+    "purge-pushes": {"task": "messaging.tasks.purge_pushes", "schedule": crontab(minute="10")},
 }
 
 # Files: on local disk, or in the S3-compatible bucket S3_BUCKET, for which boto3 reads the standard AWS_* variables
@@ -171,4 +176,17 @@ EMAIL_USE_SSL = _email_settings.get("EMAIL_USE_SSL", False)
 EMAIL_TIMEOUT = 10
 DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL", default=f"no-reply@{ALLOWED_HOSTS[0]}")
 
-OUTBOX_SENDERS = {"email": "core.emails.send_email"}
+DAILY_EMAIL_QUOTA = env.int("DAILY_EMAIL_QUOTA", default=2000)
+PUSH_SENDER = env.str("PUSH_SENDER", default="messaging.pushes.StoredPushSender")
+
+OUTBOX_SENDERS = {
+    "broadcast": "messaging.broadcasts.BroadcastSender",
+    "push": "messaging.pushes.PushChannelSender",
+    "email": "core.emails.EmailSender",
+}
+OUTBOX_HANDLERS = {
+    "default": "core.delivery.EntryHandler",
+    "notification": "messaging.notifications.NotificationHandler",
+    "appointment_notice": "scheduling.notices.AppointmentNoticeHandler",
+    "reminder": "scheduling.reminders.ReminderHandler",
+}

@@ -1,84 +1,137 @@
-"""The outbox: every email and push is stored with the change that causes it, and sent until it succeeds."""
+"""The outbox: every email and push is stored with the change that causes it, and sent until it succeeds.
+
+A channel has one sender at a time across all workers. Its entries therefore cannot overtake each other, and a mail
+server that hangs occupies one worker slot at most. Writers only insert, so they never wait for a delivery.
+"""
 
 import logging
-from collections.abc import Mapping
-from datetime import datetime, timedelta
+import math
+import time
+from collections.abc import Sequence
+from contextlib import closing
+from datetime import timedelta
+from functools import partial
 
 from celery import current_app
 from django.conf import settings
-from django.db import transaction
+from django.db import connection, transaction
+from django.db.models import QuerySet
 from django.utils import timezone
 from django.utils.module_loading import import_string
 
 from core.background import run_after_commit
+from core.delivery import ChannelSender, ChannelUnavailableError, EntryHandler, PermanentDeliveryError
 from core.models import OutboxEntry
 
 logger = logging.getLogger(__name__)
 
 MAX_ATTEMPT_COUNT = 100
-FIRST_RETRY_DELAY = timedelta(seconds=15)
+RETRY_DELAY_STEP = timedelta(seconds=15)
 MAX_RETRY_DELAY = timedelta(minutes=15)
 
 
-def enqueue_entry(
-    *, channel: str, payload: Mapping[str, object], deduplication_key: str, topic: str, expires_at: datetime
-) -> None:
-    """Store an entry unless `deduplication_key` was already used on `channel`."""
-    entry = OutboxEntry(
-        channel=channel, payload=payload, deduplication_key=deduplication_key, topic=topic, expires_at=expires_at
-    )
-    OutboxEntry.objects.bulk_create([entry], ignore_conflicts=True)
-    run_after_commit(lambda: current_app.send_task("core.tasks.send_outbox"))
+def enqueue_entries(entries: Sequence[OutboxEntry]) -> None:
+    """Store `entries` in one query, except those whose `deduplication_key` was already used on their channel."""
+    OutboxEntry.objects.bulk_create(entries, ignore_conflicts=True)
+    for channel in {entry.channel for entry in entries}:
+        run_after_commit(partial(queue_channel_task, channel))
+
+
+def queue_channel_task(channel: str) -> None:
+    current_app.send_task("core.tasks.send_channel", args=[channel])
+
+
+def get_pending_entries(channel: str) -> QuerySet[OutboxEntry]:
+    return OutboxEntry.objects.filter(channel=channel, status=OutboxEntry.Status.PENDING)
+
+
+def get_due_entries(channel: str) -> QuerySet[OutboxEntry]:
+    return get_pending_entries(channel).filter(next_attempt_at__lte=timezone.now())
 
 
 def send_due_entries() -> None:
-    while _send_next_entry():
-        pass
+    for channel in settings.OUTBOX_SENDERS:
+        send_channel_entries(channel)
 
 
-@transaction.atomic
-def _send_next_entry() -> bool:
-    """Process one due entry under its row lock. Return False when none is left."""
-    entry = (
-        OutboxEntry.objects.select_for_update(skip_locked=True)
-        .filter(status=OutboxEntry.Status.PENDING, next_attempt_at__lte=timezone.now())
-        .order_by("next_attempt_at")
-        .first()
-    )
-    if entry is None:
+def send_channel_entries(channel: str, *, max_seconds: float = math.inf) -> bool:
+    """Send the due entries of `channel`. Return True if the caller should start another run for those that remain."""
+    deadline = time.monotonic() + max_seconds
+    sender: ChannelSender = import_string(settings.OUTBOX_SENDERS[channel])()
+    with closing(sender):
+        while time.monotonic() < deadline:
+            with transaction.atomic():
+                if not _try_lock_channel(channel):
+                    return False
+                entry = _lock_next_entry(channel)
+                if entry is None:
+                    break
+                if not _process_entry(entry, sender):
+                    return False
+    # Also finds an entry whose own task gave up because this run held the channel's lock.
+    return get_due_entries(channel).exists()
+
+
+def purge_expired_entries() -> None:
+    OutboxEntry.objects.filter(expires_at__lt=timezone.now()).delete()
+
+
+def _try_lock_channel(channel: str) -> bool:
+    with connection.cursor() as cursor:
+        cursor.execute("SELECT pg_try_advisory_xact_lock(hashtext(%s))", [f"outbox:{channel}"])
+        return bool(cursor.fetchone()[0])
+
+
+def _lock_next_entry(channel: str) -> OutboxEntry | None:
+    entries = get_due_entries(channel).select_for_update(skip_locked=True)
+    return entries.order_by("priority", "next_attempt_at", "id").first()
+
+
+def _process_entry(entry: OutboxEntry, sender: ChannelSender) -> bool:
+    """Deliver, drop or reschedule `entry`. Return False if the channel is unavailable."""
+    try:
+        with transaction.atomic():
+            _deliver_entry(entry, sender)
+    except ChannelUnavailableError as error:
+        _log_failure(entry, error.__cause__ or error)
         return False
-    if entry.expires_at <= timezone.now():
-        _finish_entry(entry, OutboxEntry.Status.EXPIRED)
-    elif OutboxEntry.objects.filter(topic=entry.topic, channel=entry.channel, id__gt=entry.id).exists():
-        _finish_entry(entry, OutboxEntry.Status.SUPERSEDED)
-    else:
-        _attempt_delivery(entry)
+    except Exception as error:
+        _log_failure(entry, error.__cause__ or error)
+        _record_failure(entry, is_permanent=isinstance(error, PermanentDeliveryError))
     return True
 
 
-def _attempt_delivery(entry: OutboxEntry) -> None:
-    entry.attempt_count += 1
-    send = import_string(settings.OUTBOX_SENDERS[entry.channel])
-    try:
-        send(entry.payload)
-    except Exception as error:
-        # The error's text can quote the recipient's address, so only its type is logged.
-        logger.warning("Outbox entry_id=%s failed with %s", entry.id, type(error).__name__)
-        _schedule_retry(entry)
-    else:
+def _deliver_entry(entry: OutboxEntry, sender: ChannelSender) -> None:
+    handler: EntryHandler = import_string(settings.OUTBOX_HANDLERS[entry.handler])(entry)
+    if entry.expires_at <= timezone.now():
+        _finish_entry(entry, OutboxEntry.Status.EXPIRED)
+    elif _has_successor(entry) or not handler.is_current():
+        _finish_entry(entry, OutboxEntry.Status.SUPERSEDED)
+    elif not handler.postpone_if_needed():
+        sender.send(entry)
+        handler.record_success()
         _finish_entry(entry, OutboxEntry.Status.SENT)
 
 
-def _schedule_retry(entry: OutboxEntry) -> None:
-    if entry.attempt_count >= MAX_ATTEMPT_COUNT:
+def _has_successor(entry: OutboxEntry) -> bool:
+    if not entry.topic:
+        return False
+    return OutboxEntry.objects.filter(topic=entry.topic, channel=entry.channel, id__gt=entry.id).exists()
+
+
+def _log_failure(entry: OutboxEntry, error: BaseException) -> None:
+    # The error's text can quote the recipient's address, so only its type is logged.
+    logger.warning("Outbox entry_id=%s channel=%s failed with %s", entry.id, entry.channel, type(error).__name__)
+
+
+def _record_failure(entry: OutboxEntry, *, is_permanent: bool) -> None:
+    entry.attempt_count += 1
+    entry.next_attempt_at = timezone.now() + min(RETRY_DELAY_STEP * entry.attempt_count, MAX_RETRY_DELAY)
+    entry.save(update_fields=["attempt_count", "next_attempt_at"])
+    if is_permanent or entry.attempt_count >= MAX_ATTEMPT_COUNT:
         _finish_entry(entry, OutboxEntry.Status.FAILED)
-        return
-    entry.next_attempt_at = timezone.now() + min(FIRST_RETRY_DELAY * entry.attempt_count, MAX_RETRY_DELAY)
-    entry.save()
 
 
 def _finish_entry(entry: OutboxEntry, status: OutboxEntry.Status) -> None:
-    entry.status = status
-    # The row stays for deduplication; its address and content are no longer needed.
-    entry.payload = {}
-    entry.save()
+    # The row stays for deduplication until it expires; its address and content are no longer needed.
+    OutboxEntry.objects.filter(id=entry.id).update(status=status, payload={}, context={})

@@ -1,18 +1,18 @@
-<!doctype html>
-<html lang="en">
-  <head>
-    <meta charset="utf-8">
-    <meta name="viewport" content="width=device-width, initial-scale=1">
-    <title>{{ email.subject }}</title>
-  </head>
-  <body style="margin:0;padding:24px 16px;background:#F4F7F7;color:#10282A;font:17px/1.5 Verdana,sans-serif">
-    <div style="max-width:520px;margin:0 auto;padding:28px;background:#FFFFFF;border:1px solid #DFE7E7;border-radius:20px">
-      <p style="margin:0;color:#08676A;font-weight:bold">{{ email.sender_name }}</p>
-      <h1 style="margin:8px 0 20px;font-size:24px;line-height:1.3">{{ email.subject }}</h1>
-      {% if email.highlight %}
-      <p style="padding:16px;background:#DDF4F3;border-radius:12px;color:#08676A;font-size:22px;font-weight:bold">{{ email.highlight }}</p>
-      {% endif %}
-      {% for paragraph in email.paragraphs %}<p>{{ paragraph|linebreaksbr }}</p>{% endfor %}
-    </div>
-  </body>
-</html>
+{% extends "core/card.html" %}
+{% block title %}{{ email.subject }}{% endblock %}
+{% block sender %}{{ email.sender_name }}{% endblock %}
+{% block heading %}{{ email.subject }}{% endblock %}
+{% block content %}
+  {% if email.highlight %}
+  <p style="padding:16px;background:#DDF4F3;border-radius:12px;color:#08676A;font-size:22px;font-weight:bold">{{ email.highlight }}</p>
+  {% endif %}
+  {% for paragraph in email.paragraphs %}<p style="margin:16px 0 0">{{ paragraph|linebreaksbr }}</p>{% endfor %}
+{% endblock %}
+{% block footer %}
+  <div style="max-width:520px;margin:0 auto;padding:16px 24px;color:#4C6163;font-size:15px">
+    {% for line in email.footer_lines %}{{ line|linebreaksbr }}<br>{% endfor %}
+    {% if email.unsubscribe_url %}
+    <p><a href="{{ email.unsubscribe_url }}" style="color:#08676A">Unsubscribe</a> from news and check-up notices.</p>
+    {% endif %}
+  </div>
+{% endblock %}

@@ -1,0 +1,52 @@
+from dataclasses import dataclass
+from uuid import UUID
+
+from django.db.models import Count, Exists, OuterRef, Q, QuerySet, Subquery
+
+from members.access import get_accessible_patient
+from members.models import Member
+from messaging.broadcasts import get_contactable_patients
+from messaging.models import Message, MessageKind, MessageRead
+from patients.models import Patient
+
+# The badge shows "99+" for more.
+MAX_UNREAD_COUNT = 100
+
+
+@dataclass(frozen=True)
+class Audience:
+    recipient_count: int
+    account_count: int
+
+
+def get_inbox(patient: Patient) -> QuerySet[Message]:
+    """Return the patient's messages, each with its `read_at`."""
+    return _get_received_messages(patient).annotate(read_at=Subquery(_get_read_marks(patient).values("read_at")))
+
+
+def count_unread_messages(patient: Patient) -> int:
+    unread_messages = _get_received_messages(patient).filter(~Exists(_get_read_marks(patient)))
+    return unread_messages.values("id")[:MAX_UNREAD_COUNT].count()
+
+
+def get_sent_messages(member: Member) -> QuerySet[Message]:
+    return Message.objects.filter(practice_id=member.practice_id, kind=MessageKind.MESSAGE).select_related("patient")
+
+
+def get_audience(member: Member, patient_id: UUID | None) -> Audience:
+    """Count who would get a message to `patient_id`, or a broadcast if it is None."""
+    patients = get_contactable_patients(member.practice_id)
+    if patient_id:
+        patients = patients.filter(id=get_accessible_patient(member, patient_id).id)
+    return Audience(**patients.aggregate(recipient_count=Count("id"), account_count=Count("member")))
+
+
+def _get_received_messages(patient: Patient) -> QuerySet[Message]:
+    condition = Q(patient=patient)
+    if not patient.archived:
+        condition |= Q(patient__isnull=True, practice_id=patient.practice_id, sent_at__gte=patient.created_at)
+    return Message.objects.filter(condition)
+
+
+def _get_read_marks(patient: Patient) -> QuerySet[MessageRead]:
+    return MessageRead.objects.filter(message=OuterRef("id"), patient=patient)

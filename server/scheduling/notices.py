@@ -1,0 +1,120 @@
+"""What a patient is told when an appointment is booked, moved or cancelled. No text names the service."""
+
+from uuid import UUID
+
+from django.db.models import QuerySet
+from django.utils import timezone
+
+from core.calendar_events import CalendarEvent
+from members.models import Member
+from messaging.models import Message, MessageKind
+from messaging.notifications import (
+    EmailContent,
+    Notification,
+    NotificationHandler,
+    PushContent,
+    build_message_id,
+    notify_patients,
+)
+from scheduling.models import Appointment, AppointmentStatus
+
+SUBJECTS = {
+    MessageKind.BOOKED: "Appointment booked",
+    MessageKind.MOVED: "Appointment changed",
+    MessageKind.CANCELLED: "Appointment cancelled",
+}
+OUTCOMES = {
+    MessageKind.BOOKED: "is booked for {time}",
+    MessageKind.MOVED: "is now on {time}",
+    MessageKind.CANCELLED: "on {time} is cancelled",
+}
+
+
+def get_notice_key(appointment: Appointment) -> str:
+    return f"notice:{appointment.id}:{appointment.revision}"
+
+
+def get_notice_id(appointment: Appointment) -> UUID:
+    """Return the id of the inbox message about the appointment's latest change."""
+    return build_message_id(get_notice_key(appointment))
+
+
+def format_start(appointment: Appointment) -> str:
+    """Return the start in the practice time zone, as in "Friday 17 December, 09:00", with the year if it differs."""
+    start_at = appointment.start_at.astimezone(appointment.practice.zone)
+    year = "" if start_at.year == appointment.practice.get_local_date().year else f" {start_at.year}"
+    return f"{start_at:%A} {start_at.day} {start_at:%B}{year}, {start_at:%H:%M}"
+
+
+def describe_appointment(appointment: Appointment) -> str:
+    """Names the patient, since a family may share an address or a phone."""
+    return f"{appointment.patient.full_name}’s appointment with {appointment.optometrist.display_name}"
+
+
+def build_contact_hint(appointment: Appointment, purpose: str) -> str:
+    phone = appointment.practice.phone
+    return f"To {purpose}, open the Fovea app or {f'call us on {phone}' if phone else 'contact us'}."
+
+
+def send_notice(appointment: Appointment, kind: MessageKind, *, actor: Member) -> None:
+    """Store the notice of `appointment.revision`. Load its practice, patient and optometrist first to save queries."""
+    # A walk-in, or the correction of a past visit, is no news to the patient.
+    if appointment.start_at <= timezone.now():
+        return
+    start_text = format_start(appointment)
+    outcome = OUTCOMES[kind].format(time=start_text)
+    summary = f"{describe_appointment(appointment)} {outcome}."
+    message = Message(
+        id=get_notice_id(appointment),
+        practice_id=appointment.practice_id,
+        patient_id=appointment.patient_id,
+        kind=kind,
+        sender=actor if actor.is_staff else None,
+        subject=SUBJECTS[kind],
+        body=summary,
+        appointment_id=appointment.id,
+    )
+    purpose = "book another time" if kind == MessageKind.CANCELLED else "change or cancel it"
+    notification = Notification(
+        practice=appointment.practice,
+        patient_id=appointment.patient_id,
+        key=get_notice_key(appointment),
+        expires_at=appointment.start_at,
+        message=message,
+        push=PushContent(
+            title=message.subject,
+            body=f"{appointment.practice.name} · {start_text}",
+            target={"messageId": str(message.id), "appointmentId": str(appointment.id)},
+        ),
+        email=EmailContent(
+            subject=message.subject,
+            highlight="" if kind == MessageKind.CANCELLED else start_text,
+            paragraphs=[summary, build_contact_hint(appointment, purpose)],
+            calendar_event=_build_calendar_event(appointment),
+        ),
+        handler="appointment_notice",
+        context={"appointment_id": str(appointment.id), "revision": appointment.revision},
+    )
+    notify_patients([notification])
+
+
+class AppointmentNoticeHandler(NotificationHandler):
+    """Drops a notice once the appointment has a later revision, so "booked" never follows "cancelled"."""
+
+    def get_unchanged_appointment(self) -> QuerySet[Appointment]:
+        return Appointment.objects.filter(id=self.context["appointment_id"], revision=self.context["revision"])
+
+    def is_current(self) -> bool:
+        return super().is_current() and self.get_unchanged_appointment().exists()
+
+
+def _build_calendar_event(appointment: Appointment) -> CalendarEvent:
+    return CalendarEvent(
+        uid=f"{appointment.id}@fovea",
+        sequence=appointment.revision,
+        summary=f"Appointment at {appointment.practice.name}",
+        location=appointment.practice.address,
+        start_at=appointment.start_at.isoformat(),
+        end_at=appointment.end_at.isoformat(),
+        is_cancelled=appointment.status == AppointmentStatus.CANCELLED,
+    )
