@@ -11,6 +11,7 @@ class Migration(migrations.Migration):
     initial = True
 
     dependencies = [
+        ("core", "0001_extensions"),
         ("practices", "0001_initial"),
     ]
 
