@@ -1,0 +1,24 @@
+"""What accompanies every change to an appointment, in that change's transaction."""
+
+from enum import StrEnum
+
+from core.events import get_patient_group, get_practice_group, get_staff_group, publish_change
+from members.models import Member
+from scheduling.models import Appointment
+
+
+class Change(StrEnum):
+    BOOKED = "booked"
+    # To another time, another optometrist or both.
+    MOVED = "moved"
+    CANCELLED = "cancelled"
+    CHECKED_IN = "checked_in"
+    COMPLETED = "completed"
+    NO_SHOW = "no_show"
+
+
+def record_change(*, actor: Member, appointment: Appointment, change: Change) -> None:
+    readers = [get_staff_group(appointment.practice_id), get_patient_group(appointment.patient_id)]
+    publish_change(readers, ["appointments"])
+    if change != Change.CHECKED_IN:
+        publish_change([get_practice_group(appointment.practice_id)], ["slots"])
