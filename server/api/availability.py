@@ -41,7 +41,10 @@ class WeeklyHoursView(ApiView):
     access = {"PUT": is_staff}
 
     @extend_schema(
-        operation_id="replaceWeeklyHours", tags=["slots"], request=WeeklyHoursSerializer, responses=WeeklyHoursSerializer
+        operation_id="replaceWeeklyHours",
+        tags=["slots"],
+        request=WeeklyHoursSerializer,
+        responses=WeeklyHoursSerializer,
     )
     def put(self, request: Request, optometrist_id: UUID) -> Response:
         values = self.validate_body(WeeklyHoursSerializer)

@@ -79,7 +79,9 @@ def _choose_least_busy(visit: Visit, optometrist_ids: list[UUID], start_at: date
     if len(optometrist_ids) == 1:
         return optometrist_ids[0]
     appointments = filter_by_date(
-        Appointment.objects.filter(optometrist_id__in=optometrist_ids), start_at.astimezone(visit.zone).date(), visit.zone
+        Appointment.objects.filter(optometrist_id__in=optometrist_ids),
+        start_at.astimezone(visit.zone).date(),
+        visit.zone,
     ).exclude(status=AppointmentStatus.CANCELLED)
     if visit.appointment:
         appointments = appointments.exclude(id=visit.appointment.id)
