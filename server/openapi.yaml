@@ -3,6 +3,138 @@ info:
   title: Fovea API
   version: 1.0.0
 paths:
+  /appointments:
+    get:
+      operationId: listAppointments
+      description: Earliest first for a `date` or the upcoming `period`, otherwise
+        latest first.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 1000
+      - in: query
+        name: date
+        schema:
+          type: string
+          format: date
+        description: Returns that whole date, in the practice time zone, in one page.
+      - in: query
+        name: patientId
+        schema:
+          type: string
+          format: uuid
+        description: For a patient, their own by default.
+      - in: query
+        name: period
+        schema:
+          enum:
+          - upcoming
+          - past
+          type: string
+          x-spec-enum-id: c7c05d5a0e6c24a9
+          minLength: 1
+        description: |-
+          Upcoming is booked or checked in, and not yet over.
+
+          * `upcoming` - upcoming
+          * `past` - past
+      tags:
+      - appointments
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AppointmentPage'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createAppointment
+      description: 'Refusals are 409: `slot_taken`, `patient_overlap`, `booking_limit`,
+        `patient_archived`, `outside_hours`.'
+      tags:
+      - appointments
+      - slots
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewAppointmentRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Appointment'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /appointments/{appointmentId}:
+    get:
+      operationId: getAppointment
+      description: A route that needs a session. `access` holds the role check of
+        each HTTP method; an unlisted one is refused.
+      parameters:
+      - in: path
+        name: appointmentId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - appointments
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Appointment'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: updateAppointment
+      description: |-
+        Sets `status`, or moves the appointment and keeps whichever of `startAt` and `optometristId` is omitted.
+
+        Refusals are 409: those of a booking, `cutoff_passed` and `invalid_status`.
+      parameters:
+      - in: path
+        name: appointmentId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - appointments
+      - slots
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedAppointmentChangeRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Appointment'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
   /auth/code:
     post:
       operationId: requestCode
@@ -559,6 +691,37 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
+  /optometrists/{optometristId}/hours:
+    put:
+      operationId: replaceWeeklyHours
+      description: A route that needs a session. `access` holds the role check of
+        each HTTP method; an unlisted one is refused.
+      parameters:
+      - in: path
+        name: optometristId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - slots
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/WeeklyHoursRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WeeklyHours'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
   /optometrists/{optometristId}/photo:
     put:
       operationId: setOptometristPhoto
@@ -925,6 +1088,142 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
+  /slots:
+    get:
+      operationId: listSlots
+      description: The open slots of one date in the practice time zone.
+      parameters:
+      - in: query
+        name: date
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: excludeAppointmentId
+        schema:
+          type: string
+          format: uuid
+        description: The appointment being moved. It blocks no slot and keeps its
+          service and length.
+      - in: query
+        name: optometristId
+        schema:
+          type: string
+          format: uuid
+        description: Omit it for any optometrist.
+      - in: query
+        name: serviceId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - slots
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SlotList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /slots/days:
+    get:
+      operationId: listSlotDays
+      description: The dates that have an open slot.
+      parameters:
+      - in: query
+        name: excludeAppointmentId
+        schema:
+          type: string
+          format: uuid
+        description: The appointment being moved. It blocks no slot and keeps its
+          service and length.
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: optometristId
+        schema:
+          type: string
+          format: uuid
+        description: Omit it for any optometrist.
+      - in: query
+        name: serviceId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
+        description: Inclusive.
+        required: true
+      tags:
+      - slots
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SlotDays'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /slots/next:
+    get:
+      operationId: listNextOpenings
+      description: Each optometrist's first open slot within 90 days.
+      parameters:
+      - in: query
+        name: excludeAppointmentId
+        schema:
+          type: string
+          format: uuid
+        description: The appointment being moved. It blocks no slot and keeps its
+          service and length.
+      - in: query
+        name: fromDate
+        schema:
+          type: string
+          format: date
+        description: Today by default.
+      - in: query
+        name: optometristId
+        schema:
+          type: string
+          format: uuid
+        description: Omit it for any optometrist.
+      - in: query
+        name: serviceId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - slots
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NextOpenings'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
   /staff:
     get:
       operationId: listStaff
@@ -1085,6 +1384,116 @@ components:
       required:
       - email
       - id
+    Appointment:
+      type: object
+      description: Describes the result of `format_appointments`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        patientId:
+          type: string
+          format: uuid
+        patientName:
+          type: string
+        optometristId:
+          type: string
+          format: uuid
+        optometristName:
+          type: string
+        serviceId:
+          type: string
+          format: uuid
+        serviceName:
+          type: string
+        startAt:
+          type: string
+          format: date-time
+        endAt:
+          type: string
+          format: date-time
+        status:
+          enum:
+          - booked
+          - checked_in
+          - completed
+          - cancelled
+          - no_show
+          type: string
+          description: |-
+            * `booked` - booked
+            * `checked_in` - checked_in
+            * `completed` - completed
+            * `cancelled` - cancelled
+            * `no_show` - no_show
+          x-spec-enum-id: 76e45ba57169b425
+        reason:
+          type: string
+        reminderSentAt:
+          type: string
+          format: date-time
+          nullable: true
+        revision:
+          type: integer
+          description: Incremented by each move, reassignment and cancellation.
+        updatedAt:
+          type: string
+          format: date-time
+        canCancel:
+          type: boolean
+        canReschedule:
+          type: boolean
+        nextStatuses:
+          type: array
+          items:
+            enum:
+            - booked
+            - checked_in
+            - completed
+            - cancelled
+            - no_show
+            type: string
+            description: |-
+              * `booked` - booked
+              * `checked_in` - checked_in
+              * `completed` - completed
+              * `cancelled` - cancelled
+              * `no_show` - no_show
+            x-spec-enum-id: 76e45ba57169b425
+          description: The statuses that the caller may set now.
+      required:
+      - canCancel
+      - canReschedule
+      - endAt
+      - id
+      - nextStatuses
+      - optometristId
+      - optometristName
+      - patientId
+      - patientName
+      - reason
+      - reminderSentAt
+      - revision
+      - serviceId
+      - serviceName
+      - startAt
+      - status
+      - updatedAt
+    AppointmentPage:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Appointment'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     Audience:
       type: object
       description: Describes one request or response shape. Serializers validate and
@@ -1138,6 +1547,48 @@ components:
       required:
       - database
       - redis
+    HoursRange:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        weekday:
+          type: integer
+          maximum: 6
+          minimum: 0
+          description: 0 is Monday.
+        start:
+          type: string
+          pattern: ^(([01][0-9]|2[0-3]):[0-5][0-9]|24:00)$
+        end:
+          type: string
+          pattern: ^(([01][0-9]|2[0-3]):[0-5][0-9]|24:00)$
+      required:
+      - end
+      - start
+      - weekday
+    HoursRangeRequest:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        weekday:
+          type: integer
+          maximum: 6
+          minimum: 0
+          description: 0 is Monday.
+        start:
+          type: string
+          minLength: 1
+          pattern: ^(([01][0-9]|2[0-3]):[0-5][0-9]|24:00)$
+        end:
+          type: string
+          minLength: 1
+          pattern: ^(([01][0-9]|2[0-3]):[0-5][0-9]|24:00)$
+      required:
+      - end
+      - start
+      - weekday
     Invite:
       type: object
       description: Describes one request or response shape. Serializers validate and
@@ -1353,6 +1804,39 @@ components:
       required:
       - next
       - results
+    NewAppointmentRequest:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Chosen by the client, so that a retry has no second effect.
+        startAt:
+          type: string
+          format: date-time
+        optometristId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null means any optometrist.
+        allowOutsideHours:
+          type: boolean
+          description: Has an effect only for staff.
+        serviceId:
+          type: string
+          format: uuid
+        patientId:
+          type: string
+          format: uuid
+          description: For a patient, their own by default.
+        reason:
+          type: string
+          maxLength: 500
+      required:
+      - serviceId
+      - startAt
     NewInviteRequest:
       type: object
       description: Describes one request or response shape. Serializers validate and
@@ -1558,6 +2042,24 @@ components:
       required:
       - durationMin
       - name
+    NextOpenings:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        openings:
+          type: array
+          items:
+            $ref: '#/components/schemas/Opening'
+          description: Earliest first. An optometrist without an opening is left out.
+        bookingOpensOn:
+          type: string
+          format: date
+          nullable: true
+          description: Set when `fromDate` cannot be booked yet.
+      required:
+      - bookingOpensOn
+      - openings
     NotificationState:
       type: object
       description: Describes one request or response shape. Serializers validate and
@@ -1574,6 +2076,20 @@ components:
       required:
       - pushes
       - reminders
+    Opening:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        optometristId:
+          type: string
+          format: uuid
+        startAt:
+          type: string
+          format: date-time
+      required:
+      - optometristId
+      - startAt
     Optometrist:
       type: object
       description: Describes one request or response shape. Serializers validate and
@@ -1660,6 +2176,37 @@ components:
           maxLength: 128
       required:
       - password
+    PatchedAppointmentChangeRequest:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        startAt:
+          type: string
+          format: date-time
+        optometristId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null means any optometrist.
+        allowOutsideHours:
+          type: boolean
+          description: Has an effect only for staff.
+        status:
+          enum:
+          - booked
+          - checked_in
+          - completed
+          - cancelled
+          - no_show
+          type: string
+          description: |-
+            * `booked` - booked
+            * `checked_in` - checked_in
+            * `completed` - completed
+            * `cancelled` - cancelled
+            * `no_show` - no_show
+          x-spec-enum-id: 76e45ba57169b425
     PatchedOptometristValuesRequest:
       type: object
       description: Describes one request or response shape. Serializers validate and
@@ -2011,6 +2558,55 @@ components:
       required:
       - email
       - password
+    Slot:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        startAt:
+          type: string
+          format: date-time
+        endAt:
+          type: string
+          format: date-time
+      required:
+      - endAt
+      - startAt
+    SlotDays:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        dates:
+          type: array
+          items:
+            type: string
+            format: date
+        lastBookableDate:
+          type: string
+          format: date
+          nullable: true
+          description: Null for staff, who have no limit.
+      required:
+      - dates
+      - lastBookableDate
+    SlotList:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        slots:
+          type: array
+          items:
+            $ref: '#/components/schemas/Slot'
+        cutoffBoundary:
+          type: string
+          format: date-time
+          description: A patient cannot cancel or move a visit that starts at or before
+            this instant.
+      required:
+      - cutoffBoundary
+      - slots
     StaffMember:
       type: object
       description: Describes one request or response shape. Serializers validate and
@@ -2097,6 +2693,30 @@ components:
           format: binary
       required:
       - file
+    WeeklyHours:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        weeklyHours:
+          type: array
+          items:
+            $ref: '#/components/schemas/HoursRange'
+          maxItems: 70
+      required:
+      - weeklyHours
+    WeeklyHoursRequest:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        weeklyHours:
+          type: array
+          items:
+            $ref: '#/components/schemas/HoursRangeRequest'
+          maxItems: 70
+      required:
+      - weeklyHours
     Error:
       type: object
       properties:

@@ -1,5 +1,7 @@
 from api import (
+    appointments,
     auth,
+    availability,
     health,
     invites,
     me,
@@ -11,13 +13,16 @@ from api import (
     practice,
     services,
     setup,
+    slots,
     staff,
     unsubscribe,
 )
 from api.common import errors
 
 urlpatterns = [
+    *appointments.urlpatterns,
     *auth.urlpatterns,
+    *availability.urlpatterns,
     *health.urlpatterns,
     *invites.urlpatterns,
     *me.urlpatterns,
@@ -29,6 +34,7 @@ urlpatterns = [
     *practice.urlpatterns,
     *services.urlpatterns,
     *setup.urlpatterns,
+    *slots.urlpatterns,
     *staff.urlpatterns,
     *unsubscribe.urlpatterns,
 ]
