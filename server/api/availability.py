@@ -1,4 +1,4 @@
-from typing import Any
+from datetime import datetime
 from uuid import UUID
 
 from django.urls import path
@@ -7,34 +7,68 @@ from rest_framework import serializers
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from api.common.fields import BoundedIntegerField
-from api.common.permissions import is_staff
-from api.common.serializers import BaseSerializer
+from api.availability_format import (
+    AvailabilityEffectsSerializer,
+    AvailabilitySerializer,
+    CountedAppointmentPageSerializer,
+    HoursRangeSerializer,
+    SavedTimeOffSerializer,
+    format_time_off,
+    load_affected_page,
+    load_availability,
+    load_counted_page,
+    load_effects,
+    load_time_off_effects,
+    parse_clock_time,
+)
+from api.common.fields import InstantField, LineField
+from api.common.pagination import PageQuerySerializer
+from api.common.permissions import is_admin, is_staff
+from api.common.serializers import BaseSerializer, ClientIdSerializer
 from api.common.views import ApiView
-from scheduling.availability import HoursRange, replace_weekly_hours
+from scheduling.availability import (
+    HoursRange,
+    create_time_off,
+    delete_time_off,
+    get_managed_optometrist,
+    replace_weekly_hours,
+    update_time_off,
+)
+from scheduling.selectors import filter_upcoming
 
-CLOCK_TIME_PATTERN = r"^(([01][0-9]|2[0-3]):[0-5][0-9]|24:00)$"
-CLOCK_TIME_ERRORS = {"invalid": "Enter a time from 00:00 to 24:00."}
 MAX_RANGE_COUNT = 70
+WRITE_TAGS = ["availability", "slots"]
 
 
-class HoursRangeSerializer(BaseSerializer):
-    weekday = BoundedIntegerField((0, 6), help_text="0 is Monday.")
-    start = serializers.RegexField(CLOCK_TIME_PATTERN, error_messages=CLOCK_TIME_ERRORS)
-    end = serializers.RegexField(CLOCK_TIME_PATTERN, error_messages=CLOCK_TIME_ERRORS)
-
-    def validate(self, values: dict[str, Any]) -> dict[str, Any]:
-        if values["end"] <= values["start"]:
-            raise serializers.ValidationError({"end": "The end must be after the start."})
-        return values
+def check_whole_minute(instant: datetime) -> None:
+    if instant.second or instant.microsecond:
+        raise serializers.ValidationError("Choose a time on a whole minute.")
 
 
 class WeeklyHoursSerializer(BaseSerializer):
     weekly_hours = serializers.ListField(child=HoursRangeSerializer(), max_length=MAX_RANGE_COUNT)
 
 
-def parse_minute(clock_time: str) -> int:
-    return int(clock_time[:2]) * 60 + int(clock_time[3:])
+class TimeOffValuesSerializer(BaseSerializer):
+    start_at = InstantField(validators=[check_whole_minute])
+    end_at = InstantField(validators=[check_whole_minute], help_text="Exclusive: a whole day ends at the next midnight.")
+    note = LineField(max_length=200, required=False, allow_blank=True, help_text="Never shown to patients.")
+
+
+class NewTimeOffSerializer(ClientIdSerializer, TimeOffValuesSerializer):
+    pass
+
+
+class AvailabilityView(ApiView):
+    access = {"GET": is_staff}
+
+    @extend_schema(
+        operation_id="getAvailability",
+        tags=["availability", "appointments", "optometrists"],
+        responses=AvailabilitySerializer,
+    )
+    def get(self, request: Request, optometrist_id: UUID) -> Response:
+        return Response(load_availability(self.member, get_managed_optometrist(self.member, optometrist_id)))
 
 
 class WeeklyHoursView(ApiView):
@@ -42,18 +76,98 @@ class WeeklyHoursView(ApiView):
 
     @extend_schema(
         operation_id="replaceWeeklyHours",
-        tags=["slots"],
+        tags=WRITE_TAGS,
         request=WeeklyHoursSerializer,
-        responses=WeeklyHoursSerializer,
+        responses=AvailabilityEffectsSerializer,
     )
     def put(self, request: Request, optometrist_id: UUID) -> Response:
-        values = self.validate_body(WeeklyHoursSerializer)
+        """Moves and cancels no appointment."""
+        optometrist = get_managed_optometrist(self.member, optometrist_id)
         ranges = [
-            HoursRange(hours["weekday"], parse_minute(hours["start"]), parse_minute(hours["end"]))
-            for hours in values["weekly_hours"]
+            HoursRange(hours["weekday"], parse_clock_time(hours["start"]), parse_clock_time(hours["end"]))
+            for hours in self.validate_body(WeeklyHoursSerializer)["weekly_hours"]
         ]
-        replace_weekly_hours(actor=self.member, optometrist_id=optometrist_id, ranges=ranges)
-        return Response(values)
+        replace_weekly_hours(optometrist=optometrist, ranges=ranges)
+        return Response(load_effects(self.member, optometrist, self.member.practice.get_local_date()))
 
 
-urlpatterns = [path("optometrists/<uuid:optometrist_id>/hours", WeeklyHoursView.as_view())]
+class TimeOffListView(ApiView):
+    access = {"POST": is_staff}
+
+    @extend_schema(
+        operation_id="createTimeOff",
+        tags=WRITE_TAGS,
+        request=NewTimeOffSerializer,
+        responses={201: SavedTimeOffSerializer},
+    )
+    def post(self, request: Request, optometrist_id: UUID) -> Response:
+        """Moves and cancels no appointment. An overlap with other time off is 409 `time_off_overlap`."""
+        optometrist = get_managed_optometrist(self.member, optometrist_id)
+        values = self.validate_body(NewTimeOffSerializer)
+        time_off = self.create_once(
+            values,
+            create=lambda: create_time_off(optometrist=optometrist, values=values),
+            existing=optometrist.time_off.all(),
+        )
+        return Response({**format_time_off(time_off), **load_time_off_effects(self.member, time_off)}, status=201)
+
+
+class TimeOffView(ApiView):
+    access = {"PATCH": is_staff, "DELETE": is_staff}
+
+    @extend_schema(
+        operation_id="updateTimeOff", tags=WRITE_TAGS, request=TimeOffValuesSerializer, responses=SavedTimeOffSerializer
+    )
+    def patch(self, request: Request, optometrist_id: UUID, time_off_id: UUID) -> Response:
+        optometrist = get_managed_optometrist(self.member, optometrist_id)
+        changes = self.validate_body(TimeOffValuesSerializer)
+        time_off = update_time_off(optometrist=optometrist, time_off_id=time_off_id, changes=changes)
+        return Response({**format_time_off(time_off), **load_time_off_effects(self.member, time_off)})
+
+    @extend_schema(operation_id="deleteTimeOff", tags=WRITE_TAGS, responses={200: AvailabilityEffectsSerializer})
+    def delete(self, request: Request, optometrist_id: UUID, time_off_id: UUID) -> Response:
+        optometrist = get_managed_optometrist(self.member, optometrist_id)
+        time_off = delete_time_off(optometrist=optometrist, time_off_id=time_off_id)
+        return Response(load_time_off_effects(self.member, time_off))
+
+
+class AffectedAppointmentListView(ApiView):
+    access = {"GET": is_staff}
+
+    @extend_schema(
+        operation_id="listAffectedAppointments",
+        tags=["availability", "appointments"],
+        parameters=[PageQuerySerializer],
+        responses=CountedAppointmentPageSerializer,
+    )
+    def get(self, request: Request, optometrist_id: UUID) -> Response:
+        """The booked future visits that fall in time off or outside the weekly hours, earliest first."""
+        optometrist = get_managed_optometrist(self.member, optometrist_id)
+        cursor = self.validate_query(PageQuerySerializer).get("cursor")
+        return Response(load_affected_page(self.member, optometrist, cursor))
+
+
+class UpcomingAppointmentListView(ApiView):
+    access = {"GET": is_admin}
+
+    @extend_schema(
+        operation_id="listUpcomingAppointments",
+        tags=["appointments"],
+        parameters=[PageQuerySerializer],
+        responses=CountedAppointmentPageSerializer,
+    )
+    def get(self, request: Request, optometrist_id: UUID) -> Response:
+        """The visits that keep the optometrist from being deactivated, earliest first."""
+        optometrist = get_managed_optometrist(self.member, optometrist_id)
+        cursor = self.validate_query(PageQuerySerializer).get("cursor")
+        return Response(load_counted_page(self.member, filter_upcoming(optometrist.appointments.all()), cursor))
+
+
+urlpatterns = [
+    path("optometrists/<uuid:optometrist_id>/availability", AvailabilityView.as_view()),
+    path("optometrists/<uuid:optometrist_id>/hours", WeeklyHoursView.as_view()),
+    path("optometrists/<uuid:optometrist_id>/time-off", TimeOffListView.as_view()),
+    path("optometrists/<uuid:optometrist_id>/time-off/<uuid:time_off_id>", TimeOffView.as_view()),
+    path("optometrists/<uuid:optometrist_id>/affected-appointments", AffectedAppointmentListView.as_view()),
+    path("optometrists/<uuid:optometrist_id>/upcoming-appointments", UpcomingAppointmentListView.as_view()),
+]

@@ -1,0 +1,81 @@
+"""What an optometrist's current availability means for open slots and for visits that are already booked."""
+
+from bisect import bisect_right
+from collections import defaultdict
+from dataclasses import dataclass
+from datetime import UTC, date, datetime, timedelta
+from typing import NamedTuple
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from django.utils import timezone
+
+from members.models import Member
+from practices.models import Optometrist, Service
+from scheduling.calendars import load_calendars
+from scheduling.intervals import Interval
+from scheduling.models import AppointmentStatus, TimeOff
+from scheduling.slots import Visit, get_offered_starts, iterate_open_starts
+from scheduling.wall_clock import get_day_bounds
+
+PREVIEW_DAY_COUNT = 7
+
+
+class AffectedVisit(NamedTuple):
+    id: UUID
+    start_at: datetime
+    end_at: datetime
+
+    def overlaps(self, time_off: TimeOff) -> bool:
+        return self.start_at < time_off.end_at and time_off.start_at < self.end_at
+
+
+class PreviewDay(NamedTuple):
+    date: date
+    starts: list[datetime]
+
+
+@dataclass(frozen=True)
+class SlotPreview:
+    service: Service
+    days: list[PreviewDay]
+
+
+def find_affected_visits(optometrist: Optometrist, zone: ZoneInfo) -> list[AffectedVisit]:
+    """Return the booked future visits that are not wholly inside working time, earliest first."""
+    appointments = optometrist.appointments.filter(status=AppointmentStatus.BOOKED, start_at__gt=timezone.now())
+    visits = [AffectedVisit(*row) for row in appointments.order_by("start_at").values_list(*AffectedVisit._fields)]
+    if not visits:
+        return []
+    intervals = [(int(visit.start_at.timestamp()), int(visit.end_at.timestamp())) for visit in visits]
+    [calendar] = load_calendars([optometrist.id], (intervals[0][0], intervals[-1][1]), zone)
+    return [
+        visit
+        for visit, interval in zip(visits, intervals, strict=True)
+        if not _contains_interval(calendar.working, interval)
+    ]
+
+
+def get_slot_preview(actor: Member, optometrist: Optometrist, first_date: date) -> SlotPreview | None:
+    """Return a week of open slots for the optometrist's shortest service, or None if they cannot be booked."""
+    services = Service.objects.filter(id__in=optometrist.service_ids, active=True)
+    service = services.order_by("duration_min", "name").first()
+    if service is None or not optometrist.active:
+        return None
+    visit = Visit(actor, service)
+    first_date = max(first_date, actor.practice.get_local_date())
+    dates = [first_date + timedelta(days=index) for index in range(PREVIEW_DAY_COUNT)]
+    starts = get_offered_starts(
+        actor, get_day_bounds(dates[0], visit.zone)[0], get_day_bounds(dates[-1], visit.zone)[1]
+    )
+    starts_by_date = defaultdict(list)
+    for calendar in visit.load_calendars([optometrist.id], starts):
+        for start in iterate_open_starts(calendar, starts, visit.duration):
+            start_at = datetime.fromtimestamp(start, UTC)
+            starts_by_date[start_at.astimezone(visit.zone).date()].append(start_at)
+    return SlotPreview(service, [PreviewDay(day, starts_by_date[day]) for day in dates])
+
+
+def _contains_interval(intervals: list[Interval], interval: Interval) -> bool:
+    index = bisect_right(intervals, interval[0], key=lambda candidate: candidate[0])
+    return index > 0 and interval[1] <= intervals[index - 1][1]
