@@ -135,6 +135,31 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
+  /appointments/{appointmentId}/candidates:
+    get:
+      operationId: listReassignmentCandidates
+      description: The other optometrists who offer the appointment's service, and
+        whether each is free at its time.
+      parameters:
+      - in: path
+        name: appointmentId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - slots
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CandidateList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
   /auth/code:
     post:
       operationId: requestCode
@@ -691,9 +716,41 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
-  /optometrists/{optometristId}/hours:
-    put:
-      operationId: replaceWeeklyHours
+  /optometrists/{optometristId}/affected-appointments:
+    get:
+      operationId: listAffectedAppointments
+      description: The booked future visits that fall in time off or outside the weekly
+        hours, earliest first.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 1000
+      - in: path
+        name: optometristId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - availability
+      - appointments
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CountedAppointmentPage'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /optometrists/{optometristId}/availability:
+    get:
+      operationId: getAvailability
       description: A route that needs a session. `access` holds the role check of
         each HTTP method; an unlisted one is refused.
       parameters:
@@ -704,6 +761,33 @@ paths:
           format: uuid
         required: true
       tags:
+      - availability
+      - appointments
+      - optometrists
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Availability'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /optometrists/{optometristId}/hours:
+    put:
+      operationId: replaceWeeklyHours
+      description: Moves and cancels no appointment.
+      parameters:
+      - in: path
+        name: optometristId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - availability
       - slots
       requestBody:
         content:
@@ -718,7 +802,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/WeeklyHours'
+                $ref: '#/components/schemas/AvailabilityEffects'
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
@@ -801,6 +885,137 @@ paths:
               schema:
                 type: string
                 format: binary
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /optometrists/{optometristId}/time-off:
+    post:
+      operationId: createTimeOff
+      description: Moves and cancels no appointment. An overlap with other time off
+        is 409 `time_off_overlap`.
+      parameters:
+      - in: path
+        name: optometristId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - availability
+      - slots
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewTimeOffRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SavedTimeOff'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /optometrists/{optometristId}/time-off/{timeOffId}:
+    patch:
+      operationId: updateTimeOff
+      description: A route that needs a session. `access` holds the role check of
+        each HTTP method; an unlisted one is refused.
+      parameters:
+      - in: path
+        name: optometristId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: timeOffId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - availability
+      - slots
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedTimeOffValuesRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SavedTimeOff'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: deleteTimeOff
+      description: A route that needs a session. `access` holds the role check of
+        each HTTP method; an unlisted one is refused.
+      parameters:
+      - in: path
+        name: optometristId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: timeOffId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - availability
+      - slots
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AvailabilityEffects'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /optometrists/{optometristId}/upcoming-appointments:
+    get:
+      operationId: listUpcomingAppointments
+      description: The visits that keep the optometrist from being deactivated, earliest
+        first.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 1000
+      - in: path
+        name: optometristId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - appointments
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CountedAppointmentPage'
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
@@ -1014,6 +1229,58 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Practice'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /schedule:
+    get:
+      operationId: getSchedule
+      description: 'Working time and time off on one date: every optometrist''s for
+        an admin, their own for an optometrist.'
+      parameters:
+      - in: query
+        name: date
+        schema:
+          type: string
+          format: date
+        required: true
+      tags:
+      - availability
+      - optometrists
+      - practice
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Schedule'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /schedule/week:
+    get:
+      operationId: getScheduleWeek
+      description: The dates, among the seven from `startDate`, on which the caller's
+        schedule has a visit.
+      parameters:
+      - in: query
+        name: startDate
+        schema:
+          type: string
+          format: date
+        required: true
+      tags:
+      - appointments
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ScheduleWeek'
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
@@ -1507,6 +1774,87 @@ components:
       required:
       - accountCount
       - recipientCount
+    Availability:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        optometristName:
+          type: string
+        weeklyHours:
+          type: array
+          items:
+            $ref: '#/components/schemas/HoursRange'
+        timeOff:
+          type: array
+          items:
+            $ref: '#/components/schemas/UpcomingTimeOff'
+          description: The periods that have not ended, earliest first.
+        outsideHoursCount:
+          type: integer
+          description: The affected visits that overlap no time off.
+      required:
+      - optometristName
+      - outsideHoursCount
+      - timeOff
+      - weeklyHours
+    AvailabilityEffects:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        openSlots:
+          allOf:
+          - $ref: '#/components/schemas/SlotPreview'
+          nullable: true
+          description: Null if the optometrist cannot be booked.
+        affectedAppointments:
+          allOf:
+          - $ref: '#/components/schemas/CountedAppointmentPage'
+          description: The first page of `listAffectedAppointments`.
+      required:
+      - affectedAppointments
+      - openSlots
+    Candidate:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        optometristId:
+          type: string
+          format: uuid
+        optometristName:
+          type: string
+        state:
+          enum:
+          - free
+          - outside_hours
+          - busy
+          type: string
+          description: |-
+            * `free` - free
+            * `outside_hours` - outside_hours
+            * `busy` - busy
+          x-spec-enum-id: f330a8cdfde07811
+      required:
+      - optometristId
+      - optometristName
+      - state
+    CandidateList:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Candidate'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     CodeRequest:
       type: object
       description: Describes one request or response shape. Serializers validate and
@@ -1519,6 +1867,25 @@ components:
           maxLength: 254
       required:
       - email
+    CountedAppointmentPage:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Appointment'
+        next:
+          type: string
+          nullable: true
+        count:
+          type: integer
+          description: Across all pages.
+      required:
+      - count
+      - next
+      - results
     EmailQuota:
       type: object
       description: Describes one request or response shape. Serializers validate and
@@ -2042,6 +2409,29 @@ components:
       required:
       - durationMin
       - name
+    NewTimeOffRequest:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Chosen by the client, so that a retry has no second effect.
+        startAt:
+          type: string
+          format: date-time
+        endAt:
+          type: string
+          format: date-time
+          description: 'Exclusive: a whole day ends at the next midnight.'
+        note:
+          type: string
+          description: Never shown to patients.
+          maxLength: 200
+      required:
+      - endAt
+      - startAt
     NextOpenings:
       type: object
       description: Describes one request or response shape. Serializers validate and
@@ -2318,6 +2708,22 @@ components:
           description: A multiple of 5.
         active:
           type: boolean
+    PatchedTimeOffValuesRequest:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        startAt:
+          type: string
+          format: date-time
+        endAt:
+          type: string
+          format: date-time
+          description: 'Exclusive: a whole day ends at the next midnight.'
+        note:
+          type: string
+          description: Never shown to patients.
+          maxLength: 200
     Patient:
       type: object
       description: Describes one request or response shape. Serializers validate and
@@ -2435,6 +2841,22 @@ components:
       - phone
       - reminderLeadHours
       - timeZone
+    PreviewDay:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        date:
+          type: string
+          format: date
+        starts:
+          type: array
+          items:
+            type: string
+            format: date-time
+      required:
+      - date
+      - starts
     Push:
       type: object
       description: Describes one request or response shape. Serializers validate and
@@ -2474,6 +2896,89 @@ components:
           nullable: true
       required:
       - code
+    SavedTimeOff:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        id:
+          type: string
+          format: uuid
+        startAt:
+          type: string
+          format: date-time
+        endAt:
+          type: string
+          format: date-time
+        note:
+          type: string
+        openSlots:
+          allOf:
+          - $ref: '#/components/schemas/SlotPreview'
+          nullable: true
+          description: Null if the optometrist cannot be booked.
+        affectedAppointments:
+          allOf:
+          - $ref: '#/components/schemas/CountedAppointmentPage'
+          description: The first page of `listAffectedAppointments`.
+      required:
+      - affectedAppointments
+      - endAt
+      - id
+      - note
+      - openSlots
+      - startAt
+    Schedule:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        columns:
+          type: array
+          items:
+            $ref: '#/components/schemas/ScheduleColumn'
+      required:
+      - columns
+    ScheduleColumn:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        optometristId:
+          type: string
+          format: uuid
+        optometristName:
+          type: string
+        active:
+          type: boolean
+        working:
+          type: array
+          items:
+            $ref: '#/components/schemas/WorkingPeriod'
+          description: The weekly hours minus time off, within the date.
+        timeOff:
+          type: array
+          items:
+            $ref: '#/components/schemas/TimeOff'
+          description: May extend beyond the date.
+      required:
+      - active
+      - optometristId
+      - optometristName
+      - timeOff
+      - working
+    ScheduleWeek:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        dates:
+          type: array
+          items:
+            type: string
+            format: date
+      required:
+      - dates
     Service:
       type: object
       description: Describes one request or response shape. Serializers validate and
@@ -2607,6 +3112,25 @@ components:
       required:
       - cutoffBoundary
       - slots
+    SlotPreview:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        serviceName:
+          type: string
+          description: The optometrist's shortest active service.
+        durationMin:
+          type: integer
+        days:
+          type: array
+          items:
+            $ref: '#/components/schemas/PreviewDay'
+          description: Seven dates, from today or from the start of the time off.
+      required:
+      - days
+      - durationMin
+      - serviceName
     StaffMember:
       type: object
       description: Describes one request or response shape. Serializers validate and
@@ -2673,6 +3197,27 @@ components:
           x-spec-enum-id: cfd56bde971fcd14
       required:
       - role
+    TimeOff:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        id:
+          type: string
+          format: uuid
+        startAt:
+          type: string
+          format: date-time
+        endAt:
+          type: string
+          format: date-time
+        note:
+          type: string
+      required:
+      - endAt
+      - id
+      - note
+      - startAt
     UnreadCount:
       type: object
       description: Describes one request or response shape. Serializers validate and
@@ -2683,6 +3228,31 @@ components:
           maximum: 100
       required:
       - unreadCount
+    UpcomingTimeOff:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        id:
+          type: string
+          format: uuid
+        startAt:
+          type: string
+          format: date-time
+        endAt:
+          type: string
+          format: date-time
+        note:
+          type: string
+        affectedCount:
+          type: integer
+          description: The booked visits that overlap it.
+      required:
+      - affectedCount
+      - endAt
+      - id
+      - note
+      - startAt
     UploadRequest:
       type: object
       description: Describes one request or response shape. Serializers validate and
@@ -2693,18 +3263,6 @@ components:
           format: binary
       required:
       - file
-    WeeklyHours:
-      type: object
-      description: Describes one request or response shape. Serializers validate and
-        format; they never query or save.
-      properties:
-        weeklyHours:
-          type: array
-          items:
-            $ref: '#/components/schemas/HoursRange'
-          maxItems: 70
-      required:
-      - weeklyHours
     WeeklyHoursRequest:
       type: object
       description: Describes one request or response shape. Serializers validate and
@@ -2717,6 +3275,20 @@ components:
           maxItems: 70
       required:
       - weeklyHours
+    WorkingPeriod:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        startAt:
+          type: string
+          format: date-time
+        endAt:
+          type: string
+          format: date-time
+      required:
+      - endAt
+      - startAt
     Error:
       type: object
       properties:

@@ -51,7 +51,9 @@ class WeeklyHoursSerializer(BaseSerializer):
 
 class TimeOffValuesSerializer(BaseSerializer):
     start_at = InstantField(validators=[check_whole_minute])
-    end_at = InstantField(validators=[check_whole_minute], help_text="Exclusive: a whole day ends at the next midnight.")
+    end_at = InstantField(
+        validators=[check_whole_minute], help_text="Exclusive: a whole day ends at the next midnight."
+    )
     note = LineField(max_length=200, required=False, allow_blank=True, help_text="Never shown to patients.")
 
 

@@ -20,6 +20,7 @@ from members.models import Member
 from members.staff import set_own_profile
 from practices.models import YEARS_EXPERIENCE_RANGE, Optometrist
 from practices.services import MAX_SERVICE_COUNT, create_optometrist, update_optometrist
+from scheduling.deactivation import deactivate_optometrist
 
 WRITE_TAGS = ["optometrists", "slots", "staff", "invites", "me"]
 
@@ -107,6 +108,8 @@ class OptometristView(ApiView):
         optometrist = get_or_raise_not_found(get_accessible_optometrists(self.member), id=optometrist_id)
         changes = self.validate_body(OptometristValuesSerializer)
         with transaction.atomic():
+            if changes.get("active") is False:
+                deactivate_optometrist(optometrist=optometrist)
             if "is_me" in changes:
                 set_own_profile(actor=self.member, optometrist=optometrist, is_me=changes.pop("is_me"))
             update_optometrist(optometrist=optometrist, changes=changes)

@@ -60,7 +60,7 @@ def get_dates_with_visits(member: Member, first_date: date, last_date: date) -> 
         start_at__gte=get_day_bounds(first_date, zone)[0], start_at__lt=get_day_bounds(last_date, zone)[1]
     )
     if not member.is_admin:
-        appointments = appointments.filter(optometrist_id=member.optometrist_id)
+        appointments = appointments.filter(optometrist=member.optometrist)
     visits = appointments.exclude(status=AppointmentStatus.CANCELLED).annotate(day=TruncDate("start_at", tzinfo=zone))
     return list(visits.order_by("day").values_list("day", flat=True).distinct())
 

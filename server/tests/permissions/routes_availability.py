@@ -12,7 +12,10 @@ def arrange_optometrist(scenario):
 
 
 def arrange_hours(scenario):
-    return {**arrange_optometrist(scenario), "body": {"weeklyHours": [{"weekday": 0, "start": "09:00", "end": "12:00"}]}}
+    return {
+        **arrange_optometrist(scenario),
+        "body": {"weeklyHours": [{"weekday": 0, "start": "09:00", "end": "12:00"}]},
+    }
 
 
 def arrange_new_time_off(scenario):
