@@ -1,12 +1,15 @@
 """What history entries, exams, plans and prescriptions have in common."""
 
+from datetime import date
 from typing import TypeVar
+from uuid import UUID
 
 from django.db.models import QuerySet
 from django.utils import timezone
 
 from clinical.models.base import ClinicalEntry
-from core.database import save_changes
+from core.database import get_or_raise_not_found, save_changes
+from core.errors import InvalidInputError
 from members.access import filter_by_patient_access
 from members.models import Member
 
@@ -21,6 +24,18 @@ def filter_visible_entries(entries: QuerySet[EntryT], member: Member) -> QuerySe
     """Narrow `entries` to the patients that `member` may reach. Only staff get those entered in error."""
     entries = filter_by_patient_access(entries, member)
     return entries if member.is_staff else entries.filter(entered_in_error_at__isnull=True)
+
+
+def get_entry_date(actor: Member, entry_date: date | None, *, field_name: str) -> date:
+    """Return `entry_date`, or today in the practice time zone for None. A future date is refused."""
+    today = timezone.localdate(timezone=actor.practice.zone)
+    if entry_date and entry_date > today:
+        raise InvalidInputError(fields={field_name: "Choose today or an earlier date."})
+    return entry_date or today
+
+
+def lock_entry(entries: QuerySet[EntryT], entry_id: UUID) -> EntryT:
+    return get_or_raise_not_found(entries.select_for_update(no_key=True, of=["self"]), id=entry_id)
 
 
 def mark_entered_in_error(entry: ClinicalEntry, actor: Member) -> bool:

@@ -1,0 +1,104 @@
+import {Fragment} from 'react';
+import {useWindowDimensions, View} from 'react-native';
+import {Column, Divider, Row, Text} from '../components';
+import {createStyles} from '../theme';
+import {EYES, formatAxis, formatCylinder, formatDioptres, formatPrism, formatSphere, NOT_MEASURED} from './formatting';
+
+// Window widths, at a font scale of 1, from which the eye's full label and the four columns fit.
+const MIN_WIDTH_FOR_FULL_LABELS = 380;
+const MIN_WIDTH_FOR_TABLE = 310;
+
+const MAIN_COLUMNS = [
+  {label: 'Sphere', format: (eye) => formatSphere(eye.sphere)},
+  {label: 'Cylinder', format: (eye) => formatCylinder(eye.cylinder)},
+  {label: 'Axis', format: (eye) => (eye.cylinder ? formatAxis(eye.axis) : null)},
+  {label: 'Acuity', format: (eye) => eye.acuity, isOptional: true},
+];
+
+const EXTRA_COLUMNS = [
+  {label: 'Add', format: (eye) => formatDioptres(eye.add), isOptional: true},
+  {label: 'Prism', format: formatPrism, isOptional: true},
+];
+
+function describeEye(eye, columns, values) {
+  return [eye.label, ...columns.map(({label, format}) => `${label} ${format(values) ?? 'not measured'}`)].join(', ');
+}
+
+function Table({columns, eyeValues, hasFullLabels, valueStyle}) {
+  const styles = useStyles();
+  const labelStyle = hasFullLabels ? styles.fullLabel : styles.shortLabel;
+  return (
+    <Column gap="sm">
+      <Row gap="xs" aria-hidden>
+        <View style={labelStyle} />
+        {columns.map(({label}) => (
+          <Text key={label} variant="captionStrong" color="textSecondary" align="right" style={styles.cell}>
+            {label}
+          </Text>
+        ))}
+      </Row>
+      {EYES.map((eye) => (
+        <Fragment key={eye.key}>
+          <Divider bold />
+          <Row gap="xs" accessible role="group" aria-label={describeEye(eye, columns, eyeValues[eye.key])}>
+            <Text variant="label" color={eye.color} style={labelStyle}>
+              {hasFullLabels ? eye.label : eye.abbreviation}
+            </Text>
+            {columns.map(({label, format}) => (
+              <Text key={label} variant="bodyStrong" align="right" tabular style={[styles.cell, valueStyle]}>
+                {format(eyeValues[eye.key]) ?? NOT_MEASURED}
+              </Text>
+            ))}
+          </Row>
+        </Fragment>
+      ))}
+    </Column>
+  );
+}
+
+function EyeLists({columns, eyeValues, valueStyle}) {
+  return EYES.map((eye) => (
+    <Column key={eye.key} gap="xs">
+      <Text variant="bodyStrong" color={eye.color}>
+        {eye.label}
+      </Text>
+      {columns.map(({label, format}) => (
+        <Row key={label} justify="space-between" wrap>
+          <Text color="textSecondary">{label}</Text>
+          <Text variant="bodyStrong" tabular style={valueStyle}>
+            {format(eyeValues[eye.key]) ?? NOT_MEASURED}
+          </Text>
+        </Row>
+      ))}
+    </Column>
+  ));
+}
+
+/** The values of both eyes, for a Card. Acuity, add and prism appear only when an eye has them. */
+export function RefractionTable({od, os, struckThrough = false}) {
+  const styles = useStyles();
+  const {width, fontScale} = useWindowDimensions();
+  const scaledWidth = width / fontScale;
+  const [mainColumns, extraColumns] = [MAIN_COLUMNS, EXTRA_COLUMNS].map((columns) =>
+    columns.filter(({format, isOptional}) => !isOptional || format(od) || format(os)),
+  );
+  const sharedProps = {eyeValues: {od, os}, valueStyle: struckThrough && styles.struckThrough};
+
+  if (scaledWidth < MIN_WIDTH_FOR_TABLE) {
+    return <EyeLists columns={[...mainColumns, ...extraColumns]} {...sharedProps} />;
+  }
+  const hasFullLabels = scaledWidth >= MIN_WIDTH_FOR_FULL_LABELS;
+  return (
+    <Column gap="lg">
+      <Table columns={mainColumns} hasFullLabels={hasFullLabels} {...sharedProps} />
+      {extraColumns.length > 0 && <Table columns={extraColumns} hasFullLabels={hasFullLabels} {...sharedProps} />}
+    </Column>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  fullLabel: {width: '23%'},
+  shortLabel: {width: '10%'},
+  cell: {flex: 1},
+  struckThrough: {textDecorationLine: 'line-through'},
+}));

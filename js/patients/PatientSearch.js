@@ -1,0 +1,119 @@
+import {useEffect, useState} from 'react';
+import {createPagedQuery} from '../api/pagedQuery';
+import {Avatar, Button, Column, EmptyState, ListRow, PagedList, SearchField, SkeletonList} from '../components';
+import {createStyles} from '../theme';
+import {getToday} from '../utilities/DateTime';
+import {formatAge, joinDetails} from '../utilities/Formatting';
+import {formatDate} from '../utilities/PlainDate';
+import {useSession} from '../utilities/SessionContext';
+import {AddPatientSheet} from './AddPatientSheet';
+
+export const SEARCH_DEBOUNCE_MS = 150;
+const MAX_SEARCH_LENGTH = 200;
+
+const usePatientPages = createPagedQuery('listPatients');
+
+function useDebouncedText(text) {
+  const [debouncedText, setDebouncedText] = useState(text);
+  useEffect(() => {
+    const timer = setTimeout(() => setDebouncedText(text), SEARCH_DEBOUNCE_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
+  return debouncedText;
+}
+
+/** Keeps the previous rows while the next search loads, so that the list does not flash on each keystroke. */
+function useLatestResults({currentData, isFetching}) {
+  const [previousResults, setPreviousResults] = useState();
+  useEffect(() => {
+    if (currentData) {
+      setPreviousResults(currentData.results);
+    }
+  }, [currentData]);
+  return currentData?.results ?? (isFetching ? previousResults : undefined);
+}
+
+/** 'Mar 2, 1984 · 42 years' */
+export function formatBirthDetails({dateOfBirth}, today) {
+  return joinDetails(formatDate(dateOfBirth), formatAge(dateOfBirth, today));
+}
+
+function NoPatients({searchText, archived, addAction}) {
+  if (searchText) {
+    return (
+      <EmptyState
+        compact
+        icon="account-search-outline"
+        title={archived ? 'No archived patient matches' : 'No patient matches'}
+        message="Try the start of a first or last name, or a whole date of birth."
+        action={addAction}
+      />
+    );
+  }
+  return archived ? (
+    <EmptyState
+      icon="archive-outline"
+      title="No archived patients"
+      message="Archive a patient from their record when they leave the practice."
+    />
+  ) : (
+    <EmptyState
+      icon="account-multiple-outline"
+      title="Add your first patient"
+      message="A name and a date of birth are all you need."
+      action={addAction}
+    />
+  );
+}
+
+/**
+ * A search field above the matching patients, for a Screen or Sheet with `scroll={false}`. `onSelect(patient)` gets
+ * the tapped or newly added patient. `filter` is drawn under the field, and `header` scrolls above the rows.
+ */
+export function PatientSearch({onSelect, archived = false, canAdd = !archived, autoFocus = false, filter, header}) {
+  const styles = useStyles();
+  const today = getToday(useSession().timeZone);
+  const [text, setText] = useState('');
+  const [isAdding, setIsAdding] = useState(false);
+  const searchText = useDebouncedText(text.trim());
+  const query = usePatientPages({q: searchText || undefined, archived});
+  const patients = useLatestResults(query);
+  const addAction = canAdd
+    ? {label: 'Add a new patient', icon: 'plus', requiresConnection: true, onPress: () => setIsAdding(true)}
+    : undefined;
+
+  return (
+    <Column flex={1} gap="sm">
+      <Column gap="xs" style={styles.controls}>
+        <SearchField
+          label="Search patients"
+          placeholder="Name or date of birth"
+          value={text}
+          onChangeText={setText}
+          maxLength={MAX_SEARCH_LENGTH}
+          autoFocus={autoFocus}
+        />
+        {filter}
+      </Column>
+      <PagedList
+        query={query}
+        items={patients}
+        header={header}
+        skeleton={<SkeletonList rowCount={6} hasAvatar />}
+        empty={<NoPatients searchText={searchText} archived={archived} addAction={addAction} />}
+        footer={addAction && searchText && patients?.length > 0 ? <Button variant="text" {...addAction} /> : null}
+        renderItem={(patient) => (
+          <ListRow
+            title={patient.fullName}
+            subtitle={formatBirthDetails(patient, today)}
+            leading={<Avatar name={patient.fullName} tone={patient.archived ? 'neutral' : undefined} />}
+            onPress={() => onSelect(patient)}
+          />
+        )}
+      />
+      {isAdding && <AddPatientSheet searchText={text} onAdd={onSelect} onClose={() => setIsAdding(false)} />}
+    </Column>
+  );
+}
+
+const useStyles = createStyles(({spacing}) => ({controls: {paddingHorizontal: spacing.lg}}));

@@ -1,0 +1,105 @@
+from typing import Any
+from uuid import UUID
+
+from django.urls import path
+from drf_spectacular.utils import extend_schema
+from rest_framework import serializers
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from api.common.fields import DateField, LineField
+from api.common.pagination import PageQuerySerializer, build_page_serializer, get_page
+from api.common.permissions import is_member, is_staff
+from api.common.serializers import BaseSerializer, ClientIdSerializer
+from api.common.views import ApiView
+from clinical.history import create_history_entry, get_accessible_history, mark_history_entry_in_error
+from clinical.models import HistoryEntry, HistoryKind
+from core.errors import InvalidInputError
+from members.access import get_accessible_patient
+from patients.audit import AuditAction, AuditSubject, record_audit_entry
+
+STAFF_ONLY = "Left out for patients."
+
+
+class HistoryHighlightSerializer(BaseSerializer):
+    id = serializers.UUIDField()
+    kind = serializers.ChoiceField(HistoryKind.values)
+    text = serializers.CharField()
+
+
+class PatientHistoryEntrySerializer(HistoryHighlightSerializer):
+    patient_id = serializers.UUIDField()
+    recorded_at = serializers.DateField()
+
+
+class HistoryEntrySerializer(PatientHistoryEntrySerializer):
+    author_name = serializers.CharField(required=False, help_text=STAFF_ONLY)
+    entered_in_error_at = serializers.DateTimeField(required=False, allow_null=True, help_text=STAFF_ONLY)
+    entered_in_error_by = serializers.CharField(required=False, help_text=STAFF_ONLY)
+
+
+class HistoryQuerySerializer(PageQuerySerializer):
+    patient_id = serializers.UUIDField(required=False, help_text="For a patient, their own by default.")
+
+
+class NewHistoryEntrySerializer(ClientIdSerializer):
+    patient_id = serializers.UUIDField()
+    kind = serializers.ChoiceField(HistoryKind.values)
+    text = LineField(max_length=500)
+    recorded_at = DateField(required=False, help_text="Today in the practice time zone by default.")
+
+
+class HistoryListView(ApiView):
+    access = {"GET": is_member, "POST": is_staff}
+
+    @extend_schema(
+        operation_id="listHistoryEntries",
+        tags=["history"],
+        parameters=[HistoryQuerySerializer],
+        responses=build_page_serializer(HistoryEntrySerializer),
+    )
+    def get(self, request: Request) -> Response:
+        """One patient's entries, latest first. Only staff get those entered in error."""
+        query = self.validate_query(HistoryQuerySerializer)
+        patient_id = query.get("patient_id", self.member.patient_id)
+        if patient_id is None:
+            raise InvalidInputError(fields={"patient_id": "Choose a patient."})
+        entries = get_accessible_history(self.member).filter(patient=get_accessible_patient(self.member, patient_id))
+        page = get_page(entries, order_by="-recorded_at", cursor=query.get("cursor"))
+        record_audit_entry(
+            actor=self.member, patient_id=patient_id, action=AuditAction.READ, subject=AuditSubject.HISTORY
+        )
+        entry_serializer = HistoryEntrySerializer if self.member.is_staff else PatientHistoryEntrySerializer
+        return Response(build_page_serializer(entry_serializer)(page).data)
+
+    @extend_schema(
+        operation_id="createHistoryEntry",
+        tags=["history"],
+        request=NewHistoryEntrySerializer,
+        responses={201: HistoryEntrySerializer},
+    )
+    def post(self, request: Request) -> Response:
+        values = self.validate_body(NewHistoryEntrySerializer)
+        arguments = {name: value for name, value in values.items() if name != "id"}
+        entry = self.create_once(
+            values,
+            create=lambda: create_history_entry(actor=self.member, entry_id=values.get("id"), **arguments),
+            existing=get_accessible_history(self.member),
+        )
+        return Response(HistoryEntrySerializer(entry).data, status=201)
+
+
+class HistoryErrorMarkView(ApiView):
+    access = {"POST": is_staff}
+
+    @extend_schema(
+        operation_id="markHistoryEntryInError", tags=["history"], request=None, responses=HistoryEntrySerializer
+    )
+    def post(self, request: Request, entry_id: UUID) -> Response:
+        return Response(HistoryEntrySerializer(mark_history_entry_in_error(actor=self.member, entry_id=entry_id)).data)
+
+
+urlpatterns = [
+    path("history", HistoryListView.as_view()),
+    path("history/<uuid:entry_id>/entered-in-error", HistoryErrorMarkView.as_view()),
+]
