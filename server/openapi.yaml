@@ -271,6 +271,141 @@ paths:
           description: No response body
         4XX:
           $ref: '#/components/responses/Error'
+  /exams:
+    get:
+      operationId: listExams
+      description: One patient's exams, latest first, including those entered in error.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 1000
+      - in: query
+        name: patientId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - exams
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ExamPage'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createExam
+      description: A measurement that is left out is null. A cylinder is in minus
+        form.
+      tags:
+      - exams
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewExamRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ExamDetails'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /exams/{examId}:
+    get:
+      operationId: getExam
+      description: A route that needs a session. `access` holds the role check of
+        each HTTP method; an unlisted one is refused.
+      parameters:
+      - in: path
+        name: examId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - exams
+      - patients
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ExamDetails'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /exams/{examId}/entered-in-error:
+    post:
+      operationId: markExamInError
+      description: A route that needs a session. `access` holds the role check of
+        each HTTP method; an unlisted one is refused.
+      parameters:
+      - in: path
+        name: examId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - exams
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ExamDetails'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /exams/{examId}/versions:
+    post:
+      operationId: correctExam
+      description: The body replaces every measurement. An old `baseVersion` gives
+        409 `stale_version`.
+      parameters:
+      - in: path
+        name: examId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - exams
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ExamCorrectionRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ExamDetails'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
   /health:
     get:
       operationId: getHealth
@@ -290,6 +425,85 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Health'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /history:
+    get:
+      operationId: listHistoryEntries
+      description: One patient's entries, latest first. Only staff get those entered
+        in error.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 1000
+      - in: query
+        name: patientId
+        schema:
+          type: string
+          format: uuid
+        description: For a patient, their own by default.
+      tags:
+      - history
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HistoryEntryPage'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createHistoryEntry
+      description: A route that needs a session. `access` holds the role check of
+        each HTTP method; an unlisted one is refused.
+      tags:
+      - history
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewHistoryEntryRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HistoryEntry'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /history/{entryId}/entered-in-error:
+    post:
+      operationId: markHistoryEntryInError
+      description: A route that needs a session. `access` holds the role check of
+        each HTTP method; an unlisted one is refused.
+      parameters:
+      - in: path
+        name: entryId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - history
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HistoryEntry'
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
@@ -1131,6 +1345,93 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
+  /patients/{patientId}/audit:
+    get:
+      operationId: listAuditEntries
+      description: Latest first. It also answers for a patient who has been deleted.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 1000
+      - in: path
+        name: patientId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - audit
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AuditEntryPage'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /patients/{patientId}/deletion:
+    post:
+      operationId: deletePatient
+      description: '`confirmedName` must be the patient''s name, in any case and with
+        or without accents.'
+      parameters:
+      - in: path
+        name: patientId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - patients
+      - appointments
+      - slots
+      - invites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatientDeletionRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+  /patients/{patientId}/record:
+    get:
+      operationId: getPatientRecord
+      description: The trends cover the latest 40 exams. Nothing that was entered
+        in error is included.
+      parameters:
+      - in: path
+        name: patientId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - patients
+      - history
+      - exams
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PatientRecord'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
   /practice:
     get:
       operationId: getPractice
@@ -1774,6 +2075,47 @@ components:
       required:
       - accountCount
       - recipientCount
+    AuditEntry:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        id:
+          type: integer
+        actorName:
+          type: string
+        action:
+          type: string
+        subject:
+          type: string
+        description:
+          type: string
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - action
+      - actorName
+      - createdAt
+      - description
+      - id
+      - subject
+    AuditEntryPage:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/AuditEntry'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     Availability:
       type: object
       description: Describes one request or response shape. Serializers validate and
@@ -1902,6 +2244,340 @@ components:
       - dailyLimit
       - remainingCount
       - waitingCount
+    Exam:
+      type: object
+      description: An exam with the measurements of its current version.
+      properties:
+        version:
+          type: integer
+        od:
+          $ref: '#/components/schemas/ExamEye'
+        os:
+          $ref: '#/components/schemas/ExamEye'
+        iopOd:
+          type: integer
+          nullable: true
+        iopOs:
+          type: integer
+          nullable: true
+        pupillaryDistance:
+          type: number
+          format: double
+          nullable: true
+        notes:
+          type: string
+        id:
+          type: string
+          format: uuid
+        patientId:
+          type: string
+          format: uuid
+        appointmentId:
+          type: string
+          format: uuid
+          nullable: true
+        examDate:
+          type: string
+          format: date
+        authorName:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        enteredInErrorAt:
+          type: string
+          format: date-time
+          nullable: true
+        enteredInErrorBy:
+          type: string
+      required:
+      - appointmentId
+      - authorName
+      - createdAt
+      - enteredInErrorAt
+      - enteredInErrorBy
+      - examDate
+      - id
+      - iopOd
+      - iopOs
+      - notes
+      - od
+      - os
+      - patientId
+      - pupillaryDistance
+      - version
+    ExamCorrectionRequest:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Chosen by the client, so that a retry has no second effect.
+        od:
+          $ref: '#/components/schemas/ExamEyeValuesRequest'
+        os:
+          $ref: '#/components/schemas/ExamEyeValuesRequest'
+        iopOd:
+          type: integer
+          maximum: 80
+          minimum: 1
+          nullable: true
+        iopOs:
+          type: integer
+          maximum: 80
+          minimum: 1
+          nullable: true
+        pupillaryDistance:
+          type: number
+          format: double
+          maximum: 80.0
+          minimum: 40.0
+          nullable: true
+          description: A multiple of 0.5.
+        notes:
+          type: string
+          maxLength: 4000
+        baseVersion:
+          type: integer
+          maximum: 1000000
+          minimum: 1
+          description: The version that the correction started from.
+      required:
+      - baseVersion
+    ExamDetails:
+      type: object
+      description: An exam with the measurements of its current version.
+      properties:
+        version:
+          type: integer
+        od:
+          $ref: '#/components/schemas/ExamEye'
+        os:
+          $ref: '#/components/schemas/ExamEye'
+        iopOd:
+          type: integer
+          nullable: true
+        iopOs:
+          type: integer
+          nullable: true
+        pupillaryDistance:
+          type: number
+          format: double
+          nullable: true
+        notes:
+          type: string
+        id:
+          type: string
+          format: uuid
+        patientId:
+          type: string
+          format: uuid
+        appointmentId:
+          type: string
+          format: uuid
+          nullable: true
+        examDate:
+          type: string
+          format: date
+        authorName:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        enteredInErrorAt:
+          type: string
+          format: date-time
+          nullable: true
+        enteredInErrorBy:
+          type: string
+        patientName:
+          type: string
+        versions:
+          type: array
+          items:
+            $ref: '#/components/schemas/ExamVersion'
+          description: Newest first, including the current version.
+      required:
+      - appointmentId
+      - authorName
+      - createdAt
+      - enteredInErrorAt
+      - enteredInErrorBy
+      - examDate
+      - id
+      - iopOd
+      - iopOs
+      - notes
+      - od
+      - os
+      - patientId
+      - patientName
+      - pupillaryDistance
+      - version
+      - versions
+    ExamEye:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        sphere:
+          type: number
+          format: double
+          nullable: true
+        cylinder:
+          type: number
+          format: double
+          nullable: true
+        axis:
+          type: integer
+          nullable: true
+        add:
+          type: number
+          format: double
+          nullable: true
+        prism:
+          type: number
+          format: double
+          nullable: true
+        prismBase:
+          enum:
+          - up
+          - down
+          - in
+          - out
+          - null
+          type: string
+          description: |-
+            * `up` - up
+            * `down` - down
+            * `in` - in
+            * `out` - out
+          x-spec-enum-id: 794a18e6aa042043
+          nullable: true
+        acuity:
+          type: string
+          nullable: true
+      required:
+      - acuity
+      - add
+      - axis
+      - cylinder
+      - prism
+      - prismBase
+      - sphere
+    ExamEyeValuesRequest:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        sphere:
+          type: number
+          format: double
+          maximum: 20.0
+          minimum: -20.0
+          nullable: true
+          description: A multiple of 0.25.
+        cylinder:
+          type: number
+          format: double
+          maximum: 0.0
+          minimum: -10.0
+          nullable: true
+          description: A multiple of 0.25.
+        axis:
+          type: integer
+          maximum: 180
+          minimum: 0
+          nullable: true
+        add:
+          type: number
+          format: double
+          maximum: 5.0
+          minimum: 0.25
+          nullable: true
+          description: A multiple of 0.25.
+        prism:
+          type: number
+          format: double
+          maximum: 20.0
+          minimum: 0.25
+          nullable: true
+          description: A multiple of 0.25.
+        prismBase:
+          enum:
+          - up
+          - down
+          - in
+          - out
+          - null
+          type: string
+          description: |-
+            * `up` - up
+            * `down` - down
+            * `in` - in
+            * `out` - out
+          x-spec-enum-id: 794a18e6aa042043
+          nullable: true
+        acuity:
+          type: string
+          nullable: true
+          minLength: 1
+          maxLength: 20
+    ExamPage:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Exam'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    ExamVersion:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        version:
+          type: integer
+        od:
+          $ref: '#/components/schemas/ExamEye'
+        os:
+          $ref: '#/components/schemas/ExamEye'
+        iopOd:
+          type: integer
+          nullable: true
+        iopOs:
+          type: integer
+          nullable: true
+        pupillaryDistance:
+          type: number
+          format: double
+          nullable: true
+        notes:
+          type: string
+        authorName:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - authorName
+      - createdAt
+      - iopOd
+      - iopOs
+      - notes
+      - od
+      - os
+      - pupillaryDistance
+      - version
     Health:
       type: object
       description: Describes one request or response shape. Serializers validate and
@@ -1914,6 +2590,98 @@ components:
       required:
       - database
       - redis
+    HistoryEntry:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - condition
+          - surgery
+          - medication
+          - allergy
+          - family
+          type: string
+          description: |-
+            * `condition` - condition
+            * `surgery` - surgery
+            * `medication` - medication
+            * `allergy` - allergy
+            * `family` - family
+          x-spec-enum-id: 9ec74a444e441ce2
+        text:
+          type: string
+        patientId:
+          type: string
+          format: uuid
+        recordedAt:
+          type: string
+          format: date
+        authorName:
+          type: string
+          description: Left out for patients.
+        enteredInErrorAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: Left out for patients.
+        enteredInErrorBy:
+          type: string
+          description: Left out for patients.
+      required:
+      - id
+      - kind
+      - patientId
+      - recordedAt
+      - text
+    HistoryEntryPage:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/HistoryEntry'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    HistoryHighlight:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - condition
+          - surgery
+          - medication
+          - allergy
+          - family
+          type: string
+          description: |-
+            * `condition` - condition
+            * `surgery` - surgery
+            * `medication` - medication
+            * `allergy` - allergy
+            * `family` - family
+          x-spec-enum-id: 9ec74a444e441ce2
+        text:
+          type: string
+      required:
+      - id
+      - kind
+      - text
     HoursRange:
       type: object
       description: Describes one request or response shape. Serializers validate and
@@ -2204,6 +2972,91 @@ components:
       required:
       - serviceId
       - startAt
+    NewExamRequest:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Chosen by the client, so that a retry has no second effect.
+        od:
+          $ref: '#/components/schemas/ExamEyeValuesRequest'
+        os:
+          $ref: '#/components/schemas/ExamEyeValuesRequest'
+        iopOd:
+          type: integer
+          maximum: 80
+          minimum: 1
+          nullable: true
+        iopOs:
+          type: integer
+          maximum: 80
+          minimum: 1
+          nullable: true
+        pupillaryDistance:
+          type: number
+          format: double
+          maximum: 80.0
+          minimum: 40.0
+          nullable: true
+          description: A multiple of 0.5.
+        notes:
+          type: string
+          maxLength: 4000
+        patientId:
+          type: string
+          format: uuid
+        appointmentId:
+          type: string
+          format: uuid
+          nullable: true
+        examDate:
+          type: string
+          format: date
+          description: Today in the practice time zone by default.
+      required:
+      - patientId
+    NewHistoryEntryRequest:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Chosen by the client, so that a retry has no second effect.
+        patientId:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - condition
+          - surgery
+          - medication
+          - allergy
+          - family
+          type: string
+          description: |-
+            * `condition` - condition
+            * `surgery` - surgery
+            * `medication` - medication
+            * `allergy` - allergy
+            * `family` - family
+          x-spec-enum-id: 9ec74a444e441ce2
+        text:
+          type: string
+          minLength: 1
+          maxLength: 500
+        recordedAt:
+          type: string
+          format: date
+          description: Today in the practice time zone by default.
+      required:
+      - kind
+      - patientId
+      - text
     NewInviteRequest:
       type: object
       description: Describes one request or response shape. Serializers validate and
@@ -2758,6 +3611,47 @@ components:
       - hasAccount
       - id
       - phone
+    PatientDeletionRequest:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        confirmedName:
+          type: string
+          minLength: 1
+          maxLength: 150
+      required:
+      - confirmedName
+    PatientRecord:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        patient:
+          $ref: '#/components/schemas/Patient'
+        highlights:
+          type: array
+          items:
+            $ref: '#/components/schemas/HistoryHighlight'
+          description: Every allergy, then the family history.
+        latestRefraction:
+          allOf:
+          - $ref: '#/components/schemas/Exam'
+          nullable: true
+        pressureTrend:
+          type: array
+          items:
+            $ref: '#/components/schemas/TrendPoint'
+        sphericalEquivalentTrend:
+          type: array
+          items:
+            $ref: '#/components/schemas/TrendPoint'
+      required:
+      - highlights
+      - latestRefraction
+      - patient
+      - pressureTrend
+      - sphericalEquivalentTrend
     PatientSummary:
       type: object
       description: Describes one request or response shape. Serializers validate and
@@ -3218,6 +4112,26 @@ components:
       - id
       - note
       - startAt
+    TrendPoint:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        date:
+          type: string
+          format: date
+        od:
+          type: number
+          format: double
+          nullable: true
+        os:
+          type: number
+          format: double
+          nullable: true
+      required:
+      - date
+      - od
+      - os
     UnreadCount:
       type: object
       description: Describes one request or response shape. Serializers validate and

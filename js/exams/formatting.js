@@ -49,6 +49,10 @@ export function formatPupillaryDistance(distance) {
 
 /** 'Plano −0.75 × 005', '−2.25 DS' */
 export function formatRefraction({sphere, cylinder, axis}) {
-  const parts = [formatSphere(sphere), formatCylinder(cylinder), cylinder && isMeasured(axis) && `× ${formatAxis(axis)}`];
+  const parts = [
+    formatSphere(sphere),
+    formatCylinder(cylinder),
+    cylinder && isMeasured(axis) && `× ${formatAxis(axis)}`,
+  ];
   return parts.filter(Boolean).join(' ') || null;
 }

@@ -10,6 +10,7 @@ from django.utils.crypto import constant_time_compare, get_random_string
 from accounts.models import EmailCode
 from core.digests import compute_keyed_digest
 from core.emails import Email, enqueue_email
+from core.models import OutboxEntry
 
 CODE_LENGTH = 8
 CODE_LIFETIME_MINUTES = 15
@@ -34,7 +35,7 @@ def send_code(*, email: str) -> None:
             "If you didn’t ask for it, you can ignore this email.",
         ],
     )
-    topic = f"account_code:{compute_keyed_digest('account_code_topic', email)}"
+    topic = _get_topic(email)
     enqueue_email(content, deduplication_key=f"account_code:{uuid.uuid4()}", topic=topic, expires_at=expires_at)
 
 
@@ -54,6 +55,15 @@ def consume_code(*, email: str, code: str) -> bool:
     email_code.attempt_count += 1
     email_code.save(update_fields=["attempt_count"])
     return False
+
+
+def delete_codes(email: str) -> None:
+    EmailCode.objects.filter(email=email).delete()
+    OutboxEntry.objects.filter(topic=_get_topic(email)).delete()
+
+
+def _get_topic(email: str) -> str:
+    return f"account_code:{compute_keyed_digest('account_code_topic', email)}"
 
 
 def _compute_code_digest(email: str, code: str) -> str:

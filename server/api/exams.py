@@ -120,7 +120,9 @@ class ExamListView(ApiView):
         query = self.validate_query(ExamQuerySerializer)
         patient = get_accessible_patient(self.member, query["patient_id"])
         page = get_page(get_current_versions(patient.id), order_by="-chronology", cursor=query.get("cursor"))
-        record_audit_entry(actor=self.member, patient_id=patient.id, action=AuditAction.READ, subject=AuditSubject.EXAMS)
+        record_audit_entry(
+            actor=self.member, patient_id=patient.id, action=AuditAction.READ, subject=AuditSubject.EXAMS
+        )
         return Response(ExamPageSerializer(page).data)
 
     @extend_schema(

@@ -1,4 +1,3 @@
-from typing import Any
 from uuid import UUID
 
 from django.urls import path
@@ -13,7 +12,7 @@ from api.common.permissions import is_member, is_staff
 from api.common.serializers import BaseSerializer, ClientIdSerializer
 from api.common.views import ApiView
 from clinical.history import create_history_entry, get_accessible_history, mark_history_entry_in_error
-from clinical.models import HistoryEntry, HistoryKind
+from clinical.models import HistoryKind
 from core.errors import InvalidInputError
 from members.access import get_accessible_patient
 from patients.audit import AuditAction, AuditSubject, record_audit_entry

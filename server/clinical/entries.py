@@ -28,7 +28,7 @@ def filter_visible_entries(entries: QuerySet[EntryT], member: Member) -> QuerySe
 
 def get_entry_date(actor: Member, entry_date: date | None, *, field_name: str) -> date:
     """Return `entry_date`, or today in the practice time zone for None. A future date is refused."""
-    today = timezone.localdate(timezone=actor.practice.zone)
+    today = actor.practice.get_local_date()
     if entry_date and entry_date > today:
         raise InvalidInputError(fields={field_name: "Choose today or an earlier date."})
     return entry_date or today

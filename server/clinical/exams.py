@@ -9,7 +9,13 @@ from django.db import transaction
 from django.db.models import F, QuerySet, TextField
 from django.db.models.functions import Concat
 
-from clinical.entries import filter_visible_entries, get_author_values, get_entry_date, lock_entry, mark_entered_in_error
+from clinical.entries import (
+    filter_visible_entries,
+    get_author_values,
+    get_entry_date,
+    lock_entry,
+    mark_entered_in_error,
+)
 from clinical.models import Exam, ExamVersion
 from clinical.models.refraction import EYES
 from core.database import get_or_raise_not_found, save_changes
@@ -100,7 +106,9 @@ def correct_exam(
 ) -> ExamVersion:
     exam = lock_entry(get_accessible_exams(actor), exam_id)
     if exam.entered_in_error:
-        raise ConflictError("This exam was marked as entered in error, so it can’t be corrected.", code="entered_in_error")
+        raise ConflictError(
+            "This exam was marked as entered in error, so it can’t be corrected.", code="entered_in_error"
+        )
     if exam.version != base_version:
         raise ConflictError("Someone else corrected this exam while you were editing it.", code="stale_version")
     save_changes(exam, {"version": exam.version + 1})

@@ -4,7 +4,13 @@ from uuid import UUID, uuid4
 from django.db import transaction
 from django.db.models import QuerySet
 
-from clinical.entries import filter_visible_entries, get_author_values, get_entry_date, lock_entry, mark_entered_in_error
+from clinical.entries import (
+    filter_visible_entries,
+    get_author_values,
+    get_entry_date,
+    lock_entry,
+    mark_entered_in_error,
+)
 from clinical.models import HistoryEntry, HistoryKind
 from members.access import get_accessible_patients
 from members.models import Member
