@@ -3254,9 +3254,9 @@ components:
           maxLength: 60
         durationMin:
           type: integer
+          multipleOf: 5
           maximum: 180
           minimum: 10
-          description: A multiple of 5.
         active:
           type: boolean
       required:
@@ -3556,9 +3556,9 @@ components:
           maxLength: 60
         durationMin:
           type: integer
+          multipleOf: 5
           maximum: 180
           minimum: 10
-          description: A multiple of 5.
         active:
           type: boolean
     PatchedTimeOffValuesRequest:
@@ -3924,8 +3924,11 @@ components:
         hasService:
           type: boolean
           description: An active service exists.
-        hasOptometrist:
-          type: boolean
+        optometristId:
+          type: string
+          format: uuid
+          nullable: true
+          description: An active profile, if one exists.
         isBookable:
           type: boolean
           description: An active optometrist has hours and offers an active service.
@@ -3936,10 +3939,10 @@ components:
           type: boolean
       required:
       - hasInvitedPatient
-      - hasOptometrist
       - hasPatients
       - hasService
       - isBookable
+      - optometristId
     SignInRequest:
       type: object
       description: Describes one request or response shape. Serializers validate and

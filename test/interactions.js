@@ -1,11 +1,15 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {advanceTime} from './render';
 
-/** Presses the button named `name` and lets the resulting requests and renders finish. */
-export async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', {name}));
+/** Presses the control with `role` and `name`, and lets the resulting requests and renders finish. */
+export async function pressControl(role, name) {
+  fireEvent.press(screen.getByRole(role, {name}));
   await advanceTime();
   await advanceTime();
+}
+
+export function pressButton(name) {
+  return pressControl('button', name);
 }
 
 export async function typeText(label, text) {

@@ -33,7 +33,12 @@ export function createFakeFiles(browserWindow) {
 
   const adapter = {
     pickSpreadsheet: () => pickFile('.csv,.tsv,.txt,.xlsx'),
-    pickPhoto: () => pickFile('image/*'),
+    async pickPhoto() {
+      const photo = await pickFile('image/*');
+      return (
+        photo && {...photo, uri: browserWindow?.URL.createObjectURL(photo.formDataValue) ?? `file:///${photo.name}`}
+      );
+    },
     // A File object has no copy on disk to delete.
     discardPickedFile: async () => {},
     async shareDownload(download) {

@@ -4,6 +4,7 @@ import {App} from '../../js/App';
 import {createFakeDevice} from '../fakeDevice';
 import {emulateFontScale} from './fontScale';
 import {loadFonts} from './fonts';
+import {mirrorTokenToCookie} from './imageToken';
 
 const searchParams = new URLSearchParams(window.location.search);
 if (searchParams.has('fontScale')) {
@@ -14,6 +15,7 @@ if (searchParams.has('fontScale')) {
 enableScreens();
 
 const device = createFakeDevice({store: window.localStorage, browserWindow: window});
+mirrorTokenToCookie(device.keychain);
 // For the browser console and the Playwright tests.
 window.fakeDevice = device;
 

@@ -3,6 +3,7 @@ const HtmlWebpackPlugin = require('html-webpack-plugin');
 const webpack = require('webpack');
 const {LOOPBACK_HOST, buildEnvironment, getListenHost} = require('../runner/environment');
 const {PROJECT_ROOT} = require('../runner/paths');
+const {authorizeImageRequest} = require('./imageToken');
 
 const environment = buildEnvironment(process.env);
 const {API_PORT, PREVIEW_PORT, DEV_HOST} = environment;
@@ -73,6 +74,14 @@ module.exports = ({release = false}) => ({
     devMiddleware: {etag: 'weak'},
     client: release ? false : {overlay: {warnings: false}},
     webSocketServer: release ? false : 'ws',
-    proxy: [{context: ['/api/'], target: `http://${LOOPBACK_HOST}:${API_PORT}`, pathRewrite: {'^/api': ''}, ws: true}],
+    proxy: [
+      {
+        context: ['/api/'],
+        target: `http://${LOOPBACK_HOST}:${API_PORT}`,
+        pathRewrite: {'^/api': ''},
+        ws: true,
+        onProxyReq: authorizeImageRequest,
+      },
+    ],
   },
 });

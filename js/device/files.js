@@ -55,7 +55,7 @@ async function pickPhoto() {
     throw new Error(`The photo picker failed with errorCode "${errorCode}": ${errorMessage}`);
   }
   const [{uri, type, fileName, fileSize}] = assets;
-  return {name: fileName, size: fileSize, formDataValue: {uri, name: fileName, type}};
+  return {name: fileName, size: fileSize, uri, formDataValue: {uri, name: fileName, type}};
 }
 
 async function downloadFile({url, headers, path}) {

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from django.db.models.functions import Lower
 from django.urls import path
-from drf_spectacular.utils import extend_schema
+from drf_spectacular.utils import extend_schema, extend_schema_field
 from rest_framework import serializers
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -20,6 +20,11 @@ from practices.services import create_service, update_service
 DURATION_MESSAGE = "Enter 10–180 minutes, in steps of 5."
 
 
+@extend_schema_field({"type": "integer", "multipleOf": SERVICE_DURATIONS_MIN.step})
+class DurationField(BoundedIntegerField):
+    pass
+
+
 class ServiceSerializer(BaseSerializer):
     id = serializers.UUIDField()
     name = serializers.CharField()
@@ -32,10 +37,9 @@ ServicePageSerializer = build_page_serializer(ServiceSerializer)
 
 class ServiceValuesSerializer(BaseSerializer):
     name = LineField(max_length=60)
-    duration_min = BoundedIntegerField(
+    duration_min = DurationField(
         (SERVICE_DURATIONS_MIN[0], SERVICE_DURATIONS_MIN[-1]),
         error_messages=dict.fromkeys(["invalid", "min_value", "max_value"], DURATION_MESSAGE),
-        help_text="A multiple of 5.",
     )
     active = serializers.BooleanField(required=False)
 

@@ -12,7 +12,7 @@ from scheduling.setup import get_setup_progress
 
 class SetupProgressSerializer(BaseSerializer):
     has_service = serializers.BooleanField(help_text="An active service exists.")
-    has_optometrist = serializers.BooleanField()
+    optometrist_id = serializers.UUIDField(allow_null=True, help_text="An active profile, if one exists.")
     is_bookable = serializers.BooleanField(help_text="An active optometrist has hours and offers an active service.")
     has_invited_patient = serializers.BooleanField(help_text="A patient has an account or a pending invite.")
     has_patients = serializers.BooleanField()

@@ -1,4 +1,5 @@
 from dataclasses import dataclass
+from uuid import UUID
 
 from members.invites import filter_pending
 from members.models import Role
@@ -8,7 +9,7 @@ from practices.models import Practice
 @dataclass(frozen=True)
 class SetupProgress:
     has_service: bool
-    has_optometrist: bool
+    optometrist_id: UUID | None
     is_bookable: bool
     has_invited_patient: bool
     has_patients: bool
@@ -21,7 +22,7 @@ def get_setup_progress(practice: Practice) -> SetupProgress:
     )
     return SetupProgress(
         has_service=bool(service_ids),
-        has_optometrist=practice.optometrists.exists(),
+        optometrist_id=practice.optometrists.filter(active=True).values_list("id", flat=True).first(),
         is_bookable=bookable_optometrists.exists(),
         has_invited_patient=practice.members.filter(role=Role.PATIENT).exists()
         or filter_pending(practice.invites.filter(role=Role.PATIENT)).exists(),

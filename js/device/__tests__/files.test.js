@@ -167,6 +167,7 @@ describe('pickPhoto', () => {
     expect(await createFiles().pickPhoto()).toEqual({
       name: 'a.jpg',
       size: 900,
+      uri,
       formDataValue: {uri, type, name: 'a.jpg'},
     });
   });

@@ -16,7 +16,7 @@ def test_optometrist_with_service_and_hours_makes_the_practice_bookable(practice
     service = ServiceFactory(practice=practice)
     create_hours(OptometristFactory(practice=practice, service_ids=[service.id]), "09:00-17:00")
 
-    assert get_completed_steps(owner_client) == {"hasService", "hasOptometrist", "isBookable"}
+    assert get_completed_steps(owner_client) == {"hasService", "optometristId", "isBookable"}
 
 
 @pytest.mark.parametrize("missing", ["hours", "offered_service", "active_service", "active_optometrist"])
