@@ -1,0 +1,30 @@
+import {useNavigation} from '@react-navigation/native';
+import {useEffect} from 'react';
+import {useGetNotificationStateQuery} from '../api/generatedApi';
+import {useDevice} from '../utilities/DeviceContext';
+import {synchronizeNotifications} from './synchronization';
+
+function openTarget(navigation, {messageId, appointmentId}) {
+  if (messageId) {
+    navigation.navigate('Message', {messageId});
+  } else if (appointmentId) {
+    navigation.navigate('AppointmentDetails', {appointmentId});
+  }
+}
+
+export function NotificationSynchronizer() {
+  const device = useDevice();
+  const navigation = useNavigation();
+  const {currentData: state, fulfilledTimeStamp} = useGetNotificationStateQuery();
+
+  // An unchanged response still counts, since the system may have dropped a scheduled notification.
+  useEffect(() => {
+    if (state && fulfilledTimeStamp) {
+      synchronizeNotifications(device, state);
+    }
+  }, [device, state, fulfilledTimeStamp]);
+
+  useEffect(() => device.notifications.subscribeToTaps(({data}) => openTarget(navigation, data)), [device, navigation]);
+
+  return null;
+}

@@ -1,0 +1,110 @@
+import {useDeleteAccountMutation, useGetPatientQuery} from '../api/generatedApi';
+import {
+  Avatar,
+  Button,
+  ListRow,
+  RowGroup,
+  Screen,
+  SectionHeader,
+  useConfirm,
+  useMutationFeedback,
+  useSnackbar,
+} from '../components';
+import {useDevice} from '../utilities/DeviceContext';
+import {useSession} from '../utilities/SessionContext';
+import {NotificationSettings} from './NotificationSettings';
+
+const ROLE_NAMES = {admin: 'Admin', optometrist: 'Optometrist', patient: 'Patient'};
+
+function AccountSettings({navigation}) {
+  const {account, member} = useSession();
+  const {currentData: patient} = useGetPatientQuery({patientId: member.patientId}, {skip: !member.patientId});
+  const roleName = member.isOwner ? 'Owner' : ROLE_NAMES[member.role];
+  return (
+    <RowGroup>
+      <ListRow
+        title={patient?.fullName ?? roleName}
+        subtitle={account.email}
+        leading={patient ? <Avatar name={patient.fullName} /> : <Avatar icon="account-outline" tone="primary" />}
+      />
+      {member.patientId ? (
+        <ListRow
+          icon="card-account-details-outline"
+          title="Contact details"
+          onPress={() => navigation.navigate('ContactDetails')}
+        />
+      ) : null}
+      <ListRow icon="lock-outline" title="Change password" onPress={() => navigation.navigate('ChangePassword')} />
+    </RowGroup>
+  );
+}
+
+function PracticeContact() {
+  const {practice} = useSession();
+  const device = useDevice();
+  const showSnackbar = useSnackbar();
+
+  async function callPractice() {
+    if (!(await device.phone.dial(practice.phone))) {
+      showSnackbar(`This device can’t make calls. The number is ${practice.phone}.`);
+    }
+  }
+
+  return (
+    <>
+      <SectionHeader title="Your practice" />
+      <RowGroup>
+        <ListRow icon="map-marker-outline" title={practice.name} subtitle={practice.address} />
+        {practice.phone ? (
+          <ListRow icon="phone-outline" title="Call the practice" subtitle={practice.phone} onPress={callPractice} />
+        ) : null}
+      </RowGroup>
+    </>
+  );
+}
+
+function DeleteAccountButton() {
+  const {member, practice, isStaff, signOut} = useSession();
+  const [deleteAccount] = useDeleteAccountMutation();
+  const confirm = useConfirm();
+  const runMutation = useMutationFeedback();
+
+  async function confirmDeletion() {
+    if (member.isOwner) {
+      await confirm({
+        title: 'You own this practice',
+        message: 'Make another admin the owner first, under Practice. Then you can delete your account.',
+        confirmLabel: 'OK',
+        cancelLabel: null,
+      });
+      return;
+    }
+    const consequence = isStaff
+      ? `You’ll lose access to ${practice.name}. The records you wrote stay with the practice.`
+      : `${practice.name} keeps your record, and your appointments stay booked. To use Fovea again, you’ll need a new invite.`;
+    const isConfirmed = await confirm({
+      title: 'Delete your account?',
+      message: consequence,
+      confirmLabel: 'Delete account',
+      destructive: true,
+    });
+    if (isConfirmed && !(await runMutation(deleteAccount())).error) {
+      await signOut();
+    }
+  }
+
+  return <Button requiresConnection variant="destructive" label="Delete my account" onPress={confirmDeletion} />;
+}
+
+export function SettingsScreen({navigation}) {
+  const {isStaff, signOut} = useSession();
+  return (
+    <Screen large title="Settings">
+      <AccountSettings navigation={navigation} />
+      {!isStaff && <NotificationSettings />}
+      <PracticeContact />
+      <Button variant="tonal" icon="logout" label="Sign out" onPress={signOut} />
+      <DeleteAccountButton />
+    </Screen>
+  );
+}
