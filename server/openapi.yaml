@@ -2004,6 +2004,19 @@ components:
         revision:
           type: integer
           description: Incremented by each move, reassignment and cancellation.
+        noticeStatus:
+          enum:
+          - unread
+          - read
+          - null
+          type: string
+          x-spec-enum-id: 6a477a3ec9e04fa3
+          nullable: true
+          description: |-
+            Whether the patient has read about the latest change, if staff moved or cancelled the appointment.
+
+            * `unread` - unread
+            * `read` - read
         updatedAt:
           type: string
           format: date-time
@@ -2035,6 +2048,7 @@ components:
       - endAt
       - id
       - nextStatuses
+      - noticeStatus
       - optometristId
       - optometristName
       - patientId

@@ -10,6 +10,7 @@ from rest_framework import serializers
 from api.common.serializers import BaseSerializer
 from members.models import Member
 from scheduling.models import Appointment, AppointmentStatus
+from scheduling.notices import NOTICE_STATUS
 from scheduling.policy import can_move, get_next_statuses
 
 
@@ -29,6 +30,11 @@ class AppointmentSerializer(BaseSerializer):
     reason = serializers.CharField()
     reminder_sent_at = serializers.DateTimeField(allow_null=True)
     revision = serializers.IntegerField(help_text="Incremented by each move, reassignment and cancellation.")
+    notice_status = serializers.ChoiceField(
+        ["unread", "read"],
+        allow_null=True,
+        help_text="Whether the patient has read about the latest change, if staff moved or cancelled the appointment.",
+    )
     updated_at = serializers.DateTimeField()
     can_cancel = serializers.BooleanField()
     can_reschedule = serializers.BooleanField()
@@ -43,6 +49,7 @@ def select_appointment_rows(appointments: QuerySet[Appointment]) -> QuerySet[App
         patient_name=F("patient__full_name"),
         optometrist_name=F("optometrist__display_name"),
         service_name=F("service__name"),
+        notice_status=NOTICE_STATUS,
     ).values_list(
         "pk",
         "patient_id",
@@ -57,6 +64,7 @@ def select_appointment_rows(appointments: QuerySet[Appointment]) -> QuerySet[App
         "reason",
         "reminder_sent_at",
         "revision",
+        "notice_status",
         "updated_at",
         named=True,
     )

@@ -14,6 +14,7 @@ from api.common.permissions import is_admin, is_patient
 from api.common.serializers import BaseSerializer, ClientIdSerializer
 from api.common.views import ApiView
 from core.database import get_or_raise_not_found
+from core.errors import InvalidInputError
 from members.access import get_accessible_patient
 from members.models import Member
 from messaging.models import MAX_BODY_LENGTH, MAX_SUBJECT_LENGTH, Message
@@ -91,6 +92,8 @@ def can_read_messages(member: Member | None) -> bool:
 class BaseMessageView(ApiView):
     def get_inbox_patient(self) -> Patient:
         patient_id = self.validate_query(InboxQuerySerializer).get("patient_id", self.member.patient_id)
+        if patient_id is None:
+            raise InvalidInputError(fields={"patient_id": "Choose a patient."})
         return get_accessible_patient(self.member, patient_id)
 
     def get_messages(self) -> QuerySet[Message]:

@@ -40,4 +40,5 @@ def render_calendar(event: CalendarEvent, *, organizer_name: str, attendee_addre
     calendar.add("version", "2.0")
     calendar.add("method", get_calendar_method(event))
     calendar.add_component(component)
-    return calendar.to_ical().decode()
+    content: bytes = calendar.to_ical()
+    return content.decode()

@@ -42,6 +42,9 @@ class Message(UuidModel):
             models.Index(fields=["patient", "sent_at"], condition=Q(patient__isnull=False), name="message_by_patient"),
             models.Index(fields=["practice", "sent_at"], condition=Q(patient__isnull=True), name="message_broadcasts"),
             models.Index(fields=["practice", "sent_at"], condition=Q(kind=MessageKind.MESSAGE), name="message_sent"),
+            models.Index(
+                fields=["appointment_id"], condition=Q(appointment_id__isnull=False), name="message_by_appointment"
+            ),
         ]
 
 

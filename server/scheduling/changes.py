@@ -4,7 +4,9 @@ from enum import StrEnum
 
 from core.events import get_patient_group, get_practice_group, get_staff_group, publish_change
 from members.models import Member
+from messaging.models import MessageKind
 from scheduling.models import Appointment
+from scheduling.notices import send_notice
 
 
 class Change(StrEnum):
@@ -18,6 +20,8 @@ class Change(StrEnum):
 
 
 def record_change(*, actor: Member, appointment: Appointment, change: Change) -> None:
+    if change in (Change.BOOKED, Change.MOVED, Change.CANCELLED):
+        send_notice(appointment, MessageKind(change), actor=actor)
     readers = [get_staff_group(appointment.practice_id), get_patient_group(appointment.patient_id)]
     publish_change(readers, ["appointments"])
     if change != Change.CHECKED_IN:

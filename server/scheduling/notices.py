@@ -1,8 +1,7 @@
 """What a patient is told when an appointment is booked, moved or cancelled. No text names the service."""
 
-from uuid import UUID
-
-from django.db.models import QuerySet
+from django.db.models import CharField, QuerySet
+from django.db.models.expressions import RawSQL
 from django.utils import timezone
 
 from core.calendar_events import CalendarEvent
@@ -29,14 +28,21 @@ OUTCOMES = {
     MessageKind.CANCELLED: "on {time} is cancelled",
 }
 
-
-def get_notice_key(appointment: Appointment) -> str:
-    return f"notice:{appointment.id}:{appointment.revision}"
-
-
-def get_notice_id(appointment: Appointment) -> UUID:
-    """Return the id of the inbox message about the appointment's latest change."""
-    return build_message_id(get_notice_key(appointment))
+# An annotation for appointments: "read" or "unread" if staff made the latest move or cancellation, otherwise null.
+# In SQL, because the ORM takes longer to compile this subquery than PostgreSQL takes to run it for a whole day.
+NOTICE_STATUS = RawSQL(
+    """
+    CASE WHEN scheduling_appointment.revision > 0 THEN (
+        SELECT CASE WHEN sender_id IS NULL THEN NULL WHEN read_count > 0 THEN 'read' ELSE 'unread' END
+        FROM messaging_message
+        WHERE appointment_id = scheduling_appointment.id AND kind IN ('moved', 'cancelled')
+        ORDER BY sent_at DESC
+        LIMIT 1
+    ) END
+    """,
+    [],
+    output_field=CharField(),
+)
 
 
 def format_start(appointment: Appointment) -> str:
@@ -61,11 +67,12 @@ def send_notice(appointment: Appointment, kind: MessageKind, *, actor: Member) -
     # A walk-in, or the correction of a past visit, is no news to the patient.
     if appointment.start_at <= timezone.now():
         return
+    key = f"notice:{appointment.id}:{appointment.revision}"
     start_text = format_start(appointment)
     outcome = OUTCOMES[kind].format(time=start_text)
     summary = f"{describe_appointment(appointment)} {outcome}."
     message = Message(
-        id=get_notice_id(appointment),
+        id=build_message_id(key),
         practice_id=appointment.practice_id,
         patient_id=appointment.patient_id,
         kind=kind,
@@ -78,7 +85,7 @@ def send_notice(appointment: Appointment, kind: MessageKind, *, actor: Member) -
     notification = Notification(
         practice=appointment.practice,
         patient_id=appointment.patient_id,
-        key=get_notice_key(appointment),
+        key=key,
         expires_at=appointment.start_at,
         message=message,
         push=PushContent(
