@@ -3,6 +3,7 @@ from hypothesis import settings as hypothesis_settings
 
 from tests.support.client import ApiClient
 from tests.support.factories import AdminFactory, OptometristMemberFactory, PatientMemberFactory, PracticeFactory
+from tests.support.pushes import RecordingPushSender
 from tests.support.smtp import SmtpServer
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
@@ -59,3 +60,11 @@ def smtp_server(settings):
     server.start()
     yield server
     server.stop()
+
+
+@pytest.fixture
+def push_sender(settings, monkeypatch):
+    settings.PUSH_SENDER = "tests.support.pushes.RecordingPushSender"
+    monkeypatch.setattr(RecordingPushSender, "pushes", [])
+    monkeypatch.setattr(RecordingPushSender, "before_send", None)
+    return RecordingPushSender
