@@ -1,0 +1,79 @@
+import {useCallPractice} from '../booking/useCallPractice';
+import {VisitSummary} from '../booking/VisitSummary';
+import {Button, Card, Detail, Notice, QueryState, Row, Screen, SkeletonList, StatusBadge, Text} from '../components';
+import {hasQueryFailed} from '../components/QueryState';
+import {getDateInZone, getToday} from '../utilities/DateTime';
+import {capitalizeText} from '../utilities/Formatting';
+import {formatDayDistance} from '../utilities/PlainDate';
+import {useSession} from '../utilities/SessionContext';
+import {useCalendarAction} from './calendar/useCalendarAction';
+import {useAppointmentQuery} from './queries';
+import {useAppointmentActions} from './useAppointmentActions';
+
+function isAhead({status, endAt}) {
+  return status === 'booked' && Date.parse(endAt) > Date.now();
+}
+
+function Details({appointment}) {
+  const {timeZone} = useSession();
+  const calendarProps = useCalendarAction(appointment);
+  const callProps = useCallPractice();
+  const {startAt, status, reason, canCancel} = appointment;
+  return (
+    <>
+      <Row wrap justify="space-between">
+        <Text variant="title" role="heading" aria-level={2}>
+          {capitalizeText(formatDayDistance(getDateInZone(startAt, timeZone), getToday(timeZone)))}
+        </Text>
+        <StatusBadge status={status} showIcon />
+      </Row>
+      {isAhead(appointment) && !canCancel && (
+        <Notice message="It’s too close to this visit to change it in the app. Contact the practice to move or cancel it." />
+      )}
+      <VisitSummary visit={appointment} />
+      {reason ? (
+        <Card>
+          <Detail label="Reason for the visit">{reason}</Detail>
+        </Card>
+      ) : null}
+      {isAhead(appointment) && calendarProps && <Button variant="tonal" {...calendarProps} />}
+      {callProps && <Button variant="tonal" {...callProps} />}
+    </>
+  );
+}
+
+function ChangeButtons({appointment}) {
+  const {rescheduleProps, cancelProps} = useAppointmentActions(appointment);
+  return (
+    <>
+      <Button {...rescheduleProps} />
+      <Button variant="destructive" {...cancelProps} label="Cancel appointment" />
+    </>
+  );
+}
+
+export function AppointmentDetailsScreen({navigation, route}) {
+  const query = useAppointmentQuery(route.params.appointmentId);
+  const appointment = hasQueryFailed(query) ? undefined : query.currentData;
+
+  function renderFooter() {
+    if (!appointment || appointment.status === 'checked_in') {
+      return null;
+    }
+    if (isAhead(appointment)) {
+      return <ChangeButtons appointment={appointment} />;
+    }
+    const {serviceId, optometristId} = appointment;
+    return (
+      <Button label="Book again" requiresConnection onPress={() => navigation.navigate('Book', {serviceId, optometristId})} />
+    );
+  }
+
+  return (
+    <Screen title="Appointment" footer={renderFooter()} onRefresh={query.refetch}>
+      <QueryState query={query} skeleton={<SkeletonList rowCount={4} hasAvatar />}>
+        {() => <Details appointment={appointment} />}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import {useWindowDimensions} from 'react-native';
+import {Button, Card, Column, Icon, IconButton, Row, Text, Touchable} from '../components';
+import {OptometristAvatar} from '../practice/optometrists/OptometristAvatar';
+import {createStyles} from '../theme';
+import {countMinutesBetween, formatDateTime, getDateInZone, getToday} from '../utilities/DateTime';
+import {formatDuration, joinDetails} from '../utilities/Formatting';
+import {formatDayDistance} from '../utilities/PlainDate';
+import {useSession} from '../utilities/SessionContext';
+import {useCalendarAction} from './calendar/useCalendarAction';
+import {useAppointmentActions} from './useAppointmentActions';
+
+// With less room than this, times the font scale, a button moves to the next line.
+const MIN_BUTTON_WIDTH = 120;
+
+function Actions({appointment}) {
+  const styles = useStyles();
+  const {fontScale} = useWindowDimensions();
+  const {rescheduleProps, cancelProps} = useAppointmentActions(appointment);
+  const calendarProps = useCalendarAction(appointment);
+  const buttonStyle = [styles.button, {flexBasis: MIN_BUTTON_WIDTH * fontScale}];
+  return (
+    <Row wrap>
+      <Button compact variant="onPrimary" style={buttonStyle} {...rescheduleProps} />
+      <Row style={[styles.button, {flexBasis: (MIN_BUTTON_WIDTH + 56) * fontScale}]}>
+        <Button compact variant="onPrimaryTonal" style={buttonStyle} {...cancelProps} />
+        {calendarProps && <IconButton variant="onPrimaryTonal" {...calendarProps} />}
+      </Row>
+    </Row>
+  );
+}
+
+export function NextVisitCard({appointment, onPress}) {
+  const styles = useStyles();
+  const {timeZone} = useSession();
+  const {startAt, endAt, status, serviceName, optometristId, optometristName} = appointment;
+  const isBooked = status === 'booked';
+  const distance = formatDayDistance(getDateInZone(startAt, timeZone), getToday(timeZone));
+  return (
+    <Card variant="primary">
+      <Touchable onPress={onPress} style={styles.summary}>
+        <Column gap="xs">
+          <Text variant="label" color="onPrimary">
+            {joinDetails(isBooked ? 'Next visit' : 'Checked in', distance)}
+          </Text>
+          <Text variant="headline" color="onPrimary">
+            {formatDateTime(startAt, timeZone)}
+          </Text>
+          <Text color="onPrimary">{joinDetails(serviceName, formatDuration(countMinutesBetween(startAt, endAt)))}</Text>
+        </Column>
+        <Row gap="md">
+          <OptometristAvatar optometristId={optometristId} name={optometristName} size={36} />
+          <Text variant="bodyStrong" color="onPrimary" style={styles.name}>
+            {optometristName}
+          </Text>
+          <Icon name="chevron-right" color="onPrimary" />
+        </Row>
+      </Touchable>
+      {isBooked && <Actions appointment={appointment} />}
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({spacing}) => ({
+  summary: {gap: spacing.md},
+  name: {flex: 1},
+  button: {flexGrow: 1, flexShrink: 1},
+}));

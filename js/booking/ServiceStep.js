@@ -1,0 +1,38 @@
+import {EmptyState, Icon, ListRow, QueryState, RowGroup} from '../components';
+import {formatDuration} from '../utilities/Formatting';
+import {BookingStep, STEPS} from './BookingStep';
+import {useCallPractice} from './useCallPractice';
+
+export function ServiceStep({servicesQuery, value, onSelect}) {
+  const callAction = useCallPractice();
+  return (
+    <BookingStep step={STEPS.service} heading="Choose a service" subheading="What would you like to come in for?">
+      <QueryState
+        query={servicesQuery}
+        empty={
+          <EmptyState
+            icon="glasses"
+            title="Nothing to book yet"
+            message="The practice hasn’t opened any services for booking in the app."
+            action={callAction}
+          />
+        }
+      >
+        {({results: services}) => (
+          <RowGroup>
+            {services.map(({id, name, durationMin}) => (
+              <ListRow
+                key={id}
+                title={name}
+                subtitle={formatDuration(durationMin)}
+                aria-label={`${name}, ${formatDuration(durationMin)}${id === value ? ', selected' : ''}`}
+                trailing={id === value && <Icon name="check-circle" color="primary" />}
+                onPress={() => onSelect(id)}
+              />
+            ))}
+          </RowGroup>
+        )}
+      </QueryState>
+    </BookingStep>
+  );
+}

@@ -1,0 +1,45 @@
+import {Avatar, ListRow, RowGroup} from '../components';
+import {OptometristAvatar} from '../practice/optometrists/OptometristAvatar';
+import {countMinutesBetween, formatTimeRange, getDateInZone} from '../utilities/DateTime';
+import {formatDuration} from '../utilities/Formatting';
+import {formatLongDate} from '../utilities/PlainDate';
+import {useSession} from '../utilities/SessionContext';
+
+const AVATAR_SIZE = 40;
+
+function RowIcon({name}) {
+  return <Avatar icon={name} tone="primary" size={AVATAR_SIZE} />;
+}
+
+/** When, what, with whom and where. `visit` is an appointment, or the same fields of one that is not booked yet. */
+export function VisitSummary({visit: {startAt, endAt, serviceName, optometristId, optometristName}}) {
+  const {practice, timeZone} = useSession();
+  return (
+    <RowGroup>
+      <ListRow
+        leading={<RowIcon name="calendar-outline" />}
+        title={formatLongDate(getDateInZone(startAt, timeZone))}
+        subtitle={formatTimeRange(startAt, endAt, timeZone)}
+      />
+      <ListRow
+        leading={<RowIcon name="glasses" />}
+        title={serviceName}
+        subtitle={formatDuration(countMinutesBetween(startAt, endAt))}
+      />
+      {optometristId ? (
+        <ListRow
+          leading={<OptometristAvatar optometristId={optometristId} name={optometristName} size={AVATAR_SIZE} />}
+          title={optometristName}
+          subtitle="Optometrist"
+        />
+      ) : (
+        <ListRow
+          leading={<RowIcon name="lightning-bolt-outline" />}
+          title="Any optometrist"
+          subtitle="You’ll see who once it’s booked"
+        />
+      )}
+      <ListRow leading={<RowIcon name="map-marker-outline" />} title={practice.name} subtitle={practice.address} />
+    </RowGroup>
+  );
+}
