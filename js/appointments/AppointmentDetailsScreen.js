@@ -65,7 +65,11 @@ export function AppointmentDetailsScreen({navigation, route}) {
     }
     const {serviceId, optometristId} = appointment;
     return (
-      <Button label="Book again" requiresConnection onPress={() => navigation.navigate('Book', {serviceId, optometristId})} />
+      <Button
+        label="Book again"
+        requiresConnection
+        onPress={() => navigation.navigate('Book', {serviceId, optometristId})}
+      />
     );
   }
 

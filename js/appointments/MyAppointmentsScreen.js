@@ -88,7 +88,12 @@ export function MyAppointmentsScreen({navigation}) {
     return (
       past?.length > 0 && (
         <Card padded={false}>
-          <EmptyState compact icon="calendar-outline" title="No upcoming visits" message="Book one when you’re ready." />
+          <EmptyState
+            compact
+            icon="calendar-outline"
+            title="No upcoming visits"
+            message="Book one when you’re ready."
+          />
         </Card>
       )
     );
@@ -113,7 +118,11 @@ export function MyAppointmentsScreen({navigation}) {
         skeleton={<ListSkeleton hasNextVisit={!upcoming} />}
         empty={
           isEmpty && (
-            <EmptyState icon="calendar-outline" title="No appointments yet — book your first exam" action={bookAction} />
+            <EmptyState
+              icon="calendar-outline"
+              title="No appointments yet — book your first exam"
+              action={bookAction}
+            />
           )
         }
       />

@@ -114,9 +114,7 @@ export function BookScreen({navigation, route: {params = {}}}) {
       );
     }
     if (step === STEPS.time) {
-      return (
-        <TimeStep optometrist={optometrist} picker={picker} onContinue={() => setStep(STEPS.confirm)} />
-      );
+      return <TimeStep optometrist={optometrist} picker={picker} onContinue={() => setStep(STEPS.confirm)} />;
     }
     return (
       <ConfirmStep

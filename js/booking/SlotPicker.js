@@ -17,7 +17,9 @@ function EmptyDay({picker}) {
       compact
       icon="calendar-blank-outline"
       title="No open times on this day"
-      message={currentData && !opening ? 'Nothing is open later either. Try an earlier day or another optometrist.' : null}
+      message={
+        currentData && !opening ? 'Nothing is open later either. Try an earlier day or another optometrist.' : null
+      }
       action={
         opening && {
           label: `Next opening ${formatRelativeDateTime(opening.startAt, timeZone)}`,
@@ -35,7 +37,11 @@ export function SlotPicker({picker}) {
   const {timeZone, isStaff} = useSession();
   const today = getToday(timeZone);
   const [range, setRange] = useState(() => getCalendarRange(picker.date ?? today));
-  const daysQuery = useLiveSlotQuery(useListSlotDaysQuery, {...picker.visit, ...range}, {skip: !picker.visit.serviceId});
+  const daysQuery = useLiveSlotQuery(
+    useListSlotDaysQuery,
+    {...picker.visit, ...range},
+    {skip: !picker.visit.serviceId},
+  );
   const openDates = daysQuery.currentData?.dates;
 
   return (

@@ -51,7 +51,9 @@ export function synchronizeEvent(device, {appointmentId, appointment, practice})
     if (appointment.revision <= link.revision) {
       return null;
     }
-    return {links: {...links, [appointmentId]: await saveEvent(device, {appointment, practice, eventId: link.eventId})}};
+    return {
+      links: {...links, [appointmentId]: await saveEvent(device, {appointment, practice, eventId: link.eventId})},
+    };
   });
 }
 
