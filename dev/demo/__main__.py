@@ -11,6 +11,8 @@ SUBJECT_MODULES = [
     "demo.optometrists",
     "demo.patients",
     "demo.logins",
+    "demo.hours",
+    "demo.appointments",
 ]
 
 

@@ -66,9 +66,13 @@ def build_login_patient_visit(
 def build_day(demo: Demo, day_offset: int, chance: float) -> list[Appointment]:
     """Fill part of the day's open time, with at most one visit per patient."""
     optometrists = {optometrist.id: optometrist for optometrist in demo.optometrists.values()}
-    patients = [patient for name, patient in demo.patients.items() if name != LOGIN_PATIENT_NAME and not patient.archived]
+    patients = [
+        patient for name, patient in demo.patients.items() if name != LOGIN_PATIENT_NAME and not patient.archived
+    ]
     demo.random.shuffle(patients)
-    day_start, day_end = (int(demo.get_datetime(offset, "00:00").timestamp()) for offset in [day_offset, day_offset + 1])
+    day_start, day_end = (
+        int(demo.get_datetime(offset, "00:00").timestamp()) for offset in [day_offset, day_offset + 1]
+    )
     return [
         visit
         for calendar in load_calendars(list(optometrists), (day_start, day_end), demo.practice.zone)

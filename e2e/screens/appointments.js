@@ -1,0 +1,31 @@
+const pressButton = (phone, name) => phone.getByRole('button', {name, exact: true}).click();
+
+function passCutoff({results, next}) {
+  return {results: results.map((appointment) => ({...appointment, canCancel: false, canReschedule: false})), next};
+}
+
+module.exports = [
+  {name: 'list', role: 'patient'},
+  {name: 'list-loading', role: 'patient', beforeLaunch: ({network}) => network.hold('GET /appointments')},
+  {name: 'list-empty', role: 'patient', beforeLaunch: ({network}) => network.returnEmptyList('GET /appointments')},
+  {name: 'list-offline', role: 'patient', steps: (phone) => phone.network.goOffline()},
+  {name: 'details', role: 'patient', steps: (phone) => pressButton(phone, /Next visit/)},
+  {
+    name: 'reschedule',
+    role: 'patient',
+    async steps(phone) {
+      await pressButton(phone, 'Reschedule');
+      await phone
+        .getByRole('radio', {name: /^\d+:\d+/})
+        .last()
+        .click();
+    },
+  },
+  {name: 'cancel', role: 'patient', steps: (phone) => pressButton(phone, 'Cancel')},
+  {
+    name: 'cutoff-passed',
+    role: 'patient',
+    beforeLaunch: ({network}) => network.editResponse('GET /appointments', passCutoff),
+    steps: (phone) => pressButton(phone, 'Cancel'),
+  },
+];
