@@ -1,4 +1,6 @@
 // One line for each feature, in alphabetical order. routes.js describes what a feature exports.
+export * as appointments from '../appointments/routes';
 export * as auth from '../auth/routes';
+export * as booking from '../booking/routes';
 export * as notifications from '../notifications/routes';
 export * as settings from '../settings/routes';
