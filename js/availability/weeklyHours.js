@@ -71,6 +71,7 @@ export function getRangeError(weeklyHours, index) {
 
 export const weeklyHoursSchema = z
   .array(z.object({weekday: z.number().min(0).max(6), start: z.string(), end: z.string()}))
+  .max(70, 'Use up to 70 ranges a week')
   .superRefine((weeklyHours, context) =>
     weeklyHours.forEach((_, index) => {
       const message = getRangeError(weeklyHours, index);

@@ -6,6 +6,7 @@ import {useSession} from '../../utilities/SessionContext';
 export function OptometristAvatar({optometristId, ...props}) {
   const {getAuthenticatedSource} = useSession();
   const {photoId} = useListOptometristsQuery(undefined, {
+    refetchOnMountOrArgChange: false,
     selectFromResult: ({currentData}) => ({
       photoId: currentData?.results.find(({id}) => id === optometristId)?.photoId,
     }),

@@ -1,0 +1,135 @@
+import {useNavigation} from '@react-navigation/native';
+import {DEFAULT_WEEKLY_HOURS} from '../../availability/weeklyHours';
+import {WeeklyHoursField} from '../../availability/WeeklyHoursField';
+import {
+  ChipsField,
+  FormScreen,
+  MultiChoiceField,
+  MultilineField,
+  Notice,
+  NumberField,
+  TextField,
+  useSchemaForm,
+  useSnackbar,
+  useSubmit,
+} from '../../components';
+import {formatDuration, joinDetails} from '../../utilities/Formatting';
+import {useSession} from '../../utilities/SessionContext';
+import {getTimeZoneCity} from '../../utilities/TimeZones';
+import {BIO_MAX_LENGTH, optometristSchema} from '../schemas';
+import {AccessFields} from './AccessFields';
+import {PhotoField} from './PhotoField';
+import {useSaveOptometrist} from './useSaveOptometrist';
+
+const SPECIALTY_SUGGESTIONS = ['Contact lenses', 'Children', 'Dry eye', 'Glaucoma', 'Low vision', 'Myopia control'];
+
+// A partly failed save refetches the profile, which must not clear the failure that the form shows.
+const RESET_OPTIONS = {keepDirtyValues: true, keepErrors: true, keepIsSubmitted: true};
+
+function getNewValues(services) {
+  return {
+    photo: null,
+    displayName: '',
+    specialties: [],
+    yearsExperience: '',
+    licenseNumber: '',
+    bio: '',
+    serviceIds: services.filter(({active}) => active).map(({id}) => id),
+    weeklyHours: DEFAULT_WEEKLY_HOURS,
+    isMe: false,
+    active: true,
+  };
+}
+
+function getSavedValues(optometrist, weeklyHours, member) {
+  const {photoId, displayName, specialties, yearsExperience, licenseNumber, bio, serviceIds, active} = optometrist;
+  return {
+    photo: photoId ? {photoId} : null,
+    displayName,
+    specialties,
+    yearsExperience: String(yearsExperience),
+    licenseNumber,
+    bio,
+    serviceIds,
+    weeklyHours,
+    isMe: member.optometristId === optometrist.id,
+    active,
+  };
+}
+
+function ServicesField({services}) {
+  const navigation = useNavigation();
+  if (services.length === 0) {
+    const action = {label: 'Add one', onPress: () => navigation.navigate('ServiceForm')};
+    return <Notice tone="warning" message="Patients can’t book until you have a service." action={action} />;
+  }
+  const options = services.map(({id, name, durationMin, active}) => ({
+    value: id,
+    label: name,
+    description: joinDetails(formatDuration(durationMin), !active && 'Hidden from patients'),
+  }));
+  return <MultiChoiceField name="serviceIds" label="Services offered" options={options} />;
+}
+
+/** `optometrist` and `savedHours` are undefined for a new profile. */
+export function OptometristForm({title, optometrist, savedHours, services}) {
+  const navigation = useNavigation();
+  const {member, timeZone} = useSession();
+  const showSnackbar = useSnackbar();
+  const saveOptometrist = useSaveOptometrist({optometrist, savedHours});
+  const savedValues = optometrist ? getSavedValues(optometrist, savedHours, member) : getNewValues(services);
+  const form = useSchemaForm(optometristSchema, savedValues, {values: savedValues, resetOptions: RESET_OPTIONS});
+
+  function leaveForm({optometristId, affectedCount, isDeactivationBlocked}) {
+    if (isDeactivationBlocked) {
+      navigation.replace('DeactivateOptometrist', {optometristId});
+    } else if (affectedCount > 0) {
+      showSnackbar('Profile saved. Some visits are outside the new hours.');
+      navigation.replace('AffectedVisits', {optometristId});
+    } else {
+      showSnackbar('Profile saved');
+      navigation.goBack();
+    }
+  }
+
+  const submit = useSubmit(form, saveOptometrist, {onSuccess: leaveForm});
+
+  return (
+    <FormScreen title={title} form={form} onSubmit={submit} submitLabel="Save profile">
+      <PhotoField name="photo" optometristId={optometrist?.id} />
+      <TextField
+        name="displayName"
+        label="Display name"
+        kind="name"
+        autoComplete="off"
+        hint="Such as “Dr. Amara Okafor”."
+      />
+      <ChipsField
+        name="specialties"
+        label="Specialties"
+        optional
+        placeholder="Add your own"
+        suggestions={SPECIALTY_SUGGESTIONS}
+      />
+      <NumberField name="yearsExperience" label="Years of experience" optional />
+      <TextField
+        name="licenseNumber"
+        label="License number"
+        optional
+        autoCapitalize="characters"
+        autoCorrect={false}
+        hint="Printed on prescriptions."
+      />
+      <MultilineField
+        name="bio"
+        label="Bio"
+        optional
+        limit={BIO_MAX_LENGTH}
+        hint="Patients read this when they book."
+      />
+      <ServicesField services={services} />
+      <WeeklyHoursField name="weeklyHours" hint={`${getTimeZoneCity(timeZone)} time`} />
+      <AccessFields optometrist={optometrist} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,29 @@
+import {useGetAvailabilityQuery, useListOptometristsQuery, useListServicesQuery} from '../../api/generatedApi';
+import {QueryState, Screen} from '../../components';
+import {OptometristForm} from './OptometristForm';
+
+export function OptometristFormScreen({route}) {
+  const optometristId = route.params?.optometristId;
+  const servicesQuery = useListServicesQuery();
+  const optometristsQuery = useListOptometristsQuery(undefined, {skip: !optometristId});
+  const availabilityQuery = useGetAvailabilityQuery({optometristId}, {skip: !optometristId});
+  const title = optometristId ? 'Edit optometrist' : 'New optometrist';
+
+  const queries = optometristId ? [servicesQuery, optometristsQuery, availabilityQuery] : [servicesQuery];
+  const pendingQuery = queries.find(({currentData}) => !currentData);
+  if (pendingQuery) {
+    return (
+      <Screen title={title}>
+        <QueryState query={pendingQuery} />
+      </Screen>
+    );
+  }
+  return (
+    <OptometristForm
+      title={title}
+      services={servicesQuery.currentData.results}
+      optometrist={optometristsQuery.currentData?.results.find(({id}) => id === optometristId)}
+      savedHours={availabilityQuery.currentData?.weeklyHours}
+    />
+  );
+}

@@ -1,0 +1,17 @@
+/** The rows of the Practice tab, one array per card. A row is `{route, icon, title, subtitle, isOwnerOnly?}`. */
+export const PRACTICE_LINK_GROUPS = [
+  [
+    {route: 'Services', icon: 'glasses', title: 'Services', subtitle: 'What patients can book'},
+    {route: 'Optometrists', icon: 'doctor', title: 'Optometrists', subtitle: 'Profiles and weekly hours'},
+    {route: 'Invites', icon: 'email-plus-outline', title: 'Invites', subtitle: 'Codes for patients and staff'},
+  ],
+  [
+    {
+      route: 'PracticeSettings',
+      icon: 'store-outline',
+      title: 'Practice details',
+      subtitle: 'Contact and booking rules',
+    },
+    {route: 'Staff', icon: 'badge-account-outline', title: 'Staff accounts', subtitle: 'Roles and access'},
+  ],
+];
