@@ -767,15 +767,7 @@ paths:
   /messages/audience:
     get:
       operationId: getAudience
-      description: A route that needs a session. `access` holds the role check of
-        each HTTP method; an unlisted one is refused.
-      parameters:
-      - in: query
-        name: patientId
-        schema:
-          type: string
-          format: uuid
-        description: Without it, the audience of a broadcast.
+      description: Who would get a broadcast that is sent now.
       tags:
       - patients
       security:

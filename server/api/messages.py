@@ -70,10 +70,6 @@ class UnreadCountSerializer(BaseSerializer):
     unread_count = serializers.IntegerField(max_value=MAX_UNREAD_COUNT)
 
 
-class AudienceQuerySerializer(BaseSerializer):
-    patient_id = serializers.UUIDField(required=False, help_text="Without it, the audience of a broadcast.")
-
-
 class AudienceSerializer(BaseSerializer):
     recipient_count = serializers.IntegerField()
     account_count = serializers.IntegerField(help_text="The recipients who can read the message in the app.")
@@ -181,12 +177,11 @@ class AudienceView(ApiView):
     @extend_schema(
         operation_id="getAudience",
         tags=["patients"],
-        parameters=[AudienceQuerySerializer],
         responses=AudienceSerializer,
     )
     def get(self, request: Request) -> Response:
-        patient_id = self.validate_query(AudienceQuerySerializer).get("patient_id")
-        return Response(AudienceSerializer(get_audience(self.member, patient_id)).data)
+        """Who would get a broadcast that is sent now."""
+        return Response(AudienceSerializer(get_audience(self.member)).data)
 
 
 class EmailQuotaView(ApiView):

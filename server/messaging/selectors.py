@@ -1,9 +1,7 @@
 from dataclasses import dataclass
-from uuid import UUID
 
 from django.db.models import Count, Exists, OuterRef, Q, QuerySet, Subquery
 
-from members.access import get_accessible_patient
 from members.models import Member
 from messaging.broadcasts import get_contactable_patients
 from messaging.models import Message, MessageKind, MessageRead
@@ -33,11 +31,8 @@ def get_sent_messages(member: Member) -> QuerySet[Message]:
     return Message.objects.filter(practice_id=member.practice_id, kind=MessageKind.MESSAGE).select_related("patient")
 
 
-def get_audience(member: Member, patient_id: UUID | None) -> Audience:
-    """Count who would get a message to `patient_id`, or a broadcast if it is None."""
+def get_audience(member: Member) -> Audience:
     patients = get_contactable_patients(member.practice_id)
-    if patient_id:
-        patients = patients.filter(id=get_accessible_patient(member, patient_id).id)
     return Audience(**patients.aggregate(recipient_count=Count("id"), account_count=Count("member")))
 
 

@@ -57,6 +57,10 @@ def describe_appointment(appointment: Appointment) -> str:
     return f"{appointment.patient.full_name}’s appointment with {appointment.optometrist.display_name}"
 
 
+def summarize_change(appointment: Appointment, kind: MessageKind) -> str:
+    return f"{describe_appointment(appointment)} {OUTCOMES[kind].format(time=format_start(appointment))}."
+
+
 def build_contact_hint(appointment: Appointment, purpose: str) -> str:
     phone = appointment.practice.phone
     return f"To {purpose}, open the Fovea app or {f'call us on {phone}' if phone else 'contact us'}."
@@ -69,8 +73,7 @@ def send_notice(appointment: Appointment, kind: MessageKind, *, actor: Member) -
         return
     key = f"notice:{appointment.id}:{appointment.revision}"
     start_text = format_start(appointment)
-    outcome = OUTCOMES[kind].format(time=start_text)
-    summary = f"{describe_appointment(appointment)} {outcome}."
+    summary = summarize_change(appointment, kind)
     message = Message(
         id=build_message_id(key),
         practice_id=appointment.practice_id,

@@ -36,7 +36,7 @@ ROUTES = [
         "GET", "/messages", {200: OWN_PATIENT | ADMINS | FOREIGN_OWNER, 404: UNRELATED_PATIENTS}, arrange_patient_query
     ),
     Route("POST", "/messages", {201: ADMINS, 404: FOREIGN_OWNER}, arrange_new_message),
-    Route("GET", "/messages/audience", {200: ADMINS, 404: FOREIGN_OWNER}, arrange_patient_query),
+    Route("GET", "/messages/audience", {200: ADMINS | FOREIGN_OWNER}),
     Route("GET", "/messages/email-quota", {200: ADMINS | FOREIGN_OWNER}),
     Route("GET", "/messages/unread-count", {200: OWN_PATIENT, 404: UNRELATED_PATIENTS}, arrange_patient_query),
     Route("GET", "/messages/{messageId}", {200: OWN_PATIENT | ADMINS, 404: OTHER_PATIENTS | FOREIGN}, arrange_message),

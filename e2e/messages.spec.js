@@ -1,0 +1,86 @@
+const {expect, signIn, test, waitForEmail} = require('./support');
+
+const openTab = (phone, name) => phone.getByRole('tab', {name}).click();
+const pressButton = (phone, name) => phone.getByRole('button', {name}).click();
+
+test('a broadcast arrives live and is read by each patient apart', async ({practice, openPhone}) => {
+  const [maya, owen] = await Promise.all([
+    practice.addPatientAccount({fullName: 'Maya Chen'}),
+    practice.addPatientAccount({fullName: 'Owen Brady'}),
+  ]);
+  const [adminPhone, mayaPhone] = await Promise.all([openPhone(practice.admin), openPhone(maya)]);
+  await openTab(mayaPhone, /Messages/);
+
+  await openTab(adminPhone, 'Messages');
+  await pressButton(adminPhone, 'New message');
+  await adminPhone.getByRole('radio', {name: 'All patients'}).click();
+  await adminPhone.getByRole('textbox', {name: 'Subject'}).fill('Holiday hours');
+  await adminPhone.getByRole('textbox', {name: 'Message'}).fill('We close at noon on Friday.');
+  await pressButton(adminPhone, 'Send');
+  await expect(adminPhone.getByText('Send to 2 patients?')).toBeVisible();
+  await pressButton(adminPhone, 'Send to all');
+
+  await expect(mayaPhone.getByRole('tab', {name: /Messages.*1/})).toBeVisible();
+  await pressButton(mayaPhone, /^Unread, Holiday hours/);
+  await pressButton(mayaPhone, 'Back');
+  await expect(mayaPhone.getByRole('button', {name: /^Holiday hours/})).toBeVisible();
+  expect(await owen.api.get('/messages/unread-count')).toEqual({unreadCount: 1});
+  await pressButton(adminPhone, /Holiday hours/);
+  await expect(adminPhone.getByText('Read by 1 of 2').filter({visible: true}).last()).toBeVisible();
+});
+
+test('a broadcast email can be unsubscribed from in a browser', async ({practice, page}) => {
+  const patient = await practice.addPatientAccount();
+  await practice.admin.api.post('/messages', {recipientPatientId: null, subject: 'News', body: 'We have moved.'});
+  const email = await waitForEmail(patient.email, /News/);
+
+  await page.goto(email.text.match(/http\S+\/unsubscribe\/\S+/)[0]);
+  await pressButton(page, 'Unsubscribe');
+
+  await expect(page.getByRole('heading', {name: 'You’re unsubscribed'})).toBeVisible();
+});
+
+test('a booking is confirmed by email and by a push that leads to the appointment', async ({practice, openPhone}) => {
+  const service = await practice.addService();
+  await practice.addOptometrist();
+  const patient = await practice.addPatientAccount();
+  const phone = await openPhone(patient);
+  await openTab(phone, /Messages/);
+  const date = new Date(Date.now() + 5 * 86400000).toISOString().slice(0, 10);
+  const {slots} = await patient.api.get('/slots', {serviceId: service.id, date});
+
+  await patient.api.post('/appointments', {serviceId: service.id, startAt: slots[0].startAt});
+
+  const email = await waitForEmail(patient.email, /Appointment booked/);
+  expect(email.attachments).toMatchObject([{filename: 'appointment.ics'}]);
+  await expect
+    .poll(() => phone.device.getState())
+    .toMatchObject({
+      displayedNotifications: [{title: 'Appointment booked'}],
+      scheduledNotifications: [{title: 'Appointment reminder'}],
+    });
+  await phone.device.tapNotification((await phone.device.getState()).displayedNotifications[0]);
+  await pressButton(phone, 'View appointment');
+  await expect(phone.getByText(service.name).filter({visible: true}).last()).toBeVisible();
+});
+
+test('a patient changes their settings and deletes their account', async ({practice, openPhone}) => {
+  const patient = await practice.addPatientAccount();
+  const phone = await openPhone(patient);
+  await openTab(phone, 'Settings');
+
+  await phone.getByRole('switch', {name: 'Email'}).click();
+  await expect.poll(async () => (await patient.api.get('/me')).member.emailEnabled).toBe(false);
+  await pressButton(phone, 'Contact details');
+  await phone.getByRole('textbox', {name: /Phone/}).fill('(207) 555-0199');
+  await pressButton(phone, 'Save details');
+  await pressButton(phone, 'Delete my account');
+  await pressButton(phone, 'Delete account');
+
+  await expect(phone.getByRole('button', {name: 'Sign in'})).toBeVisible();
+  await expect(signIn(patient)).rejects.toThrow();
+  expect(await practice.admin.api.get(`/patients/${patient.patientId}`)).toMatchObject({
+    phone: '2075550199',
+    hasAccount: false,
+  });
+});

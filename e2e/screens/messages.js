@@ -1,0 +1,91 @@
+const {createPractice} = require('../support');
+
+const openMessages = (phone) => phone.getByRole('tab', {name: /Messages/}).click();
+const pressButton = (phone, name) => phone.getByRole('button', {name}).click();
+const returnEmptyList = ({network}) => network.returnEmptyList('GET /messages');
+
+async function openComposer(phone) {
+  await openMessages(phone);
+  await pressButton(phone, 'New message');
+}
+
+async function openPatientChooser(phone) {
+  await openComposer(phone);
+  await pressButton(phone, 'Patient, Choose a patient');
+}
+
+async function createPatientWithLongMessage() {
+  const practice = await createPractice({name: 'The Harborside Family Eye Care and Contact Lens Centre'});
+  const patient = await practice.addPatientAccount();
+  await practice.admin.api.post('/messages', {
+    recipientPatientId: patient.patientId,
+    subject: 'An important change to our opening hours, our parking and how to order lenses',
+    body: `Order at https://example.com/${'lenses'.repeat(12)}\n\n${'We now open on Saturday mornings. '.repeat(30)}`,
+  });
+  return patient;
+}
+
+module.exports = [
+  {name: 'inbox', role: 'patient', steps: openMessages},
+  {name: 'inbox-empty', role: 'patient', beforeLaunch: returnEmptyList, steps: openMessages},
+  {
+    name: 'inbox-error',
+    role: 'patient',
+    beforeLaunch: ({network}) => network.fail('GET /messages'),
+    steps: openMessages,
+  },
+  {
+    name: 'message',
+    role: 'patient',
+    async steps(phone) {
+      await openMessages(phone);
+      await pressButton(phone, /Bring sunglasses/);
+    },
+  },
+  {
+    name: 'message-long',
+    createAccount: createPatientWithLongMessage,
+    async steps(phone) {
+      await openMessages(phone);
+      await pressButton(phone, /An important change/);
+    },
+  },
+  {
+    name: 'sent',
+    role: 'admin',
+    beforeLaunch: ({network}) =>
+      network.respond('GET /messages/email-quota', {dailyLimit: 2000, remainingCount: 0, waitingCount: 1350}),
+    steps: openMessages,
+  },
+  {name: 'sent-empty', role: 'admin', beforeLaunch: returnEmptyList, steps: openMessages},
+  {
+    name: 'sent-message',
+    role: 'admin',
+    async steps(phone) {
+      await openMessages(phone);
+      await pressButton(phone, /Bring sunglasses/);
+    },
+  },
+  {name: 'choose-patient', role: 'admin', steps: openPatientChooser},
+  {
+    name: 'compose-no-account',
+    role: 'admin',
+    async steps(phone) {
+      await openPatientChooser(phone);
+      await pressButton(phone, /Aisha Mohamud/);
+      await pressButton(phone, 'Send');
+    },
+  },
+  {
+    name: 'confirm-broadcast',
+    role: 'admin',
+    async steps(phone) {
+      await openComposer(phone);
+      await phone.getByRole('radio', {name: 'All patients'}).click();
+      await phone.getByRole('textbox', {name: 'Subject'}).fill('Holiday hours');
+      await phone.getByRole('textbox', {name: 'Message'}).fill('We close at noon on Friday.');
+      await pressButton(phone, 'Send');
+      await phone.getByRole('alertdialog').waitFor();
+    },
+  },
+];

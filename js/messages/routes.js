@@ -1,0 +1,19 @@
+import {useGetUnreadCountQuery} from '../api/generatedApi';
+import {ComposeMessageScreen} from './ComposeMessageScreen';
+import {InboxScreen} from './InboxScreen';
+import {MessageScreen} from './MessageScreen';
+import {SentMessagesScreen} from './SentMessagesScreen';
+
+function useUnreadCount() {
+  return useGetUnreadCountQuery({}).currentData?.unreadCount;
+}
+
+export const tabs = [
+  {name: 'MessagesTab', component: InboxScreen, roles: ['patient'], useBadgeCount: useUnreadCount},
+  {name: 'MessagesTab', component: SentMessagesScreen, roles: ['admin']},
+];
+
+export const screens = [
+  {name: 'Message', component: MessageScreen, title: 'Message', roles: ['patient', 'admin']},
+  {name: 'ComposeMessage', component: ComposeMessageScreen, title: 'New message', roles: ['admin']},
+];

@@ -1,0 +1,3 @@
+import {createPagedQuery} from '../api/pagedQuery';
+
+export const useMessagePages = createPagedQuery('listMessages');
