@@ -13,6 +13,7 @@ SUBJECT_MODULES = [
     "demo.logins",
     "demo.hours",
     "demo.appointments",
+    "demo.messages",
 ]
 
 

@@ -2,6 +2,7 @@
 export * as appointments from '../appointments/routes';
 export * as auth from '../auth/routes';
 export * as booking from '../booking/routes';
+export * as messages from '../messages/routes';
 export * as notifications from '../notifications/routes';
 export * as practice from '../practice/routes';
 export * as settings from '../settings/routes';
