@@ -1225,6 +1225,42 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
+  /overview:
+    get:
+      operationId: getOverview
+      description: A route that needs a session. `access` holds the role check of
+        each HTTP method; an unlisted one is refused.
+      parameters:
+      - in: query
+        name: period
+        schema:
+          enum:
+          - past
+          - upcoming
+          type: string
+          x-spec-enum-id: c7c05d5a0e6c24a9
+          minLength: 1
+        description: |-
+          Eight weeks that end, or start, with the current one.
+
+          * `past` - past
+          * `upcoming` - upcoming
+        required: true
+      tags:
+      - appointments
+      - availability
+      - optometrists
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Overview'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
   /patients:
     get:
       operationId: listPatients
@@ -2584,6 +2620,29 @@ components:
       - os
       - pupillaryDistance
       - version
+    Figures:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        visitCount:
+          type: integer
+          description: Booked, checked-in and completed visits.
+        noShowRate:
+          type: number
+          format: double
+          nullable: true
+          description: No-shows over no-shows and arrivals, 0 to 1.
+        bookedShare:
+          type: number
+          format: double
+          nullable: true
+          description: The time of uncancelled appointments over weekly hours minus
+            time off, 0 to 1.
+      required:
+      - bookedShare
+      - noShowRate
+      - visitCount
     Health:
       type: object
       description: Describes one request or response shape. Serializers validate and
@@ -3398,6 +3457,49 @@ components:
       required:
       - next
       - results
+    OptometristSeries:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        total:
+          $ref: '#/components/schemas/Figures'
+        weeks:
+          type: array
+          items:
+            $ref: '#/components/schemas/Figures'
+          description: In the order of `weekStarts`.
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+      required:
+      - displayName
+      - id
+      - total
+      - weeks
+    Overview:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        weekStarts:
+          type: array
+          items:
+            type: string
+            format: date
+          description: Mondays in the practice time zone.
+        practice:
+          $ref: '#/components/schemas/Series'
+        optometrists:
+          type: array
+          items:
+            $ref: '#/components/schemas/OptometristSeries'
+      required:
+      - optometrists
+      - practice
+      - weekStarts
     PasswordChangeRequest:
       type: object
       description: Describes one request or response shape. Serializers validate and
@@ -3879,6 +3981,21 @@ components:
             format: date
       required:
       - dates
+    Series:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        total:
+          $ref: '#/components/schemas/Figures'
+        weeks:
+          type: array
+          items:
+            $ref: '#/components/schemas/Figures'
+          description: In the order of `weekStarts`.
+      required:
+      - total
+      - weeks
     Service:
       type: object
       description: Describes one request or response shape. Serializers validate and

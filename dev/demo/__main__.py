@@ -11,6 +11,7 @@ SUBJECT_MODULES = [
     "demo.optometrists",
     "demo.patients",
     "demo.logins",
+    "demo.invites",
     "demo.hours",
     "demo.appointments",
     "demo.messages",

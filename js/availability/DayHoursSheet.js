@@ -109,7 +109,7 @@ export function DayHoursSheet({weekday, ranges, onChange, onClose}) {
         )}
       </Row>
       <Field label="Copy to other days">
-        <TileGrid role="group" aria-label="Copy to other days" columns={6} minTileWidth={48}>
+        <TileGrid role="group" aria-label="Copy to other days" columns={3}>
           {WEEKDAY_NAMES.map(
             (dayName, target) =>
               target !== weekday && (

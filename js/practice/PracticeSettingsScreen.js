@@ -61,7 +61,7 @@ export function PracticeSettingsScreen({navigation}) {
 
   return (
     <FormScreen title="Practice details" form={form} onSubmit={submit} submitLabel="Save details">
-      <PracticeFields timeZoneHint="If you change it, booked visits keep their moment and show at the new zone’s clock time." />
+      <PracticeFields timeZoneHint="Changing it doesn’t move booked visits, so their clock times will shift." />
       {member.isOwner && <DeletePracticeButton practiceName={practice.name} />}
     </FormScreen>
   );

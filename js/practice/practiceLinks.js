@@ -1,5 +1,6 @@
 /** The rows of the Practice tab, one array per card. A row is `{route, icon, title, subtitle, isOwnerOnly?}`. */
 export const PRACTICE_LINK_GROUPS = [
+  [{route: 'Overview', icon: 'chart-bar', title: 'Overview', subtitle: 'Visits, no-shows and booked hours'}],
   [
     {route: 'Services', icon: 'glasses', title: 'Services', subtitle: 'What patients can book'},
     {route: 'Optometrists', icon: 'doctor', title: 'Optometrists', subtitle: 'Profiles and weekly hours'},

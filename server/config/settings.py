@@ -46,6 +46,7 @@ INSTALLED_APPS = [
     "messaging",
     "scheduling",
     "clinical",
+    "reports",
 ]
 
 MIDDLEWARE = [

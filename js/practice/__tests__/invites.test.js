@@ -29,7 +29,7 @@ test('a new invite shows its code and its expiry in the practice time zone', asy
   await createInvite(/^Patient/);
 
   expect(screen.getByText('K7M4-XR9P')).toBeOnTheScreen();
-  expect(screen.getByText(/^Works once, until Sun, Jan 17.* at 10:00 AM$/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Works once, until\sSun, Jan 17.* at 10:00 AM$/)).toBeOnTheScreen();
 });
 
 test('an optometrist invite is tied to the chosen profile', async () => {

@@ -123,7 +123,7 @@ describe('existing profile', () => {
   test('the invite is tied to the profile', async () => {
     const {api} = await renderForm({optometrist: OPTOMETRIST, stubs: {createInvite: INVITE}});
 
-    await pressButton('Invite to sign in');
+    await pressButton(/^Invite to sign in/);
 
     expect(api.getRequests('createInvite')).toMatchObject([{body: {role: 'optometrist', targetId: OPTOMETRIST.id}}]);
   });
@@ -131,7 +131,7 @@ describe('existing profile', () => {
   test('a profile with another person’s account offers neither an invite nor "This is me"', async () => {
     await renderForm({optometrist: {...OPTOMETRIST, hasAccount: true}});
 
-    expect(screen.queryByRole('button', {name: 'Invite to sign in'})).toBeNull();
+    expect(screen.queryByRole('button', {name: /^Invite to sign in/})).toBeNull();
     expect(screen.queryByRole('switch', {name: /^This is me/})).toBeNull();
   });
 });

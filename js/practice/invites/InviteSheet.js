@@ -63,7 +63,7 @@ export function InviteSheet({invite, onClose}) {
           {formatInviteCode(invite.code)}
         </Text>
         <Text variant="secondary" align="center">
-          {`Works once, until ${formatInviteExpiry(invite, timeZone)}`}
+          {`Works once, until\n${formatInviteExpiry(invite, timeZone)}`}
         </Text>
       </View>
       <Text color="textSecondary">{getInviteInstructions(invite)}</Text>
@@ -72,6 +72,12 @@ export function InviteSheet({invite, onClose}) {
 }
 
 const useStyles = createStyles(({colors, radius, spacing}) => ({
-  codePanel: {gap: spacing.xs, padding: spacing.xl, borderRadius: radius.card, backgroundColor: colors.primaryTint},
+  codePanel: {
+    gap: spacing.xs,
+    marginTop: spacing.xs,
+    padding: spacing.lg,
+    borderRadius: radius.card,
+    backgroundColor: colors.primaryTint,
+  },
   code: {letterSpacing: 3},
 }));

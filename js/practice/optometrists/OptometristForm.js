@@ -8,6 +8,8 @@ import {
   MultilineField,
   Notice,
   NumberField,
+  RowGroup,
+  SwitchField,
   TextField,
   useSchemaForm,
   useSnackbar,
@@ -17,7 +19,7 @@ import {formatDuration, joinDetails} from '../../utilities/Formatting';
 import {useSession} from '../../utilities/SessionContext';
 import {getTimeZoneCity} from '../../utilities/TimeZones';
 import {BIO_MAX_LENGTH, optometristSchema} from '../schemas';
-import {AccessFields} from './AccessFields';
+import {AccountFields} from './AccountFields';
 import {PhotoField} from './PhotoField';
 import {useSaveOptometrist} from './useSaveOptometrist';
 
@@ -104,6 +106,7 @@ export function OptometristForm({title, optometrist, savedHours, services}) {
         autoComplete="off"
         hint="Such as “Dr. Amara Okafor”."
       />
+      <AccountFields optometrist={optometrist} />
       <ChipsField
         name="specialties"
         label="Specialties"
@@ -129,7 +132,9 @@ export function OptometristForm({title, optometrist, savedHours, services}) {
       />
       <ServicesField services={services} />
       <WeeklyHoursField name="weeklyHours" hint={`${getTimeZoneCity(timeZone)} time`} />
-      <AccessFields optometrist={optometrist} />
+      <RowGroup>
+        <SwitchField name="active" label="Active" hint="Patients can book this optometrist" />
+      </RowGroup>
     </FormScreen>
   );
 }

@@ -1,0 +1,21 @@
+const {createPractice} = require('../support');
+
+async function openOverview(phone) {
+  await phone.getByRole('tab', {name: 'Practice'}).click();
+  await phone.getByRole('button', {name: /^Overview/}).click();
+}
+
+module.exports = [
+  {name: 'visits', role: 'admin', steps: openOverview},
+  {
+    name: 'one-optometrist',
+    role: 'admin',
+    async steps(phone) {
+      await openOverview(phone);
+      await phone.getByRole('radio', {name: /^Hours booked/}).click();
+      await phone.getByRole('checkbox', {name: /^Dr. Amara Okafor/}).click();
+    },
+  },
+  {name: 'loading', role: 'admin', beforeLaunch: ({network}) => network.hold('GET /overview'), steps: openOverview},
+  {name: 'empty', createAccount: async () => (await createPractice()).admin, steps: openOverview},
+];

@@ -1,0 +1,3 @@
+import {OverviewScreen} from './OverviewScreen';
+
+export const screens = [{name: 'Overview', component: OverviewScreen, title: 'Overview', roles: ['admin']}];
