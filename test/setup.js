@@ -14,12 +14,12 @@ global.WebSocket = FakeWebSocket;
 const appStateListeners = new Set();
 Object.assign(AppState, {
   currentState: 'active',
-  addEventListener(eventType, listener) {
+  addEventListener: jest.fn((eventType, listener) => {
     if (eventType === 'change') {
       appStateListeners.add(listener);
     }
     return {remove: () => appStateListeners.delete(listener)};
-  },
+  }),
   emitChange(state) {
     AppState.currentState = state;
     [...appStateListeners].forEach((listener) => listener(state));
