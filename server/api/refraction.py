@@ -58,6 +58,8 @@ class EyeRefractionValuesSerializer(BaseSerializer):
 
     def validate(self, values: dict[str, Any]) -> dict[str, Any]:
         errors = {}
+        if values.get("cylinder") is not None and values.get("sphere") is None:
+            errors["sphere"] = "A cylinder needs a sphere, or Plano."
         if values.get("cylinder") and values.get("axis") is None:
             errors["axis"] = "A cylinder needs an axis."
         if values.get("cylinder") is None and values.get("axis") is not None:

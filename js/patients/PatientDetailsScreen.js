@@ -1,0 +1,35 @@
+import {useNavigation} from '@react-navigation/native';
+import {useGetPatientRecordQuery, useUpdatePatientMutation} from '../api/generatedApi';
+import {FormScreen, useSchemaForm, useSubmit} from '../components';
+import {PatientFields} from './PatientFields';
+import {patientSchema} from './patientSchema';
+import {PendingScreen} from './PendingScreen';
+
+function PatientDetailsForm({patient: {id, fullName, dateOfBirth, email, phone}}) {
+  const navigation = useNavigation();
+  const [updatePatient] = useUpdatePatientMutation();
+  const savedValues = {fullName, dateOfBirth, email, phone};
+  const form = useSchemaForm(patientSchema, savedValues, {values: savedValues});
+
+  function saveChanges(values) {
+    const changes = Object.entries(values).filter(([name, value]) => value !== savedValues[name]);
+    return updatePatient({patientId: id, patchedPatientChangesRequest: Object.fromEntries(changes)});
+  }
+
+  const submit = useSubmit(form, saveChanges, {successMessage: 'Details saved', onSuccess: () => navigation.goBack()});
+
+  return (
+    <FormScreen title="Edit details" form={form} onSubmit={submit} submitLabel="Save details">
+      <PatientFields />
+    </FormScreen>
+  );
+}
+
+export function PatientDetailsScreen({route}) {
+  const query = useGetPatientRecordQuery({patientId: route.params.patientId});
+  return (
+    <PendingScreen title="Edit details" query={query}>
+      {({patient}) => <PatientDetailsForm key={patient.id} patient={patient} />}
+    </PendingScreen>
+  );
+}

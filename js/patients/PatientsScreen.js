@@ -1,0 +1,39 @@
+import {useState} from 'react';
+import {IconButton, Screen, Tabs} from '../components';
+import {AddPatientSheet} from './AddPatientSheet';
+import {PatientSearch} from './PatientSearch';
+
+const FILTERS = [
+  {value: 'current', label: 'Current'},
+  {value: 'archived', label: 'Archived'},
+];
+
+export function PatientsScreen({navigation}) {
+  const [filter, setFilter] = useState('current');
+  const [isAdding, setIsAdding] = useState(false);
+  const openRecord = (patient) => navigation.navigate('PatientRecord', {patientId: patient.id});
+
+  return (
+    <Screen
+      large
+      title="Patients"
+      scroll={false}
+      action={
+        <IconButton
+          variant="primary"
+          icon="plus"
+          label="Add patient"
+          requiresConnection
+          onPress={() => setIsAdding(true)}
+        />
+      }
+    >
+      <PatientSearch
+        archived={filter === 'archived'}
+        filter={<Tabs options={FILTERS} value={filter} onChange={setFilter} />}
+        onSelect={openRecord}
+      />
+      {isAdding && <AddPatientSheet onAdd={openRecord} onClose={() => setIsAdding(false)} />}
+    </Screen>
+  );
+}

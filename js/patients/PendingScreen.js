@@ -1,0 +1,20 @@
+import {QueryState, Screen, Skeleton} from '../components';
+import {hasQueryFailed} from '../components/QueryState';
+import {radius} from '../theme';
+
+/** Shows the skeleton or error of `query` under `title`, and then the whole screen that `children(data)` returns. */
+export function PendingScreen({
+  title,
+  query,
+  skeleton = <Skeleton height={280} borderRadius={radius.card} />,
+  children,
+}) {
+  if (query.currentData && !hasQueryFailed(query)) {
+    return children(query.currentData);
+  }
+  return (
+    <Screen title={title}>
+      <QueryState query={query} skeleton={skeleton} />
+    </Screen>
+  );
+}

@@ -1,0 +1,52 @@
+import {Avatar, Column, Detail, IconButton, Row, Sheet, Text, Touchable, useSnackbar} from '../../components';
+import {createStyles} from '../../theme';
+import {getDateInZone, getToday} from '../../utilities/DateTime';
+import {useDevice} from '../../utilities/DeviceContext';
+import {formatDate} from '../../utilities/PlainDate';
+import {useSession} from '../../utilities/SessionContext';
+import {formatBirthDetails} from '../PatientSearch';
+
+export function DemographicsSheet({patient, onClose}) {
+  const {timeZone} = useSession();
+  return (
+    <Sheet title={patient.fullName} onClose={onClose}>
+      <Detail label="Date of birth">{formatBirthDetails(patient, getToday(timeZone))}</Detail>
+      <Detail label="Phone">{patient.phone || 'None on record'}</Detail>
+      <Detail label="Email">{patient.email || 'None on record'}</Detail>
+      <Detail label="Fovea app">{patient.hasAccount ? 'Has an account' : 'No account yet'}</Detail>
+      <Detail label="Patient since">{formatDate(getDateInZone(patient.createdAt, timeZone))}</Detail>
+    </Sheet>
+  );
+}
+
+export function PatientIdentity({patient, onPress}) {
+  const styles = useStyles();
+  const {timeZone} = useSession();
+  const device = useDevice();
+  const showSnackbar = useSnackbar();
+
+  async function callPatient() {
+    if (!(await device.phone.dial(patient.phone))) {
+      showSnackbar(`This device can’t make calls. The number is ${patient.phone}.`);
+    }
+  }
+
+  return (
+    <Row>
+      <Touchable accessibilityHint="Shows contact details" style={styles.identity} onPress={onPress}>
+        <Avatar name={patient.fullName} size={56} />
+        <Column gap="none" flex={1}>
+          <Text variant="section">{patient.fullName}</Text>
+          <Text variant="secondary">{formatBirthDetails(patient, getToday(timeZone))}</Text>
+        </Column>
+      </Touchable>
+      {patient.phone && !patient.archived ? (
+        <IconButton variant="tonal" icon="phone-outline" label={`Call ${patient.fullName}`} onPress={callPatient} />
+      ) : null}
+    </Row>
+  );
+}
+
+const useStyles = createStyles(({spacing}) => ({
+  identity: {flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+}));

@@ -1,0 +1,84 @@
+import {useState} from 'react';
+import {useWindowDimensions} from 'react-native';
+import {useGetPatientRecordQuery} from '../../api/generatedApi';
+import {Column, IconButton, Row, Screen, Skeleton, Tabs} from '../../components';
+import {useExamPages} from '../../exams/ExamsTab';
+import {radius} from '../../theme';
+import {useSession} from '../../utilities/SessionContext';
+import {PendingScreen} from '../PendingScreen';
+import {Highlights} from './Highlights';
+import {DemographicsSheet, PatientIdentity} from './PatientIdentity';
+import {RecordMenu} from './RecordMenu';
+import {RECORD_TABS} from './recordTabs';
+
+// In a shorter window, at a font scale of 1, the name scrolls with the list to leave it room.
+const MIN_HEIGHT_FOR_FIXED_IDENTITY = 700;
+
+function RecordSkeleton() {
+  return (
+    <Column gap="lg">
+      <Row gap="md">
+        <Skeleton width={56} height={56} borderRadius={radius.pill} />
+        <Skeleton width="55%" height={40} />
+      </Row>
+      <Skeleton width="70%" height={28} borderRadius={radius.pill} />
+      <Skeleton height={160} borderRadius={radius.card} />
+      <Skeleton height={190} borderRadius={radius.card} />
+    </Column>
+  );
+}
+
+function PatientRecord({record, initialTab = RECORD_TABS[0].value}) {
+  const {patient, highlights} = record;
+  const session = useSession();
+  const {height, fontScale} = useWindowDimensions();
+  const [tabValue, setTabValue] = useState(initialTab);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [showsDemographics, setShowsDemographics] = useState(false);
+  const {component: TabContent, footer: TabFooter, hasFooter} = RECORD_TABS.find(({value}) => value === tabValue);
+  const isIdentityFixed = height / fontScale >= MIN_HEIGHT_FOR_FIXED_IDENTITY;
+  const identity = <PatientIdentity patient={patient} onPress={() => setShowsDemographics(true)} />;
+
+  return (
+    <Screen
+      title={isIdentityFixed ? 'Patient record' : patient.fullName}
+      scroll={false}
+      action={<IconButton icon="dots-vertical" label="More actions" onPress={() => setIsMenuOpen(true)} />}
+      header={
+        <>
+          {isIdentityFixed && identity}
+          <Highlights
+            patient={patient}
+            highlights={highlights}
+            showsFamily={isIdentityFixed}
+            onPress={() => setTabValue('history')}
+          />
+          <Tabs options={RECORD_TABS} value={tabValue} onChange={setTabValue} />
+        </>
+      }
+      footer={TabFooter && (hasFooter?.(session) ?? true) && <TabFooter patient={patient} />}
+    >
+      <TabContent patient={patient} record={record} header={isIdentityFixed ? null : identity} />
+      <RecordMenu
+        patient={patient}
+        visible={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+        onShowDemographics={() => setShowsDemographics(true)}
+      />
+      {showsDemographics && <DemographicsSheet patient={patient} onClose={() => setShowsDemographics(false)} />}
+    </Screen>
+  );
+}
+
+export function PatientRecordScreen({route}) {
+  const {patientId, tab} = route.params;
+  const query = useGetPatientRecordQuery({patientId});
+  // Starts the first tab's request together with the record's.
+  useExamPages({patientId});
+
+  return (
+    <PendingScreen title="Patient record" query={query} skeleton={<RecordSkeleton />}>
+      {(record) => <PatientRecord key={patientId} record={record} initialTab={tab} />}
+    </PendingScreen>
+  );
+}
