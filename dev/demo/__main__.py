@@ -14,6 +14,7 @@ SUBJECT_MODULES = [
     "demo.invites",
     "demo.hours",
     "demo.appointments",
+    "demo.records",
     "demo.messages",
 ]
 
