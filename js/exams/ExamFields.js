@@ -137,7 +137,6 @@ export function ExamFields({lastExam}) {
           measurement={activeMeasurement}
           lastExam={lastExam}
           onSelect={setActiveMeasurement}
-          onClose={() => setActiveMeasurement(null)}
         />
       )}
     </>

@@ -17,8 +17,8 @@ function getRangeError({kind}, value) {
   return isOutOfRange ? range.message : undefined;
 }
 
-/** Edits `measurement` of the exam form, and then leads through the rest of `measurements`. */
-export function MeasurementSheet({measurements, measurement, lastExam, onSelect, onClose}) {
+/** Edits `measurement` of the exam form, and then leads through the rest of `measurements`. `onSelect(null)` closes it. */
+export function MeasurementSheet({measurements, measurement, lastExam, onSelect}) {
   const styles = useStyles();
   const exam = useWatch();
   const setExamValues = useSetExamValues();
@@ -31,27 +31,30 @@ export function MeasurementSheet({measurements, measurement, lastExam, onSelect,
     setExamValues({[name]: null, ...(kind === 'prism' && {[`${eye.key}.prismBase`]: null})});
   }
 
-  function goToNext() {
+  // Not done on each tap, since the tiles pass through 0 on the way from −1.00 to −0.75.
+  function leaveMeasurement(nextMeasurement) {
     if (kind === 'cylinder' && !exam[eye.key].cylinder) {
       setExamValues({[`${eye.key}.axis`]: null});
     }
-    onSelect(next);
+    onSelect(nextMeasurement);
   }
+
+  const closeSheet = () => leaveMeasurement(null);
 
   return (
     <Sheet
       label={label}
       dimmed={false}
-      onClose={onClose}
+      onClose={closeSheet}
       footer={
         <Row wrap>
           <Button variant="text" compact label="Clear" style={styles.textButton} onPress={clearValue} />
-          {next && <Button variant="text" compact label="Done" style={styles.textButton} onPress={onClose} />}
+          {next && <Button variant="text" compact label="Done" style={styles.textButton} onPress={closeSheet} />}
           <Button
             label={next ? getNextLabel(measurement, next) : 'Done'}
             disabled={Boolean(rangeError)}
             style={styles.nextButton}
-            onPress={next ? goToNext : onClose}
+            onPress={() => leaveMeasurement(next ?? null)}
           />
         </Row>
       }
