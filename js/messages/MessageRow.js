@@ -31,7 +31,7 @@ export function MessageRow({message}) {
       style={styles.row}
     >
       {fontScale <= MAX_FONT_SCALE_WITH_AVATAR && <Avatar size={44} {...getMessageAvatar(message)} />}
-      <Column flex gap="xs">
+      <Column flex={1} gap="xs">
         <Text variant={message.readAt ? 'body' : 'rowTitle'} numberOfLines={2}>
           {message.subject}
         </Text>

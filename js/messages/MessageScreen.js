@@ -29,7 +29,7 @@ function MessageContent({message}) {
         </Text>
         <Row gap="md">
           <Avatar size={44} {...getMessageAvatar(message)} />
-          <Column flex gap="none">
+          <Column flex={1} gap="none">
             <Text variant="bodyStrong">{delivery ? getRecipientLabel(message) : practice.name}</Text>
             <Text variant="secondary">
               {joinDetails(formatDate(getDateInZone(sentAt, timeZone)), formatTime(sentAt, timeZone))}

@@ -4,8 +4,9 @@ import {advanceTime, emitLiveChange, renderApp} from '../../../test/render';
 import * as settings from '../../settings/routes';
 import * as notifications from '../routes';
 
+const EmptyScreen = () => null;
 const targetScreens = {
-  screens: ['Message', 'AppointmentDetails'].map((name) => ({name, component: () => null, roles: ['patient']})),
+  screens: ['Message', 'AppointmentDetails'].map((name) => ({name, component: EmptyScreen, roles: ['patient']})),
 };
 
 function renderPatientApp({state, ...options} = {}) {
