@@ -1,0 +1,99 @@
+import {useNavigation} from '@react-navigation/native';
+import {useEffect, useEffectEvent, useState} from 'react';
+import {useFormState} from 'react-hook-form';
+import {z} from 'zod';
+import {useGetAvailabilityQuery, useReplaceWeeklyHoursMutation} from '../api/generatedApi';
+import {useRefetchOnFocus} from '../api/useRefetchOnFocus';
+import {FormScreen, Notice, QueryState, Screen, SkeletonList, useSchemaForm, useSubmit} from '../components';
+import {hasQueryFailed} from '../components/QueryState';
+import {joinDetails} from '../utilities/Formatting';
+import {useSession} from '../utilities/SessionContext';
+import {SaveResultSheet} from './SaveResultSheet';
+import {formatAffectedCount, TimeOffCard} from './TimeOffCard';
+import {TimeOffSheet} from './TimeOffSheet';
+import {weeklyHoursSchema} from './weeklyHours';
+import {WeeklyHoursField} from './WeeklyHoursField';
+
+const hoursSchema = z.object({weeklyHours: weeklyHoursSchema});
+
+/** Follows `weeklyHours` until the user edits them. The form's `values` option would mix the two lists by index. */
+function useHoursForm(weeklyHours) {
+  const form = useSchemaForm(hoursSchema, {weeklyHours});
+  const {isDirty} = useFormState({control: form.control});
+  const showHours = useEffectEvent((hours) => isDirty || form.reset({weeklyHours: hours}));
+  useEffect(() => {
+    showHours(weeklyHours);
+  }, [weeklyHours]);
+  return form;
+}
+
+function AvailabilityForm({optometristId, availability, screenProps}) {
+  const navigation = useNavigation();
+  const form = useHoursForm(availability.weeklyHours);
+  const [replaceWeeklyHours] = useReplaceWeeklyHoursMutation();
+  const [timeOffEditor, setTimeOffEditor] = useState(null);
+  const [saveResult, setSaveResult] = useState(null);
+  const {outsideHoursCount} = availability;
+
+  function showSaveResult(title, effects) {
+    setTimeOffEditor(null);
+    setSaveResult({title, effects});
+  }
+
+  function reviewVisits() {
+    setSaveResult(null);
+    navigation.navigate('AffectedVisits', {optometristId});
+  }
+
+  const submit = useSubmit(form, (weeklyHoursRequest) => replaceWeeklyHours({optometristId, weeklyHoursRequest}), {
+    onSuccess: (effects) => showSaveResult('Hours saved', effects),
+  });
+
+  return (
+    <FormScreen form={form} onSubmit={submit} submitLabel="Save hours" {...screenProps}>
+      {outsideHoursCount > 0 && (
+        <Notice
+          tone="warning"
+          message={`${formatAffectedCount(outsideHoursCount)} outside these hours`}
+          action={{label: 'Review', onPress: reviewVisits}}
+        />
+      )}
+      <WeeklyHoursField name="weeklyHours" />
+      <TimeOffCard
+        periods={availability.timeOff}
+        onAdd={() => setTimeOffEditor({})}
+        onEdit={(timeOff) => setTimeOffEditor({timeOff})}
+        onReview={reviewVisits}
+      />
+      {timeOffEditor && (
+        <TimeOffSheet
+          optometristId={optometristId}
+          timeOff={timeOffEditor.timeOff}
+          onSave={showSaveResult}
+          onClose={() => setTimeOffEditor(null)}
+        />
+      )}
+      {saveResult && <SaveResultSheet {...saveResult} onReview={reviewVisits} onClose={() => setSaveResult(null)} />}
+    </FormScreen>
+  );
+}
+
+/** The tab of an optometrist, or with an `optometristId` parameter, a stack screen. */
+export function AvailabilityScreen({route}) {
+  const {member} = useSession();
+  const isTab = !route.params?.optometristId;
+  const optometristId = isTab ? member.optometristId : route.params.optometristId;
+  const query = useGetAvailabilityQuery({optometristId});
+  useRefetchOnFocus(query);
+  const availability = query.currentData;
+  const screenProps = {large: isTab, title: joinDetails('Availability', !isTab && availability?.optometristName)};
+
+  if (!availability || hasQueryFailed(query)) {
+    return (
+      <Screen {...screenProps}>
+        <QueryState query={query} skeleton={<SkeletonList rowCount={7} hasAvatar={false} />} />
+      </Screen>
+    );
+  }
+  return <AvailabilityForm key={optometristId} {...{optometristId, availability, screenProps}} />;
+}

@@ -1,0 +1,67 @@
+import {useListReassignmentCandidatesQuery, useUpdateAppointmentMutation} from '../api/generatedApi';
+import {Chip, EmptyState, ListRow, QueryState, Sheet, SkeletonList, Text, useMutationFeedback} from '../components';
+import {OptometristAvatar} from '../practice/optometrists/OptometristAvatar';
+import {formatDateTime} from '../utilities/DateTime';
+import {joinDetails} from '../utilities/Formatting';
+import {useSession} from '../utilities/SessionContext';
+import {usePendingCallback} from '../utilities/usePendingCallback';
+import {useVisitPlacement} from './useAppointmentChanges';
+
+const CANDIDATE_STATES = {
+  free: {label: 'Free', tone: 'success'},
+  outside_hours: {label: 'Not working', tone: 'warning'},
+  busy: {label: 'Busy', tone: 'neutral'},
+};
+
+/** Gives `appointment` to another optometrist at the same time. */
+export function ReassignSheet({appointment, onClose, onReassign = onClose}) {
+  const {timeZone} = useSession();
+  const appointmentId = appointment.id;
+  const query = useListReassignmentCandidatesQuery({appointmentId});
+  const [updateAppointment] = useUpdateAppointmentMutation();
+  const placeVisit = useVisitPlacement();
+  const runMutation = useMutationFeedback();
+
+  const [reassignVisit, isSaving] = usePendingCallback(async ({optometristId, optometristName}) => {
+    const result = await placeVisit((extraFields) =>
+      updateAppointment({appointmentId, patchedAppointmentChangeRequest: {optometristId, ...extraFields}}),
+    );
+    if (result && !(await runMutation(result, `Reassigned to ${optometristName}`)).error) {
+      onReassign();
+    }
+  });
+
+  return (
+    <Sheet title="Reassign visit" onClose={onClose}>
+      <Text color="textSecondary">
+        {joinDetails(appointment.patientName, formatDateTime(appointment.startAt, timeZone))}
+      </Text>
+      <QueryState
+        compact
+        query={query}
+        skeleton={<SkeletonList rowCount={2} />}
+        empty={
+          <EmptyState
+            compact
+            icon="account-off-outline"
+            title="No one else offers this service"
+            message={`An admin can add ${appointment.serviceName} to another optometrist’s profile.`}
+          />
+        }
+      >
+        {({results}) =>
+          results.map((candidate) => (
+            <ListRow
+              key={candidate.optometristId}
+              title={candidate.optometristName}
+              leading={<OptometristAvatar optometristId={candidate.optometristId} name={candidate.optometristName} />}
+              trailing={<Chip {...CANDIDATE_STATES[candidate.state]} />}
+              disabled={isSaving || candidate.state === 'busy'}
+              onPress={() => reassignVisit(candidate)}
+            />
+          ))
+        }
+      </QueryState>
+    </Sheet>
+  );
+}

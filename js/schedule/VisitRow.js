@@ -1,0 +1,17 @@
+import {ListRow, StatusBadge} from '../components';
+import {joinDetails} from '../utilities/Formatting';
+import {useSession} from '../utilities/SessionContext';
+import {describeVisit, formatVisitTime} from './visitText';
+
+export function VisitRow({visit, detail = visit.serviceName, onPress}) {
+  const {timeZone} = useSession();
+  return (
+    <ListRow
+      aria-label={describeVisit(visit, timeZone)}
+      title={visit.patientName}
+      subtitle={joinDetails(formatVisitTime(visit, timeZone), detail)}
+      trailing={<StatusBadge status={visit.status} />}
+      onPress={() => onPress(visit)}
+    />
+  );
+}
