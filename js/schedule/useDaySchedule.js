@@ -3,6 +3,7 @@ import {useMemo} from 'react';
 import {useGetScheduleQuery, useGetScheduleWeekQuery, useListAppointmentsQuery} from '../api/generatedApi';
 import {useRefetchOnFocus} from '../api/useRefetchOnFocus';
 import {getWeekStart} from '../utilities/PlainDate';
+import {combineQueries} from './combineQueries';
 
 // The fallback for live events.
 export const POLLING_INTERVAL_MS = 30 * 1000;
@@ -42,10 +43,8 @@ export function useDaySchedule(date) {
   );
 
   return {
+    ...combineQueries([scheduleQuery, appointmentsQuery]),
     currentData: day,
-    error: scheduleQuery.error ?? appointmentsQuery.error,
-    isFetching: scheduleQuery.isFetching || appointmentsQuery.isFetching,
-    refetch: () => Promise.all([scheduleQuery, appointmentsQuery, weekQuery].map((query) => query.refetch())),
     datesWithVisits: weekQuery.currentData?.dates,
   };
 }

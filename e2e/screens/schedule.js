@@ -1,0 +1,105 @@
+const {createPractice} = require('../support');
+const {getPracticeInstant} = require('../support/appointments');
+
+const STATUSES = ['completed', 'no_show', 'checked_in', 'booked', 'booked', 'cancelled'];
+const PATIENT_NAMES = ['Tomás Herrera', 'Maria de los Ángeles Featherstonehaugh-Wolfeschlegel', 'Zoë O’Neill'];
+
+const pressButton = (phone, name) => phone.getByRole('button', {name}).first().click();
+
+function buildVisit(optometristId, index, {startAt, minuteCount = 10, ...fields}) {
+  return {
+    id: `${optometristId}-${index}`,
+    optometristId,
+    optometristName: 'Dr. Erik Lindqvist',
+    patientName: PATIENT_NAMES[index % PATIENT_NAMES.length],
+    serviceName: 'Dry eye follow-up',
+    startAt: new Date(startAt).toISOString(),
+    endAt: new Date(startAt + minuteCount * 60000).toISOString(),
+    status: 'booked',
+    nextStatuses: [],
+    ...fields,
+  };
+}
+
+/** Ten optometrists with back-to-back ten-minute visits. */
+async function stubBusyDay({network}) {
+  const [startAt, endAt] = ['09:00', '17:00'].map((clockTime) => getPracticeInstant(0, clockTime));
+  const columns = Array.from({length: 10}, (_, index) => ({
+    optometristId: String(index),
+    optometristName: index % 2 ? 'Dr. Alexandria Papadopoulos-Whitfield' : 'Dr. Li Wei',
+    active: true,
+    working: [{startAt, endAt}],
+    timeOff: [],
+  }));
+  const results = columns.flatMap(({optometristId}) =>
+    Array.from({length: 48}, (_, index) =>
+      buildVisit(optometristId, index, {
+        startAt: Date.parse(startAt) + index * 10 * 60000,
+        status: STATUSES[(index + Number(optometristId)) % STATUSES.length],
+      }),
+    ),
+  );
+  await network.respond('GET /schedule', {columns});
+  await network.respond('GET /appointments', {results, next: null});
+}
+
+/** The demo's statuses depend on the time of day, so this sets them. */
+function editVisits(fields) {
+  return ({network}) =>
+    network.editResponse('GET /appointments', (page) => ({
+      ...page,
+      results: page.results.map((visit) => ({...visit, canReschedule: true, ...fields})),
+    }));
+}
+
+const stubBookedVisits = editVisits({
+  status: 'booked',
+  nextStatuses: ['checked_in', 'no_show', 'cancelled'],
+  reason: 'Drops help, but evenings are still sore.',
+  noticeStatus: 'unread',
+});
+
+async function openSheetAction(phone, name) {
+  await pressButton(phone, /, Booked$/);
+  await phone.getByRole('button', {name, exact: true}).click();
+}
+
+async function choosePatient(phone, startButtonName) {
+  await pressButton(phone, startButtonName);
+  await phone.getByLabel('Search patients').fill('maya');
+  await pressButton(phone, /^Maya Chen Mar/);
+}
+
+async function chooseService(phone, startButtonName) {
+  await choosePatient(phone, startButtonName);
+  await phone.getByRole('radio', {name: 'Comprehensive eye exam'}).click();
+}
+
+module.exports = [
+  {name: 'day', role: 'admin'},
+  {name: 'own-day', role: 'optometrist'},
+  {name: 'busy-day', role: 'admin', beforeLaunch: stubBusyDay},
+  {name: 'loading', role: 'admin', beforeLaunch: ({network}) => network.hold('GET /schedule')},
+  {name: 'error', role: 'admin', beforeLaunch: ({network}) => network.fail('GET /schedule')},
+  {name: 'offline', role: 'admin', steps: (phone) => phone.network.goOffline()},
+  {name: 'first-run', createAccount: async () => (await createPractice()).admin},
+  {name: 'sheet', role: 'admin', beforeLaunch: stubBookedVisits, steps: (phone) => pressButton(phone, /, Booked$/)},
+  {
+    name: 'sheet-checked-in',
+    role: 'optometrist',
+    beforeLaunch: editVisits({status: 'checked_in', nextStatuses: ['completed']}),
+    steps: (phone) => pressButton(phone, /, Checked in$/),
+  },
+  {name: 'reassign', role: 'admin', beforeLaunch: stubBookedVisits, steps: (phone) => openSheetAction(phone, 'Reassign')},
+  {name: 'move', role: 'admin', beforeLaunch: stubBookedVisits, steps: (phone) => openSheetAction(phone, 'Move')},
+  {name: 'booking-service', role: 'admin', steps: (phone) => choosePatient(phone, 'Book a visit')},
+  {name: 'booking-open-times', role: 'admin', steps: (phone) => chooseService(phone, 'Book a visit')},
+  {
+    name: 'booking-exact-time',
+    role: 'admin',
+    async steps(phone) {
+      await chooseService(phone, 'Book a visit');
+      await phone.getByRole('radio', {name: 'Any time'}).click();
+    },
+  },
+];

@@ -1,0 +1,104 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {useWatch} from 'react-hook-form';
+import {useGetAppointmentQuery, useListOptometristsQuery, useUpdateAppointmentMutation} from '../api/generatedApi';
+import {
+  Avatar,
+  FormScreen,
+  ListRow,
+  QueryState,
+  RowGroup,
+  Screen,
+  Text,
+  useSchemaForm,
+  useSnackbar,
+  useSubmit,
+} from '../components';
+import {formatDateTime, getDateInZone} from '../utilities/DateTime';
+import {useSession} from '../utilities/SessionContext';
+import {getOptometristOptions, moveSchema} from './bookingOptions';
+import {combineQueries} from './combineQueries';
+import {SelectField} from './SelectField';
+import {useVisitPlacement} from './useAppointmentChanges';
+import {useVisitTime} from './useVisitTime';
+import {VisitTimePicker, VisitTimeSummary} from './VisitTimePicker';
+
+const TITLE = 'Move visit';
+
+function MoveForm({appointment, optometrists}) {
+  const navigation = useNavigation();
+  const {timeZone} = useSession();
+  const showSnackbar = useSnackbar();
+  const [updateAppointment] = useUpdateAppointmentMutation();
+  const placeVisit = useVisitPlacement();
+  const {id: appointmentId, serviceId} = appointment;
+  const form = useSchemaForm(moveSchema, {optometristId: appointment.optometristId});
+  const optometristId = useWatch({control: form.control, name: 'optometristId'});
+  // Fixed, so that the picker does not start over when the move itself is refetched.
+  const [fromDate] = useState(() => getDateInZone(appointment.startAt, timeZone));
+  const visitTime = useVisitTime({serviceId, optometristId, excludeAppointmentId: appointmentId, fromDate});
+
+  async function moveVisit(values) {
+    const changes = {startAt: visitTime.startAt, ...values};
+    const result = await placeVisit((extraFields) =>
+      updateAppointment({appointmentId, patchedAppointmentChangeRequest: {...changes, ...extraFields}}),
+    );
+    return visitTime.explainRefusal(result);
+  }
+
+  const submit = useSubmit(form, moveVisit, {
+    onSuccess: ({startAt, optometristName}) => {
+      showSnackbar(`Moved to ${formatDateTime(startAt, timeZone)} with ${optometristName}`);
+      navigation.goBack();
+    },
+  });
+
+  return (
+    <FormScreen
+      title={TITLE}
+      form={form}
+      onSubmit={submit}
+      submitLabel="Move visit"
+      submitProps={{disabled: !visitTime.startAt}}
+      confirmDiscard={false}
+      footer={<VisitTimeSummary visitTime={visitTime} />}
+    >
+      <RowGroup>
+        <ListRow
+          leading={<Avatar name={appointment.patientName} size={40} />}
+          title={appointment.patientName}
+          subtitle={appointment.serviceName}
+        >
+          <Text variant="secondary">Booked for {formatDateTime(appointment.startAt, timeZone)}</Text>
+        </ListRow>
+      </RowGroup>
+      <SelectField
+        name="optometristId"
+        label="Optometrist"
+        options={getOptometristOptions(optometrists, serviceId, appointment.optometristId)}
+      />
+      <VisitTimePicker visitTime={visitTime} />
+    </FormScreen>
+  );
+}
+
+export function MoveAppointmentScreen({route}) {
+  const appointmentQuery = useGetAppointmentQuery({appointmentId: route.params.appointmentId});
+  const query = combineQueries([appointmentQuery, useListOptometristsQuery()]);
+  if (!query.currentData) {
+    return (
+      <Screen title={TITLE}>
+        <QueryState query={query} />
+      </Screen>
+    );
+  }
+  const [appointment, {results: optometrists}] = query.currentData;
+  // A cached appointment may name an optometrist who has since been replaced.
+  return (
+    <MoveForm
+      key={appointment.optometristId}
+      appointment={appointment}
+      optometrists={optometrists.filter(({active}) => active)}
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import {useState} from 'react';
+import {useController} from 'react-hook-form';
+import {ChoiceRow, Column, PickerButton, Sheet} from '../components';
+
+/** One of `options` (`{value, label, description, disabled}`), chosen in a sheet so that the form stays short. */
+export function SelectField({name, label, options, initiallyOpen = false}) {
+  const {field, fieldState} = useController({name});
+  const [isOpen, setIsOpen] = useState(initiallyOpen);
+
+  function selectValue(value) {
+    field.onChange(value);
+    setIsOpen(false);
+  }
+
+  return (
+    <>
+      <PickerButton
+        label={label}
+        text={options.find(({value}) => value === field.value)?.label}
+        error={fieldState.error?.message}
+        onPress={() => setIsOpen(true)}
+      />
+      <Sheet visible={isOpen} title={label} onClose={() => setIsOpen(false)}>
+        <Column gap="none" role="radiogroup" aria-label={label}>
+          {options.map((option) => (
+            <ChoiceRow
+              key={String(option.value)}
+              title={option.label}
+              subtitle={option.description}
+              disabled={option.disabled}
+              checked={option.value === field.value}
+              onPress={() => selectValue(option.value)}
+            />
+          ))}
+        </Column>
+      </Sheet>
+    </>
+  );
+}

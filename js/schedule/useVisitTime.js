@@ -1,0 +1,43 @@
+import {useState} from 'react';
+import {useSlotPicker} from '../booking/useSlotPicker';
+import {createInstant, getToday} from '../utilities/DateTime';
+import {useSession} from '../utilities/SessionContext';
+
+const STEP_MS = 5 * 60 * 1000;
+const DEFAULT_TIME = '09:00';
+
+function getCurrentStep() {
+  return new Date(Math.floor(Date.now() / STEP_MS) * STEP_MS).toISOString();
+}
+
+/**
+ * The state behind VisitTimePicker. Its `mode` is 'slot' (an open slot), 'exact' (any five minutes) or 'now'.
+ * It starts in 'exact' given `initialStartAt`. The other arguments are those of `useSlotPicker`.
+ */
+export function useVisitTime({initialStartAt, ...slotArguments}) {
+  const {timeZone} = useSession();
+  const [mode, setMode] = useState(initialStartAt ? 'exact' : 'slot');
+  const [exactStartAt, setExactStartAt] = useState(initialStartAt);
+  const picker = useSlotPicker({...slotArguments, skip: mode !== 'slot'});
+
+  function selectMode(newMode) {
+    if (newMode === 'now') {
+      setExactStartAt(getCurrentStep());
+    } else if (mode === 'slot') {
+      const date = picker.date ?? slotArguments.fromDate ?? getToday(timeZone);
+      setExactStartAt(picker.slot?.startAt ?? createInstant(date, DEFAULT_TIME, timeZone));
+    }
+    setMode(newMode);
+  }
+
+  /** Rewords `slot_taken` in a mutation's `result` for a typed time, which was never shown as open. */
+  function explainRefusal(result) {
+    if (result?.error?.code !== 'slot_taken' || mode === 'slot') {
+      return result;
+    }
+    return {error: {...result.error, message: 'That overlaps another visit. Choose another time or optometrist.'}};
+  }
+
+  const startAt = mode === 'slot' ? picker.slot?.startAt : exactStartAt;
+  return {mode, selectMode, picker, startAt, setExactStartAt, explainRefusal};
+}
