@@ -90,7 +90,12 @@ module.exports = [
     beforeLaunch: editVisits({status: 'checked_in', nextStatuses: ['completed']}),
     steps: (phone) => pressButton(phone, /, Checked in$/),
   },
-  {name: 'reassign', role: 'admin', beforeLaunch: stubBookedVisits, steps: (phone) => openSheetAction(phone, 'Reassign')},
+  {
+    name: 'reassign',
+    role: 'admin',
+    beforeLaunch: stubBookedVisits,
+    steps: (phone) => openSheetAction(phone, 'Reassign'),
+  },
   {name: 'move', role: 'admin', beforeLaunch: stubBookedVisits, steps: (phone) => openSheetAction(phone, 'Move')},
   {name: 'booking-service', role: 'admin', steps: (phone) => choosePatient(phone, 'Book a visit')},
   {name: 'booking-open-times', role: 'admin', steps: (phone) => chooseService(phone, 'Book a visit')},

@@ -49,7 +49,10 @@ export function TimeOffSheet({optometristId, timeOff, onSave, onClose}) {
   const [createTimeOff] = useCreateTimeOffMutation();
   const [updateTimeOff] = useUpdateTimeOffMutation();
   const [deleteTimeOff] = useDeleteTimeOffMutation();
-  const form = useSchemaForm(timeOffSchema, timeOff ? convertToFormValues(timeOff, timeZone) : getNewTimeOffValues(today));
+  const form = useSchemaForm(
+    timeOffSchema,
+    timeOff ? convertToFormValues(timeOff, timeZone) : getNewTimeOffValues(today),
+  );
 
   function saveTimeOff(values) {
     const request = convertToRequest(values, timeZone);

@@ -33,7 +33,11 @@ function VisitCard({visit, onReassign}) {
         />
         <Button variant="tonal" {...getButtonProps('Reassign')} onPress={onReassign} />
         {visit.canCancel && (
-          <Button variant="destructive" {...getButtonProps('Cancel')} onPress={() => changeStatus(visit, 'cancelled')} />
+          <Button
+            variant="destructive"
+            {...getButtonProps('Cancel')}
+            onPress={() => changeStatus(visit, 'cancelled')}
+          />
         )}
       </TileGrid>
     </Card>

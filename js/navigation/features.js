@@ -1,8 +1,10 @@
 // One line for each feature, in alphabetical order. routes.js describes what a feature exports.
 export * as appointments from '../appointments/routes';
 export * as auth from '../auth/routes';
+export * as availability from '../availability/routes';
 export * as booking from '../booking/routes';
 export * as messages from '../messages/routes';
 export * as notifications from '../notifications/routes';
 export * as practice from '../practice/routes';
+export * as schedule from '../schedule/routes';
 export * as settings from '../settings/routes';

@@ -18,7 +18,13 @@ export function SwipeableWeek({date, today, datesWithVisits, onChange}) {
   );
   return (
     <View {...panHandlers}>
-      <WeekStrip value={date} today={today} markedDates={datesWithVisits} markedLabel="has visits" onChange={onChange} />
+      <WeekStrip
+        value={date}
+        today={today}
+        markedDates={datesWithVisits}
+        markedLabel="has visits"
+        onChange={onChange}
+      />
     </View>
   );
 }

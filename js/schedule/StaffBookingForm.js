@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useCreateAppointmentMutation, useUpdateAppointmentMutation} from '../api/generatedApi';
+import {MAX_REASON_LENGTH} from '../booking/schemas';
 import {
   Avatar,
   Button,
@@ -19,7 +20,7 @@ import {formatDateTime} from '../utilities/DateTime';
 import {formatDate} from '../utilities/PlainDate';
 import {useSession} from '../utilities/SessionContext';
 import {useClientId} from '../utilities/useClientId';
-import {getOptometristOptions, getServiceOptions, MAX_REASON_LENGTH, staffBookingSchema} from './bookingOptions';
+import {getOptometristOptions, getServiceOptions, staffBookingSchema} from './bookingOptions';
 import {SelectField} from './SelectField';
 import {useVisitPlacement} from './useAppointmentChanges';
 import {useVisitTime} from './useVisitTime';
@@ -41,7 +42,13 @@ function PatientRow({patient, onChange}) {
           title={patient.fullName}
           subtitle={`Born ${formatDate(patient.dateOfBirth)}`}
           trailing={
-            <Button variant="text" compact label="Change" aria-label="Change patient" onPress={() => setIsSearching(true)} />
+            <Button
+              variant="text"
+              compact
+              label="Change"
+              aria-label="Change patient"
+              onPress={() => setIsSearching(true)}
+            />
           }
         />
       </RowGroup>

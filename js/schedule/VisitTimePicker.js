@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {SlotPicker} from '../booking/SlotPicker';
-import {Column, DateSheet, Field, Notice, PickerButton, Text, Tile, TileGrid, TimeSheet} from '../components';
+import {SlotTakenNotice} from '../booking/SlotSummary';
+import {Column, DateSheet, Field, PickerButton, Text, Tile, TileGrid, TimeSheet} from '../components';
 import {
   createInstant,
   formatDateTime,
@@ -85,7 +86,7 @@ export function VisitTimePicker({visitTime}) {
 export function VisitTimeSummary({visitTime: {mode, picker, startAt}}) {
   const {timeZone} = useSession();
   if (mode === 'slot' && picker.isSlotTaken) {
-    return <Notice tone="warning" message="That time is no longer open. Choose another." />;
+    return <SlotTakenNotice />;
   }
   return (
     <Text variant="label" align="center" color={startAt ? 'text' : 'textSecondary'} aria-live="polite">

@@ -1,13 +1,10 @@
 import {z} from 'zod';
+import {bookingSchema} from '../booking/schemas';
 import {formatDuration, joinDetails} from '../utilities/Formatting';
-import {createTextSchema} from '../utilities/Schemas';
 
-export const MAX_REASON_LENGTH = 500;
-
-export const staffBookingSchema = z.object({
+export const staffBookingSchema = bookingSchema.extend({
   serviceId: z.string().min(1, 'Choose a service'),
   optometristId: z.string().nullable(),
-  reason: createTextSchema({maxLength: MAX_REASON_LENGTH}),
 });
 
 export const moveSchema = staffBookingSchema.pick({optometristId: true});

@@ -30,10 +30,14 @@ export function useVisitTime({initialStartAt, ...slotArguments}) {
     setMode(newMode);
   }
 
-  /** Rewords `slot_taken` in a mutation's `result` for a typed time, which was never shown as open. */
+  /** Takes and returns a mutation's `result`. A taken slot is shown by the picker; an exact time was never offered. */
   function explainRefusal(result) {
-    if (result?.error?.code !== 'slot_taken' || mode === 'slot') {
+    if (result?.error?.code !== 'slot_taken') {
       return result;
+    }
+    if (mode === 'slot') {
+      picker.reportSlotTaken();
+      return undefined;
     }
     return {error: {...result.error, message: 'That overlaps another visit. Choose another time or optometrist.'}};
   }

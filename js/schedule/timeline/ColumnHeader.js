@@ -20,6 +20,12 @@ export function ColumnHeader({column, onPress, numberOfLines, style}) {
 }
 
 const useStyles = createStyles(({sizes, spacing}) => ({
-  header: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: sizes.touchTarget, padding: spacing.xs},
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.touchTarget,
+    padding: spacing.xs,
+  },
   name: {flex: 1},
 }));

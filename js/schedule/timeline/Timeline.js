@@ -116,5 +116,12 @@ const useStyles = createStyles(({colors, radius, spacing}) => ({
   content: {paddingTop: spacing.md, paddingBottom: spacing.xl},
   hourLabel: {position: 'absolute', right: 6, marginTop: -spacing.sm},
   nowLine: {position: 'absolute', right: 0, height: 2, backgroundColor: colors.error, pointerEvents: 'none'},
-  nowDot: {width: 8, height: 8, marginTop: -3, marginLeft: -4, borderRadius: radius.pill, backgroundColor: colors.error},
+  nowDot: {
+    width: 8,
+    height: 8,
+    marginTop: -3,
+    marginLeft: -4,
+    borderRadius: radius.pill,
+    backgroundColor: colors.error,
+  },
 }));

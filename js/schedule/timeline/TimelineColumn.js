@@ -49,9 +49,10 @@ export const TimelineColumn = memo(function Column({column, axis, width, date, t
   const placedVisits = assignLanes(column.visits);
   const freeCells = column.active ? getFreeCells(axis, placedVisits) : [];
   // In time order, which is the order in which a screen reader meets them.
-  const items = [...placedVisits, ...freeCells.filter((cell) => axis.getFrame(cell).height >= MIN_FREE_CELL_HEIGHT)].sort(
-    (first, second) => first.start - second.start,
-  );
+  const items = [
+    ...placedVisits,
+    ...freeCells.filter((cell) => axis.getFrame(cell).height >= MIN_FREE_CELL_HEIGHT),
+  ].sort((first, second) => first.start - second.start);
 
   function renderTimeOff(timeOff) {
     const frame = axis.getFrame(clampPeriod(toPeriod(timeOff), axis));
@@ -61,7 +62,11 @@ export const TimelineColumn = memo(function Column({column, axis, width, date, t
   function renderItem({visit, laneIndex, laneCount, ...period}) {
     const frame = axis.getFrame(period);
     return visit ? (
-      <VisitBlock key={visit.id} {...{visit, frame, laneIndex, laneCount, timeZone}} onPress={() => onOpenVisit(visit)} />
+      <VisitBlock
+        key={visit.id}
+        {...{visit, frame, laneIndex, laneCount, timeZone}}
+        onPress={() => onOpenVisit(visit)}
+      />
     ) : (
       <FreeCell
         key={period.start}
