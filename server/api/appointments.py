@@ -18,6 +18,7 @@ from core.database import get_or_raise_not_found
 from core.errors import InvalidInputError
 from members.access import get_accessible_patient
 from members.models import Member
+from patients.audit import AuditAction, AuditSubject, record_audit_entry
 from scheduling.booking import book_appointment, change_status, move_appointment
 from scheduling.models import Appointment, AppointmentStatus
 from scheduling.selectors import filter_by_date, filter_past, filter_upcoming, get_accessible_appointments
@@ -60,6 +61,10 @@ def load_appointment(member: Member, appointment_id: UUID) -> dict[str, Any]:
     return format_appointments([row], member)[0]
 
 
+def record_read(member: Member, patient_id: UUID, subject: AuditSubject) -> None:
+    record_audit_entry(actor=member, patient_id=patient_id, action=AuditAction.READ, subject=subject)
+
+
 def get_appointment_page(appointments: QuerySet[Appointment], query: dict[str, Any], member: Member) -> Page[Any]:
     period = query.get("period")
     if period:
@@ -85,7 +90,9 @@ class AppointmentListView(ApiView):
         query = self.validate_query(AppointmentQuerySerializer)
         appointments = get_accessible_appointments(self.member)
         if "patient_id" in query:
-            appointments = appointments.filter(patient=get_accessible_patient(self.member, query["patient_id"]))
+            patient = get_accessible_patient(self.member, query["patient_id"])
+            record_read(self.member, patient.id, AuditSubject.APPOINTMENTS)
+            appointments = appointments.filter(patient=patient)
         elif self.member.patient_id:
             appointments = appointments.filter(patient_id=self.member.patient_id)
         page = get_appointment_page(appointments, query, self.member)
@@ -117,7 +124,9 @@ class AppointmentView(ApiView):
 
     @extend_schema(operation_id="getAppointment", tags=["appointments"], responses=AppointmentSerializer)
     def get(self, request: Request, appointment_id: UUID) -> Response:
-        return Response(load_appointment(self.member, appointment_id))
+        appointment = load_appointment(self.member, appointment_id)
+        record_read(self.member, appointment["patient_id"], AuditSubject.APPOINTMENT)
+        return Response(appointment)
 
     @extend_schema(
         operation_id="updateAppointment",

@@ -5,6 +5,7 @@ from enum import StrEnum
 from core.events import get_patient_group, get_practice_group, get_staff_group, publish_change
 from members.models import Member
 from messaging.models import MessageKind
+from patients.audit import AuditAction, AuditSubject, record_audit_entry
 from scheduling.models import Appointment
 from scheduling.notices import send_notice
 
@@ -22,6 +23,8 @@ class Change(StrEnum):
 def record_change(*, actor: Member, appointment: Appointment, change: Change) -> None:
     if change in (Change.BOOKED, Change.MOVED, Change.CANCELLED):
         send_notice(appointment, MessageKind(change), actor=actor)
+    action = AuditAction.CREATE if change == Change.BOOKED else AuditAction.UPDATE
+    record_audit_entry(actor=actor, patient_id=appointment.patient_id, action=action, subject=AuditSubject.APPOINTMENT)
     readers = [get_staff_group(appointment.practice_id), get_patient_group(appointment.patient_id)]
     publish_change(readers, ["appointments"])
     if change != Change.CHECKED_IN:
