@@ -37,10 +37,11 @@ def compute_figures(counts: Counter[str]) -> dict[str, float | None]:
 
 def get_overview(practice: Practice, period: Period) -> dict[str, Any]:
     week_starts = _get_week_starts(practice.get_local_date(), period)
+    report_range = ReportRange(practice, week_starts)
     practice_counts: CountsByWeek = defaultdict(Counter)
     counts_by_optometrist: defaultdict[UUID | None, CountsByWeek] = defaultdict(lambda: defaultdict(Counter))
     for load_counts in COUNT_SOURCES:
-        for (optometrist_id, week_start), counts in load_counts(ReportRange(practice, week_starts)).items():
+        for (optometrist_id, week_start), counts in load_counts(report_range).items():
             practice_counts[week_start].update(counts)
             counts_by_optometrist[optometrist_id][week_start].update(counts)
 

@@ -85,6 +85,15 @@ def test_working_time_is_elapsed_time_on_a_daylight_saving_day(practice, get_ove
     assert get_overview()["practice"]["weeks"][-2]["bookedShare"] == 0.25
 
 
+def test_hours_across_sunday_midnight_are_split_between_the_weeks(practice, get_overview):
+    optometrist = create_optometrist(practice, "23:00-24:00", [6])
+    create_hours(optometrist, "00:00-04:00", weekdays=[0])
+    create_visit(optometrist, "03-07 23:00")
+    create_visit(optometrist, "03-08 00:00")
+
+    assert [week["bookedShare"] for week in get_overview()["practice"]["weeks"][-3:]] == [0.5, 0.1, 0]
+
+
 def test_upcoming_period_starts_with_the_current_week(practice, get_overview):
     create_visit(create_optometrist(practice, "09:00-10:00", [4]), "03-26 09:00", "booked")
 
