@@ -5,6 +5,7 @@ export * as availability from '../availability/routes';
 export * as booking from '../booking/routes';
 export * as messages from '../messages/routes';
 export * as notifications from '../notifications/routes';
+export * as overview from '../overview/routes';
 export * as practice from '../practice/routes';
 export * as schedule from '../schedule/routes';
 export * as settings from '../settings/routes';
