@@ -375,6 +375,34 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
+  /exams/{examId}/prescription-preview:
+    get:
+      operationId: getPrescriptionPreview
+      description: What the caller would issue from this exam, and what is missing
+        for it.
+      parameters:
+      - in: path
+        name: examId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - prescriptions
+      - exams
+      - practice
+      - optometrists
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PrescriptionPreview'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
   /exams/{examId}/versions:
     post:
       operationId: correctExam
@@ -1460,6 +1488,111 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
+  /plans:
+    get:
+      operationId: listPlans
+      description: One patient's plans, open ones first. A patient gets the latest
+        version that is not a draft.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 1000
+      - in: query
+        name: patientId
+        schema:
+          type: string
+          format: uuid
+        description: For a patient, their own by default.
+      tags:
+      - plans
+      - appointments
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PlanPage'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    put:
+      operationId: savePlan
+      description: Adds a version with the whole content. An old `baseVersion` gives
+        409 `stale_version`.
+      tags:
+      - plans
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PlanSaveRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PlanDetails'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /plans/{planId}:
+    get:
+      operationId: getPlan
+      description: A route that needs a session. `access` holds the role check of
+        each HTTP method; an unlisted one is refused.
+      parameters:
+      - in: path
+        name: planId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - plans
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PlanDetails'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /plans/{planId}/entered-in-error:
+    post:
+      operationId: markPlanInError
+      description: A route that needs a session. `access` holds the role check of
+        each HTTP method; an unlisted one is refused.
+      parameters:
+      - in: path
+        name: planId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - plans
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PlanDetails'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
   /practice:
     get:
       operationId: getPractice
@@ -1558,6 +1691,138 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Practice'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /prescriptions:
+    get:
+      operationId: listPrescriptions
+      description: One patient's prescriptions, latest first. Only staff get those
+        entered in error.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 1000
+      - in: query
+        name: patientId
+        schema:
+          type: string
+          format: uuid
+        description: For a patient, their own by default.
+      tags:
+      - prescriptions
+      - exams
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PrescriptionPage'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: issuePrescription
+      description: Copies the exam's refraction. An old `examVersion` or `supersedesId`
+        gives 409 `stale_version`.
+      tags:
+      - prescriptions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewPrescriptionRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Prescription'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /prescriptions/{prescriptionId}:
+    get:
+      operationId: getPrescription
+      description: A route that needs a session. `access` holds the role check of
+        each HTTP method; an unlisted one is refused.
+      parameters:
+      - in: path
+        name: prescriptionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - prescriptions
+      - exams
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Prescription'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /prescriptions/{prescriptionId}/entered-in-error:
+    post:
+      operationId: markPrescriptionInError
+      description: A route that needs a session. `access` holds the role check of
+        each HTTP method; an unlisted one is refused.
+      parameters:
+      - in: path
+        name: prescriptionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - prescriptions
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Prescription'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /prescriptions/{prescriptionId}/pdf:
+    get:
+      operationId: getPrescriptionPdf
+      description: The document says so when the prescription is expired, superseded
+        or entered in error.
+      parameters:
+      - in: path
+        name: prescriptionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - prescriptions
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
@@ -2620,6 +2885,52 @@ components:
       - os
       - pupillaryDistance
       - version
+    EyeRefraction:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        sphere:
+          type: number
+          format: double
+          nullable: true
+        cylinder:
+          type: number
+          format: double
+          nullable: true
+        axis:
+          type: integer
+          nullable: true
+        add:
+          type: number
+          format: double
+          nullable: true
+        prism:
+          type: number
+          format: double
+          nullable: true
+        prismBase:
+          enum:
+          - up
+          - down
+          - in
+          - out
+          - null
+          type: string
+          description: |-
+            * `up` - up
+            * `down` - down
+            * `in` - in
+            * `out` - out
+          x-spec-enum-id: 794a18e6aa042043
+          nullable: true
+      required:
+      - add
+      - axis
+      - cylinder
+      - prism
+      - prismBase
+      - sphere
     Figures:
       type: object
       description: Describes one request or response shape. Serializers validate and
@@ -2643,6 +2954,53 @@ components:
       - bookedShare
       - noShowRate
       - visitCount
+    FollowUp:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        visit:
+          allOf:
+          - $ref: '#/components/schemas/FollowUpVisit'
+          nullable: true
+        bookingOpensOn:
+          type: string
+          format: date
+          nullable: true
+          description: Set while the caller cannot book that date.
+      required:
+      - bookingOpensOn
+      - visit
+    FollowUpVisit:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        id:
+          type: string
+          format: uuid
+        startAt:
+          type: string
+          format: date-time
+        status:
+          enum:
+          - booked
+          - checked_in
+          - completed
+          - cancelled
+          - no_show
+          type: string
+          description: |-
+            * `booked` - booked
+            * `checked_in` - checked_in
+            * `completed` - completed
+            * `cancelled` - cancelled
+            * `no_show` - no_show
+          x-spec-enum-id: 76e45ba57169b425
+      required:
+      - id
+      - startAt
+      - status
     Health:
       type: object
       description: Describes one request or response shape. Serializers validate and
@@ -3304,6 +3662,38 @@ components:
       required:
       - name
       - timeZone
+    NewPrescriptionRequest:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Chosen by the client, so that a retry has no second effect.
+        examId:
+          type: string
+          format: uuid
+        examVersion:
+          type: integer
+          maximum: 1000000
+          minimum: 1
+          description: The version of the exam that the prescriber saw.
+        supersedesId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The exam's latest prescription, if it has one.
+        expiresOn:
+          type: string
+          format: date
+        remarks:
+          type: string
+          maxLength: 300
+      required:
+      - examId
+      - examVersion
+      - expiresOn
     NewServiceRequest:
       type: object
       description: Describes one request or response shape. Serializers validate and
@@ -3384,6 +3774,33 @@ components:
       required:
       - pushes
       - reminders
+    Obstacle:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        code:
+          enum:
+          - exam_in_error
+          - exam_too_old
+          - no_refraction
+          - no_license_number
+          - no_practice_address
+          - no_practice_phone
+          type: string
+          description: |-
+            * `exam_in_error` - exam_in_error
+            * `exam_too_old` - exam_too_old
+            * `no_refraction` - no_refraction
+            * `no_license_number` - no_license_number
+            * `no_practice_address` - no_practice_address
+            * `no_practice_phone` - no_practice_phone
+          x-spec-enum-id: 636338d4c17bf21f
+        message:
+          type: string
+      required:
+      - code
+      - message
     Opening:
       type: object
       description: Describes one request or response shape. Serializers validate and
@@ -3811,6 +4228,326 @@ components:
           format: uuid
       required:
       - photoId
+    Plan:
+      type: object
+      description: What a patient gets. It has no version number, since a gap in the
+        numbers would reveal a draft.
+      properties:
+        title:
+          type: string
+        diagnosis:
+          type: string
+        goals:
+          type: string
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/PlanItem'
+        status:
+          enum:
+          - draft
+          - active
+          - completed
+          type: string
+          description: |-
+            * `draft` - draft
+            * `active` - active
+            * `completed` - completed
+          x-spec-enum-id: f32ba3b9bb312b33
+        followUpDate:
+          type: string
+          format: date
+          nullable: true
+        optometristId:
+          type: string
+          format: uuid
+          description: Who saved this version.
+        optometristName:
+          type: string
+        updatedAt:
+          type: string
+          format: date-time
+        id:
+          type: string
+          format: uuid
+        patientId:
+          type: string
+          format: uuid
+        version:
+          type: integer
+          description: Left out for patients.
+        publishedVersion:
+          type: integer
+          nullable: true
+          description: Left out for patients.
+        enteredInErrorAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: Left out for patients.
+        enteredInErrorBy:
+          type: string
+          description: Left out for patients.
+        followUp:
+          $ref: '#/components/schemas/FollowUp'
+      required:
+      - diagnosis
+      - followUp
+      - followUpDate
+      - goals
+      - id
+      - items
+      - optometristId
+      - optometristName
+      - patientId
+      - status
+      - title
+      - updatedAt
+    PlanDetails:
+      type: object
+      description: What a patient gets. It has no version number, since a gap in the
+        numbers would reveal a draft.
+      properties:
+        title:
+          type: string
+        diagnosis:
+          type: string
+        goals:
+          type: string
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/PlanItem'
+        status:
+          enum:
+          - draft
+          - active
+          - completed
+          type: string
+          description: |-
+            * `draft` - draft
+            * `active` - active
+            * `completed` - completed
+          x-spec-enum-id: f32ba3b9bb312b33
+        followUpDate:
+          type: string
+          format: date
+          nullable: true
+        optometristId:
+          type: string
+          format: uuid
+          description: Who saved this version.
+        optometristName:
+          type: string
+        updatedAt:
+          type: string
+          format: date-time
+        id:
+          type: string
+          format: uuid
+        patientId:
+          type: string
+          format: uuid
+        version:
+          type: integer
+          description: Left out for patients.
+        publishedVersion:
+          type: integer
+          nullable: true
+          description: Left out for patients.
+        enteredInErrorAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: Left out for patients.
+        enteredInErrorBy:
+          type: string
+          description: Left out for patients.
+        patientName:
+          type: string
+        versions:
+          type: array
+          items:
+            $ref: '#/components/schemas/PlanVersion'
+          description: Newest first, including the current version.
+      required:
+      - diagnosis
+      - followUpDate
+      - goals
+      - id
+      - items
+      - optometristId
+      - optometristName
+      - patientId
+      - patientName
+      - status
+      - title
+      - updatedAt
+      - versions
+    PlanItem:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        id:
+          type: string
+          format: uuid
+        text:
+          type: string
+        dueDate:
+          type: string
+          format: date
+          nullable: true
+        done:
+          type: boolean
+      required:
+      - done
+      - dueDate
+      - id
+      - text
+    PlanItemValuesRequest:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Send an existing item's id back unchanged.
+        text:
+          type: string
+          minLength: 1
+          maxLength: 300
+        dueDate:
+          type: string
+          format: date
+          nullable: true
+        done:
+          type: boolean
+      required:
+      - text
+    PlanPage:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Plan'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    PlanSaveRequest:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Chosen by the client, so that a retry has no second effect.
+        patientId:
+          type: string
+          format: uuid
+        planId:
+          type: string
+          format: uuid
+          description: Left out for a new plan, which takes `id` as its own.
+        baseVersion:
+          type: integer
+          maximum: 1000000
+          minimum: 1
+          description: The version that was edited.
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        diagnosis:
+          type: string
+          maxLength: 1000
+        goals:
+          type: string
+          maxLength: 1000
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/PlanItemValuesRequest'
+          maxItems: 30
+        status:
+          enum:
+          - draft
+          - active
+          - completed
+          type: string
+          description: |-
+            * `draft` - draft
+            * `active` - active
+            * `completed` - completed
+          x-spec-enum-id: f32ba3b9bb312b33
+        followUpDate:
+          type: string
+          format: date
+          nullable: true
+      required:
+      - patientId
+      - status
+      - title
+    PlanVersion:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        title:
+          type: string
+        diagnosis:
+          type: string
+        goals:
+          type: string
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/PlanItem'
+        status:
+          enum:
+          - draft
+          - active
+          - completed
+          type: string
+          description: |-
+            * `draft` - draft
+            * `active` - active
+            * `completed` - completed
+          x-spec-enum-id: f32ba3b9bb312b33
+        followUpDate:
+          type: string
+          format: date
+          nullable: true
+        optometristId:
+          type: string
+          format: uuid
+          description: Who saved this version.
+        optometristName:
+          type: string
+        updatedAt:
+          type: string
+          format: date-time
+        version:
+          type: integer
+      required:
+      - diagnosis
+      - followUpDate
+      - goals
+      - items
+      - optometristId
+      - optometristName
+      - status
+      - title
+      - updatedAt
+      - version
     Practice:
       type: object
       description: Describes one request or response shape. Serializers validate and
@@ -3843,6 +4580,157 @@ components:
       - phone
       - reminderLeadHours
       - timeZone
+    Prescription:
+      type: object
+      description: Needs `today` in its context.
+      properties:
+        id:
+          type: string
+          format: uuid
+        patientId:
+          type: string
+          format: uuid
+        patientName:
+          type: string
+        status:
+          enum:
+          - valid
+          - expired
+          - superseded
+          - entered_in_error
+          type: string
+          description: |-
+            * `valid` - valid
+            * `expired` - expired
+            * `superseded` - superseded
+            * `entered_in_error` - entered_in_error
+          x-spec-enum-id: 0152b51c7bbd661f
+          readOnly: true
+        od:
+          $ref: '#/components/schemas/EyeRefraction'
+        os:
+          $ref: '#/components/schemas/EyeRefraction'
+        pupillaryDistance:
+          type: number
+          format: double
+          nullable: true
+        remarks:
+          type: string
+        examDate:
+          type: string
+          format: date
+        issuedOn:
+          type: string
+          format: date
+        expiresOn:
+          type: string
+          format: date
+        supersededOn:
+          type: string
+          format: date
+          nullable: true
+        prescriberName:
+          type: string
+        licenseNumber:
+          type: string
+        examId:
+          type: string
+          format: uuid
+          description: Left out for patients.
+        examCorrected:
+          type: boolean
+          description: Left out for patients.
+        enteredInErrorAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: Left out for patients.
+        enteredInErrorBy:
+          type: string
+          description: Left out for patients.
+      required:
+      - examDate
+      - expiresOn
+      - id
+      - issuedOn
+      - licenseNumber
+      - od
+      - os
+      - patientId
+      - patientName
+      - prescriberName
+      - pupillaryDistance
+      - remarks
+      - status
+      - supersededOn
+    PrescriptionPage:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Prescription'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    PrescriptionPreview:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        patientId:
+          type: string
+          format: uuid
+        patientName:
+          type: string
+        examDate:
+          type: string
+          format: date
+        examVersion:
+          type: integer
+        od:
+          $ref: '#/components/schemas/EyeRefraction'
+        os:
+          $ref: '#/components/schemas/EyeRefraction'
+        pupillaryDistance:
+          type: number
+          format: double
+          nullable: true
+        licenseNumber:
+          type: string
+        earliestExpiryDate:
+          type: string
+          format: date
+        latestExpiryDate:
+          type: string
+          format: date
+        supersedes:
+          allOf:
+          - $ref: '#/components/schemas/SupersededPrescription'
+          nullable: true
+        obstacles:
+          type: array
+          items:
+            $ref: '#/components/schemas/Obstacle'
+          description: A prescription can be issued only when this is empty.
+      required:
+      - earliestExpiryDate
+      - examDate
+      - examVersion
+      - latestExpiryDate
+      - licenseNumber
+      - obstacles
+      - od
+      - os
+      - patientId
+      - patientName
+      - pupillaryDistance
+      - supersedes
     PreviewDay:
       type: object
       description: Describes one request or response shape. Serializers validate and
@@ -4217,6 +5105,27 @@ components:
           x-spec-enum-id: cfd56bde971fcd14
       required:
       - role
+    SupersededPrescription:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        id:
+          type: string
+          format: uuid
+        issuedOn:
+          type: string
+          format: date
+        expiresOn:
+          type: string
+          format: date
+        remarks:
+          type: string
+      required:
+      - expiresOn
+      - id
+      - issuedOn
+      - remarks
     TimeOff:
       type: object
       description: Describes one request or response shape. Serializers validate and

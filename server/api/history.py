@@ -7,17 +7,14 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from api.common.fields import DateField, LineField
-from api.common.pagination import PageQuerySerializer, build_page_serializer, get_page
+from api.common.pagination import build_page_serializer, get_page
 from api.common.permissions import is_member, is_staff
 from api.common.serializers import BaseSerializer, ClientIdSerializer
 from api.common.views import ApiView
+from api.patient_queries import STAFF_ONLY, PatientQuerySerializer, get_requested_patient
 from clinical.history import create_history_entry, get_accessible_history, mark_history_entry_in_error
 from clinical.models import HistoryKind
-from core.errors import InvalidInputError
-from members.access import get_accessible_patient
 from patients.audit import AuditAction, AuditSubject, record_audit_entry
-
-STAFF_ONLY = "Left out for patients."
 
 
 class HistoryHighlightSerializer(BaseSerializer):
@@ -37,10 +34,6 @@ class HistoryEntrySerializer(PatientHistoryEntrySerializer):
     entered_in_error_by = serializers.CharField(required=False, help_text=STAFF_ONLY)
 
 
-class HistoryQuerySerializer(PageQuerySerializer):
-    patient_id = serializers.UUIDField(required=False, help_text="For a patient, their own by default.")
-
-
 class NewHistoryEntrySerializer(ClientIdSerializer):
     patient_id = serializers.UUIDField()
     kind = serializers.ChoiceField(HistoryKind.values)
@@ -54,19 +47,17 @@ class HistoryListView(ApiView):
     @extend_schema(
         operation_id="listHistoryEntries",
         tags=["history"],
-        parameters=[HistoryQuerySerializer],
+        parameters=[PatientQuerySerializer],
         responses=build_page_serializer(HistoryEntrySerializer),
     )
     def get(self, request: Request) -> Response:
         """One patient's entries, latest first. Only staff get those entered in error."""
-        query = self.validate_query(HistoryQuerySerializer)
-        patient_id = query.get("patient_id", self.member.patient_id)
-        if patient_id is None:
-            raise InvalidInputError(fields={"patient_id": "Choose a patient."})
-        entries = get_accessible_history(self.member).filter(patient=get_accessible_patient(self.member, patient_id))
+        query = self.validate_query(PatientQuerySerializer)
+        patient = get_requested_patient(self.member, query)
+        entries = get_accessible_history(self.member).filter(patient=patient)
         page = get_page(entries, order_by="-recorded_at", cursor=query.get("cursor"))
         record_audit_entry(
-            actor=self.member, patient_id=patient_id, action=AuditAction.READ, subject=AuditSubject.HISTORY
+            actor=self.member, patient_id=patient.id, action=AuditAction.READ, subject=AuditSubject.HISTORY
         )
         entry_serializer = HistoryEntrySerializer if self.member.is_staff else PatientHistoryEntrySerializer
         return Response(build_page_serializer(entry_serializer)(page).data)

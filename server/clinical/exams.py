@@ -18,6 +18,7 @@ from clinical.entries import (
 )
 from clinical.models import Exam, ExamVersion
 from clinical.models.refraction import EYES
+from clinical.prescriptions import withdraw_exam_prescriptions
 from core.database import get_or_raise_not_found, save_changes
 from core.errors import ConflictError
 from core.events import get_staff_group, publish_change
@@ -121,6 +122,7 @@ def mark_exam_in_error(*, actor: Member, exam_id: UUID) -> Exam:
     exam = lock_entry(get_accessible_exams(actor), exam_id)
     if mark_entered_in_error(exam, actor):
         _record_change(actor, exam, AuditAction.MARK_IN_ERROR)
+        withdraw_exam_prescriptions(actor=actor, exam=exam)
     return exam
 
 
