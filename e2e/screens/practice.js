@@ -1,6 +1,6 @@
 const {createAccount, createPractice} = require('../support');
+const {tapButton} = require('../support/interactions');
 
-const tapButton = (phone, name) => phone.getByRole('button', {name}).first().click();
 const createNewAdmin = async () => (await createPractice()).admin;
 
 /** Returns steps that open the Practice tab and tap the buttons with `names` in turn. */
@@ -50,6 +50,14 @@ module.exports = [
   },
   {name: 'optometrists', role: 'admin', steps: openFromPractice(/^Optometrists/)},
   {name: 'optometrist-form', role: 'admin', steps: openFromPractice(/^Optometrists/, /Dr. Priya Raman/)},
+  {
+    name: 'weekly-hours',
+    role: 'admin',
+    async steps(phone) {
+      await openFromPractice(/^Optometrists/, /Dr. Priya Raman/)(phone);
+      await phone.getByRole('switch', {name: 'Sunday'}).scrollIntoViewIfNeeded();
+    },
+  },
   {
     name: 'day-hours',
     role: 'admin',
