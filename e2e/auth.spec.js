@@ -1,3 +1,4 @@
+const logins = require('../dev/demo/logins.json');
 const {createAccount, expect, generateEmail, listEmails, test, waitForCode} = require('./support');
 
 const tapButton = (phone, name) => phone.getByRole('button', {name, exact: true}).click();
@@ -67,6 +68,22 @@ test('a removed staff member is signed out while the app is open', async ({pract
   await liveReady;
 
   await practice.admin.api.delete(`/staff/${member.id}`);
+
+  await expect(phone.getByText('You’ve been signed out')).toBeVisible();
+});
+
+test('the preview runs on the fake API, whose 401 returns to sign-in', async ({openPhone}) => {
+  const phone = await openPhone();
+  await phone.goto('/?fakeApi');
+  await signIn(phone, logins.patient.email, logins.patient.password);
+  await tapButton(phone, 'Book an appointment');
+  await phone.getByRole('button', {name: /Comprehensive eye exam/}).click();
+  await phone.getByRole('button', {name: /Dr. Erik Lindqvist/}).click();
+  await phone.getByRole('radio', {name: /10:00/}).click();
+  await tapButton(phone, 'Continue');
+
+  await phone.evaluate(() => window.fakeApi.failNextRequest(401, 'POST /appointments'));
+  await phone.getByRole('button', {name: /^Confirm|^Book/}).click();
 
   await expect(phone.getByText('You’ve been signed out')).toBeVisible();
 });

@@ -12,6 +12,11 @@ import {createStubApi} from './stubApi';
 const API_URL = 'http://127.0.0.1:8000';
 export const TOKEN = 'test-token';
 
+const EmptyScreen = () => null;
+
+// A navigator needs a screen, also when a test that omits the auth feature signs out.
+const FALLBACK_FEATURE = {screens: [{name: 'Fallback', component: EmptyScreen, roles: ['signedOut', 'noPractice']}]};
+
 /** Advances the fake clock and lets the resulting requests and renders finish. */
 export function advanceTime(durationMs = 50) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
@@ -64,7 +69,7 @@ export async function renderApp({role = 'patient', me, stubs, apiAdapter, device
       device={appDevice}
       apiUrl={API_URL}
       apiAdapter={apiAdapter ?? api.adapter}
-      features={features}
+      features={features && [...features, FALLBACK_FEATURE]}
       navigationRef={navigation}
     />,
   );
@@ -75,7 +80,6 @@ export async function renderApp({role = 'patient', me, stubs, apiAdapter, device
   return {device: appDevice, api, navigation, unmount};
 }
 
-const EmptyScreen = () => null;
 const TEST_ROLES = ['patient', 'optometrist', 'admin', 'noPractice', 'signedOut'];
 
 /**

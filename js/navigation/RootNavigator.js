@@ -37,7 +37,7 @@ export function RootNavigator({features, navigationRef}) {
   const {role, origin} = useSession();
   const {tabs, screens, sessionComponents} = useMemo(() => getRoutesForRole(features, role), [features, role]);
 
-  if (!role || tabs.length + screens.length === 0) {
+  if (!role) {
     return <AccountLoadingScreen />;
   }
   return (

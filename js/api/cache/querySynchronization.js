@@ -1,4 +1,5 @@
 import {isFulfilled, isRejectedWithValue} from '@reduxjs/toolkit';
+import {shallowEqual} from 'react-redux';
 import {baseApi} from '../baseApi';
 import {queryRefreshed, queryRestored} from '../connectionSlice';
 import {isPersistable, isVolatile} from './cachePolicy';
@@ -6,11 +7,28 @@ import {isPersistable, isVolatile} from './cachePolicy';
 const OWNER_ENDPOINT = 'getMe';
 const REFUSAL_STATUSES = [403, 404];
 
+// Encryption runs on the JavaScript thread, so a long list is not encrypted again for each page that it loads.
+const MAX_PERSISTED_PAGE_COUNT = 3;
+
 const selectQuery = (state, queryCacheKey) => state.api.queries[queryCacheKey];
 const selectTagTypes = (state, queryCacheKey) => (state.api.provided.keys[queryCacheKey] ?? []).map(({type}) => type);
 
 function clearQueryData({endpointName, originalArgs}) {
   return baseApi.util.patchQueryData(endpointName, originalArgs, [{op: 'replace', path: [], value: undefined}]);
+}
+
+// Structural sharing keeps the reference of a response, or a page, that equals the previous one.
+function buildRecord(data, previousData) {
+  const fetchedAt = Date.now();
+  if (!data?.pageParams) {
+    return {data, fetchedAt, isUnchanged: data === previousData};
+  }
+  const truncate = (items) => items?.slice(0, MAX_PERSISTED_PAGE_COUNT);
+  return {
+    data: {pages: truncate(data.pages), pageParams: truncate(data.pageParams)},
+    fetchedAt,
+    isUnchanged: shallowEqual(truncate(data.pages), truncate(previousData?.pages)),
+  };
 }
 
 /** Fills a query that has no data from the cache, while its request is in flight. */
@@ -48,12 +66,7 @@ export function createCacheMiddleware(cache) {
       if (isFulfilled(action)) {
         dispatch(queryRefreshed({queryCacheKey}));
         if (isPersistable(tagTypes, query.originalArgs)) {
-          // Structural sharing keeps the reference when the response equals the previous one.
-          cache.write(queryCacheKey, {
-            data: query.data,
-            fetchedAt: Date.now(),
-            isUnchanged: query.data === previousData,
-          });
+          cache.write(queryCacheKey, buildRecord(query.data, previousData));
         }
       } else if (
         isRejectedWithValue(action) &&
