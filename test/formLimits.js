@@ -3,11 +3,11 @@ import {openApi} from './openApi';
 
 const LIMIT_KEYWORDS = ['maxLength', 'minimum', 'maximum', 'maxItems'];
 
-/** Merges references, `allOf` and nullable unions into one schema. */
+/** Merges references, `allOf` and unions into one schema. The first branch wins: later ones allow null or ''. */
 function flattenSchema(schema) {
   const referencedSchema = schema.$ref && openApi.components.schemas[schema.$ref.split('/').at(-1)];
   const parts = [referencedSchema, ...(schema.allOf ?? schema.anyOf ?? schema.oneOf ?? [])].filter(Boolean);
-  return Object.assign({}, ...parts.map(flattenSchema), schema);
+  return Object.assign({}, ...parts.reverse().map(flattenSchema), schema);
 }
 
 /** Returns `{'weeklyHours[].weekday': {minimum: 0, maximum: 6}, ...}` with an entry for every field. */

@@ -1,4 +1,4 @@
-import {getDateInZone} from '../../js/utilities/DateTime';
+import {createInstant, getDateInZone} from '../../js/utilities/DateTime';
 import {createId, getNow} from './data';
 import {buildPage, createSlotTakenError, findById} from './responses';
 
@@ -91,7 +91,20 @@ export function createBookingRoutes(data) {
     return buildPage(appointments.sort((a, b) => a.startAt.localeCompare(b.startAt)));
   }
 
+  function getSchedule({query: {date}}) {
+    const [startAt, endAt] = ['09:00', '17:00'].map((time) => createInstant(date, time, data.practice.timeZone));
+    const columns = data.optometrists.map(({id, displayName}) => ({
+      optometristId: id,
+      optometristName: displayName,
+      active: true,
+      working: [{startAt, endAt}],
+      timeOff: [],
+    }));
+    return {columns};
+  }
+
   return [
+    {method: 'GET', path: '/schedule', status: 200, handle: getSchedule},
     {method: 'GET', path: '/services', status: 200, handle: () => buildPage(data.services)},
     {method: 'GET', path: '/optometrists', status: 200, handle: () => buildPage(data.optometrists)},
     {method: 'GET', path: '/slots', status: 200, handle: listSlots},

@@ -3,6 +3,7 @@ import {createAdapter, createTimeoutError} from './adapter';
 import {createBookingRoutes} from './bookingRoutes';
 import {createData} from './data';
 import {createMessageRoutes} from './messageRoutes';
+import {createPlanRoutes} from './planRoutes';
 import {createSlotTakenError, createUnauthorizedError} from './responses';
 
 const FAILURES = {409: createSlotTakenError, 401: createUnauthorizedError, timeout: createTimeoutError};
@@ -10,8 +11,8 @@ const FAILURES = {409: createSlotTakenError, 401: createUnauthorizedError, timeo
 /** Returns `{adapter, routes, data, failNextRequest}`. README.md in this directory describes them. */
 export function createFakeApi() {
   const data = createData();
-  const routes = [createAccountRoutes, createBookingRoutes, createMessageRoutes].flatMap((createRoutes) =>
-    createRoutes(data),
+  const routes = [createAccountRoutes, createBookingRoutes, createMessageRoutes, createPlanRoutes].flatMap(
+    (createRoutes) => createRoutes(data),
   );
   const pendingFailures = [];
 

@@ -34,18 +34,17 @@ export function createNumberSchema({min, max, step = 1, optional = false, messag
 }
 
 function isEmail(text) {
-  return text.length <= EMAIL_MAX_LENGTH && z.regexes.unicodeEmail.test(text) && /@.+\.[^.]+$/.test(text);
+  return z.regexes.unicodeEmail.test(text) && /@.+\.[^.]+$/.test(text);
 }
 
 export const nameSchema = createTextSchema({maxLength: NAME_MAX_LENGTH, requiredMessage: 'Enter a name'});
 
-export const emailSchema = z.string().trim().toLowerCase().refine(isEmail, EMAIL_MESSAGE);
+// `abort` keeps the patterns from running on text of any length.
+const emailTextSchema = z.string().trim().toLowerCase().max(EMAIL_MAX_LENGTH, {error: EMAIL_MESSAGE, abort: true});
 
-export const optionalEmailSchema = z
-  .string()
-  .trim()
-  .toLowerCase()
-  .refine((text) => text === '' || isEmail(text), EMAIL_MESSAGE);
+export const emailSchema = emailTextSchema.refine(isEmail, EMAIL_MESSAGE);
+
+export const optionalEmailSchema = emailTextSchema.refine((text) => text === '' || isEmail(text), EMAIL_MESSAGE);
 
 // A number copied from a contact card carries typographic hyphens and invisible direction marks.
 export const optionalPhoneSchema = z

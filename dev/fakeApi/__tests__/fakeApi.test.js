@@ -39,11 +39,13 @@ async function setUpEveryResource() {
   const {send, booking, date, book} = setUp();
   const create = async (url, body, method = 'POST') => (await send({method, url, body})).data;
   const message = {recipientPatientId: null, subject: 'Closed on Monday', body: 'We reopen on Tuesday.'};
+  const plan = {title: 'Dry eye plan', status: 'active', items: [{text: 'Warm compress'}]};
   const invite = await create('/invites', {role: 'patient'});
   const params = {
     appointmentId: (await book()).data.id,
     messageId: (await create('/messages', message)).id,
     inviteId: invite.id,
+    planId: (await create('/plans', plan, 'PUT')).id,
   };
   const bodies = {
     signIn: logins.patient,
@@ -55,6 +57,7 @@ async function setUpEveryResource() {
     createAppointment: {...booking, optometristId: null},
     updateAppointment: {status: 'cancelled'},
     sendMessage: message,
+    savePlan: {...plan, planId: params.planId},
   };
   return {send, params, bodies, query: {serviceId: booking.serviceId, date, from: date, to: date}};
 }
