@@ -6,6 +6,9 @@ const pressButton = (phone, name) => phone.getByRole('button', {name}).click();
 
 async function selectSlot(phone) {
   await openTimeStep(phone, VISIT);
+  await phone.network.waitUntilIdle();
+  await pressButton(phone, 'Next week');
+  await phone.getByRole('radio', {name: /^Thursday.*has openings/}).click();
   await phone
     .getByRole('radio', {name: /^\d+:\d+/})
     .first()

@@ -1,7 +1,7 @@
 import {usePreventRemove} from '@react-navigation/native';
 import {useState} from 'react';
 import {useListNextOpeningsQuery, useListOptometristsQuery, useListServicesQuery} from '../api/generatedApi';
-import {Button, EmptyState, UnsavedChangesGuard, useSchemaForm} from '../components';
+import {Button, Card, Detail, EmptyState, UnsavedChangesGuard, useSchemaForm} from '../components';
 import {formatDate} from '../utilities/PlainDate';
 import {useClientId} from '../utilities/useClientId';
 import {BookingStep, STEPS} from './BookingStep';
@@ -37,6 +37,11 @@ function TimeStep({optometrist, picker, onContinue}) {
       }
     >
       <SlotPicker picker={picker} />
+      {optometrist?.bio ? (
+        <Card>
+          <Detail label={`About ${optometrist.displayName}`}>{optometrist.bio}</Detail>
+        </Card>
+      ) : null}
     </BookingStep>
   );
 }

@@ -56,7 +56,7 @@ function OptionCard({avatar, title, subtitle, isSelected, onPress, children}) {
 }
 
 function ProfileCard({optometrist, openingsQuery, ...cardProps}) {
-  const {id, displayName, yearsExperience, specialties, bio} = optometrist;
+  const {id, displayName, yearsExperience, specialties} = optometrist;
   return (
     <OptionCard
       avatar={<OptometristAvatar optometristId={id} name={displayName} />}
@@ -73,7 +73,6 @@ function ProfileCard({optometrist, openingsQuery, ...cardProps}) {
           ))}
         </Row>
       )}
-      {bio ? <Text variant="secondary">{bio}</Text> : null}
       <NextOpening openingsQuery={openingsQuery} optometristId={id} prefix="Next opening" icon="clock-outline" />
     </OptionCard>
   );

@@ -1,6 +1,7 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import UTC, datetime
+from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -51,7 +52,7 @@ def load_calendars(
 ) -> list[Calendar]:
     """Load one calendar per id, in one query."""
     start_at, end_at = (datetime.fromtimestamp(timestamp, UTC) for timestamp in window)
-    parameters = {
+    parameters: dict[str, Any] = {
         "optometrist_ids": list(optometrist_ids),
         "start_at": start_at,
         "end_at": end_at,
