@@ -1,11 +1,12 @@
 import {EmptyState, PagedList, Screen, SkeletonList} from '../components';
 import {useSession} from '../utilities/SessionContext';
+import {usePatientId} from '../utilities/usePatientId';
 import {MessageRow} from './MessageRow';
 import {useMessagePages} from './useMessagePages';
 
 export function InboxScreen() {
   const {practice} = useSession();
-  const query = useMessagePages();
+  const query = useMessagePages({patientId: usePatientId()});
   return (
     <Screen large title="Messages" eyebrow={practice.name} scroll={false}>
       <PagedList

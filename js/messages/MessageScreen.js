@@ -6,6 +6,7 @@ import {formatTime, getDateInZone} from '../utilities/DateTime';
 import {joinDetails} from '../utilities/Formatting';
 import {formatDate} from '../utilities/PlainDate';
 import {useSession} from '../utilities/SessionContext';
+import {usePatientId} from '../utilities/usePatientId';
 import {getMessageAvatar, getReadStatus, getRecipientLabel} from './presentation';
 
 function MessageSkeleton() {
@@ -54,16 +55,17 @@ function MessageContent({message}) {
 export function MessageScreen({navigation, route}) {
   const {messageId} = route.params;
   const {isOffline} = useConnection();
-  const query = useGetMessageQuery({messageId});
+  const patientId = usePatientId() ?? undefined;
+  const query = useGetMessageQuery({messageId, patientId});
   const [markMessageRead] = useMarkMessageReadMutation();
   const {readAt, appointmentId} = query.currentData ?? {};
   const shouldMarkRead = readAt === null && !isOffline;
 
   useEffect(() => {
     if (shouldMarkRead) {
-      markMessageRead({messageId});
+      markMessageRead({messageId, patientId});
     }
-  }, [shouldMarkRead, markMessageRead, messageId]);
+  }, [shouldMarkRead, markMessageRead, messageId, patientId]);
 
   return (
     <Screen

@@ -1,11 +1,12 @@
 import {useGetUnreadCountQuery} from '../api/generatedApi';
+import {usePatientId} from '../utilities/usePatientId';
 import {ComposeMessageScreen} from './ComposeMessageScreen';
 import {InboxScreen} from './InboxScreen';
 import {MessageScreen} from './MessageScreen';
 import {SentMessagesScreen} from './SentMessagesScreen';
 
 function useUnreadCount() {
-  return useGetUnreadCountQuery({}).currentData?.unreadCount;
+  return useGetUnreadCountQuery({patientId: usePatientId()}).currentData?.unreadCount;
 }
 
 export const tabs = [

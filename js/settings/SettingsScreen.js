@@ -1,16 +1,6 @@
 import {useDeleteAccountMutation, useGetPatientQuery} from '../api/generatedApi';
-import {
-  Avatar,
-  Button,
-  ListRow,
-  RowGroup,
-  Screen,
-  SectionHeader,
-  useConfirm,
-  useMutationFeedback,
-  useSnackbar,
-} from '../components';
-import {useDevice} from '../utilities/DeviceContext';
+import {useCallPractice} from '../booking/useCallPractice';
+import {Avatar, Button, ListRow, RowGroup, Screen, SectionHeader, useConfirm, useMutationFeedback} from '../components';
 import {useSession} from '../utilities/SessionContext';
 import {NotificationSettings} from './NotificationSettings';
 
@@ -41,22 +31,19 @@ function AccountSettings({navigation}) {
 
 function PracticeContact() {
   const {practice} = useSession();
-  const device = useDevice();
-  const showSnackbar = useSnackbar();
-
-  async function callPractice() {
-    if (!(await device.phone.dial(practice.phone))) {
-      showSnackbar(`This device can’t make calls. The number is ${practice.phone}.`);
-    }
-  }
-
+  const callAction = useCallPractice();
   return (
     <>
       <SectionHeader title="Your practice" />
       <RowGroup>
         <ListRow icon="map-marker-outline" title={practice.name} subtitle={practice.address} />
-        {practice.phone ? (
-          <ListRow icon="phone-outline" title="Call the practice" subtitle={practice.phone} onPress={callPractice} />
+        {callAction ? (
+          <ListRow
+            icon={callAction.icon}
+            title={callAction.label}
+            subtitle={practice.phone}
+            onPress={callAction.onPress}
+          />
         ) : null}
       </RowGroup>
     </>

@@ -29,6 +29,17 @@ MAX_ATTEMPT_COUNT = 100
 RETRY_DELAY_STEP = timedelta(seconds=15)
 MAX_RETRY_DELAY = timedelta(minutes=15)
 
+# These two run for every entry, and the ORM takes longer to build them than PostgreSQL takes to run them.
+LOCK_NEXT_ENTRY_SQL = """
+    SELECT * FROM core_outboxentry
+    WHERE channel = %s AND status = 'pending' AND next_attempt_at <= %s
+    ORDER BY priority, next_attempt_at, id
+    LIMIT 1
+    FOR UPDATE SKIP LOCKED
+"""
+# The row stays for deduplication until it expires; its address and content are no longer needed.
+FINISH_ENTRY_SQL = "UPDATE core_outboxentry SET status = %s, payload = '{}', context = '{}' WHERE id = %s"
+
 
 def enqueue_entries(entries: Sequence[OutboxEntry]) -> None:
     """Store `entries` in one query, except those whose `deduplication_key` was already used on their channel."""
@@ -83,8 +94,7 @@ def _try_lock_channel(channel: str) -> bool:
 
 
 def _lock_next_entry(channel: str) -> OutboxEntry | None:
-    entries = get_due_entries(channel).select_for_update(skip_locked=True)
-    return entries.order_by("priority", "next_attempt_at", "id").first()
+    return next(iter(OutboxEntry.objects.raw(LOCK_NEXT_ENTRY_SQL, [channel, timezone.now()])), None)
 
 
 def _process_entry(entry: OutboxEntry, sender: ChannelSender) -> bool:
@@ -133,5 +143,5 @@ def _record_failure(entry: OutboxEntry, *, is_permanent: bool) -> None:
 
 
 def _finish_entry(entry: OutboxEntry, status: OutboxEntry.Status) -> None:
-    # The row stays for deduplication until it expires; its address and content are no longer needed.
-    OutboxEntry.objects.filter(id=entry.id).update(status=status, payload={}, context={})
+    with connection.cursor() as cursor:
+        cursor.execute(FINISH_ENTRY_SQL, [status.value, entry.id])

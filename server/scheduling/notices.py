@@ -1,6 +1,9 @@
 """What a patient is told when an appointment is booked, moved or cancelled. No text names the service."""
 
-from django.db.models import CharField, QuerySet
+from typing import ClassVar
+
+from django.db import connection
+from django.db.models import CharField
 from django.db.models.expressions import RawSQL
 from django.utils import timezone
 
@@ -43,6 +46,10 @@ NOTICE_STATUS = RawSQL(
     [],
     output_field=CharField(),
 )
+# In SQL for the same reason: it runs for every push and email.
+REVISION_STATUS_SQL = """
+    SELECT status FROM scheduling_appointment WHERE id = %(appointment_id)s AND revision = %(revision)s
+"""
 
 
 def format_start(appointment: Appointment) -> str:
@@ -111,11 +118,13 @@ def send_notice(appointment: Appointment, kind: MessageKind, *, actor: Member) -
 class AppointmentNoticeHandler(NotificationHandler):
     """Drops a notice once the appointment has a later revision, so "booked" never follows "cancelled"."""
 
-    def get_unchanged_appointment(self) -> QuerySet[Appointment]:
-        return Appointment.objects.filter(id=self.context["appointment_id"], revision=self.context["revision"])
+    current_statuses: ClassVar[list[str]] = AppointmentStatus.values
 
     def is_current(self) -> bool:
-        return super().is_current() and self.get_unchanged_appointment().exists()
+        with connection.cursor() as cursor:
+            cursor.execute(REVISION_STATUS_SQL, self.context)
+            row = cursor.fetchone()
+        return row is not None and row[0] in self.current_statuses and super().is_current()
 
 
 def _build_calendar_event(appointment: Appointment) -> CalendarEvent:

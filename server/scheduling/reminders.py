@@ -2,6 +2,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
+from django.db import connection
 from django.db.models import F, Q, QuerySet
 from django.utils import timezone
 
@@ -18,6 +19,12 @@ BATCH_SIZE = 500
 LOCAL_REMINDER_DELAY = timedelta(minutes=20)
 # iOS keeps 64 scheduled notifications per app.
 MAX_LOCAL_REMINDER_COUNT = 50
+
+# The revision keeps an appointment that was moved during the delivery due for its own reminder.
+MARK_REMINDED_SQL = """
+    UPDATE scheduling_appointment SET reminder_sent_at = %(now)s
+    WHERE id = %(appointment_id)s AND revision = %(revision)s AND reminder_sent_at IS NULL
+"""
 
 
 @dataclass(frozen=True)
@@ -56,12 +63,11 @@ def get_local_reminders(member: Member) -> list[LocalReminder]:
 
 
 class ReminderHandler(AppointmentNoticeHandler):
-    def get_unchanged_appointment(self) -> QuerySet[Appointment]:
-        return super().get_unchanged_appointment().filter(status=AppointmentStatus.BOOKED)
+    current_statuses = [AppointmentStatus.BOOKED]
 
     def record_success(self) -> None:
-        # The revision filter keeps a move that happened during the delivery due for its own reminder.
-        self.get_unchanged_appointment().filter(reminder_sent_at__isnull=True).update(reminder_sent_at=timezone.now())
+        with connection.cursor() as cursor:
+            cursor.execute(MARK_REMINDED_SQL, {**self.context, "now": timezone.now()})
 
 
 def _get_upcoming_appointments() -> QuerySet[Appointment]:
