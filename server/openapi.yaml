@@ -1122,6 +1122,32 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
+  /optometrists/{optometristId}/reassignment:
+    post:
+      operationId: reassignUpcomingAppointments
+      description: Gives each upcoming visit to a colleague who is free at its time.
+        The other visits stay as they are.
+      parameters:
+      - in: path
+        name: optometristId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - appointments
+      - slots
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Reassignment'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
   /optometrists/{optometristId}/time-off:
     post:
       operationId: createTimeOff
@@ -4768,6 +4794,19 @@ components:
       - id
       - target
       - title
+    Reassignment:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        reassignedCount:
+          type: integer
+        hasMore:
+          type: boolean
+          description: 'The batch was full: repeat the request to continue.'
+      required:
+      - hasMore
+      - reassignedCount
     RedemptionRequest:
       type: object
       description: Describes one request or response shape. Serializers validate and

@@ -51,6 +51,18 @@ module.exports = [
     },
   },
   {
+    name: 'deactivate',
+    createAccount: createAffectedPractice,
+    async steps(phone) {
+      await phone.getByRole('tab', {name: 'Practice'}).click();
+      await pressButton(phone, /^Optometrists/);
+      await pressButton(phone, /Dr. Amara Okafor(?!, availability|$)/);
+      await phone.getByRole('switch', {name: 'Active'}).click();
+      await pressButton(phone, 'Save profile');
+      await phone.getByRole('button', {name: 'Reassign all'}).waitFor();
+    },
+  },
+  {
     name: 'review',
     createAccount: createAffectedPractice,
     async steps(phone) {

@@ -77,7 +77,11 @@ async function chooseService(phone, startButtonName) {
 
 module.exports = [
   {name: 'day', role: 'admin'},
-  {name: 'own-day', role: 'optometrist'},
+  {
+    name: 'own-day',
+    role: 'optometrist',
+    beforeLaunch: (phone) => phone.clock.setFixedTime(getPracticeInstant(0, '12:10')),
+  },
   {name: 'busy-day', role: 'admin', beforeLaunch: stubBusyDay},
   {name: 'loading', role: 'admin', beforeLaunch: ({network}) => network.hold('GET /schedule')},
   {name: 'error', role: 'admin', beforeLaunch: ({network}) => network.fail('GET /schedule')},
@@ -104,7 +108,7 @@ module.exports = [
     role: 'admin',
     async steps(phone) {
       await chooseService(phone, 'Book a visit');
-      await phone.getByRole('radio', {name: 'Any time'}).click();
+      await phone.getByRole('radio', {name: 'Set time'}).click();
     },
   },
 ];

@@ -1,10 +1,48 @@
-import {useListOptometristsQuery, useUpdateOptometristMutation} from '../api/generatedApi';
+import {
+  useListOptometristsQuery,
+  useReassignUpcomingAppointmentsMutation,
+  useUpdateOptometristMutation,
+} from '../api/generatedApi';
 import {createPagedQuery} from '../api/pagedQuery';
-import {Button, EmptyState, Notice, Screen, useMutationFeedback} from '../components';
+import {Button, EmptyState, Notice, Screen, useConfirm, useMutationFeedback, useSnackbar} from '../components';
 import {formatCount} from '../utilities/Formatting';
 import {VisitList} from './VisitList';
 
 const useUpcomingVisitPages = createPagedQuery('listUpcomingAppointments');
+
+function ReassignAllButton({optometristId}) {
+  const confirm = useConfirm();
+  const showSnackbar = useSnackbar();
+  const runMutation = useMutationFeedback();
+  const [reassignAppointments] = useReassignUpcomingAppointmentsMutation();
+
+  async function reassignAll() {
+    const isConfirmed = await confirm({
+      title: 'Reassign all visits?',
+      message: 'Each visit keeps its time and goes to a colleague who is free. The rest stay in this list.',
+      confirmLabel: 'Reassign visits',
+      cancelLabel: 'Go back',
+    });
+    if (!isConfirmed) {
+      return;
+    }
+    let totalCount = 0;
+    let hasMore = true;
+    while (hasMore) {
+      const {data} = await runMutation(reassignAppointments({optometristId}));
+      if (!data) {
+        return;
+      }
+      totalCount += data.reassignedCount;
+      hasMore = data.hasMore;
+    }
+    showSnackbar(
+      totalCount > 0 ? `${formatCount(totalCount, 'visit')} reassigned` : 'No colleague is free at those times',
+    );
+  }
+
+  return <Button label="Reassign all" icon="account-switch-outline" requiresConnection onPress={reassignAll} />;
+}
 
 export function DeactivateOptometristScreen({navigation, route}) {
   const {optometristId} = route.params;
@@ -30,13 +68,17 @@ export function DeactivateOptometristScreen({navigation, route}) {
       title="Deactivate optometrist"
       scroll={false}
       footer={
-        <Button
-          variant="destructiveFilled"
-          label="Deactivate"
-          requiresConnection
-          disabled={count !== 0}
-          onPress={deactivateOptometrist}
-        />
+        count > 0 ? (
+          <ReassignAllButton optometristId={optometristId} />
+        ) : (
+          <Button
+            variant="destructiveFilled"
+            label="Deactivate"
+            requiresConnection
+            disabled={count === undefined}
+            onPress={deactivateOptometrist}
+          />
+        )
       }
     >
       <VisitList

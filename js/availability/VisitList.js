@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {Button, Card, Column, PagedList, Text, TileGrid} from '../components';
+import {StyleSheet} from 'react-native';
+import {Button, Card, Column, PagedList, Row, Text} from '../components';
 import {ReassignSheet} from '../schedule/ReassignSheet';
 import {useStatusChange} from '../schedule/useAppointmentChanges';
 import {formatVisitTime} from '../schedule/visitText';
@@ -18,6 +19,7 @@ function VisitCard({visit, onReassign}) {
     'aria-label': `${label} ${visit.patientName}’s visit`,
     compact: true,
     requiresConnection: true,
+    style: styles.button,
   });
   return (
     <Card>
@@ -25,7 +27,7 @@ function VisitCard({visit, onReassign}) {
         <Text variant="rowTitle">{visit.patientName}</Text>
         <Text variant="secondary">{joinDetails(formatVisitTime(visit, timeZone), visit.serviceName)}</Text>
       </Column>
-      <TileGrid columns={3} minTileWidth={96}>
+      <Row wrap>
         <Button
           variant="tonal"
           {...getButtonProps('Move')}
@@ -39,7 +41,7 @@ function VisitCard({visit, onReassign}) {
             onPress={() => changeStatus(visit, 'cancelled')}
           />
         )}
-      </TileGrid>
+      </Row>
     </Card>
   );
 }
@@ -60,3 +62,5 @@ export function VisitList(listProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({button: {flexGrow: 1}});

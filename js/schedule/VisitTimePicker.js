@@ -14,8 +14,8 @@ import {formatDate} from '../utilities/PlainDate';
 import {useSession} from '../utilities/SessionContext';
 
 const MODES = [
-  {value: 'slot', label: 'Open times'},
-  {value: 'exact', label: 'Any time'},
+  {value: 'slot', label: 'Openings'},
+  {value: 'exact', label: 'Set time'},
   {value: 'now', label: 'Now'},
 ];
 

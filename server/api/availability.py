@@ -34,6 +34,7 @@ from scheduling.availability import (
     replace_weekly_hours,
     update_time_off,
 )
+from scheduling.deactivation import REASSIGNMENT_BATCH_SIZE, reassign_upcoming_visits
 from scheduling.selectors import filter_upcoming
 
 MAX_RANGE_COUNT = 70
@@ -59,6 +60,11 @@ class TimeOffValuesSerializer(BaseSerializer):
 
 class NewTimeOffSerializer(ClientIdSerializer, TimeOffValuesSerializer):
     pass
+
+
+class ReassignmentSerializer(BaseSerializer):
+    reassigned_count = serializers.IntegerField()
+    has_more = serializers.BooleanField(help_text="The batch was full: repeat the request to continue.")
 
 
 class AvailabilityView(ApiView):
@@ -165,6 +171,22 @@ class UpcomingAppointmentListView(ApiView):
         return Response(load_counted_page(self.member, filter_upcoming(optometrist.appointments.all()), cursor))
 
 
+class ReassignmentView(ApiView):
+    access = {"POST": is_admin}
+
+    @extend_schema(
+        operation_id="reassignUpcomingAppointments",
+        tags=["appointments", "slots"],
+        request=None,
+        responses=ReassignmentSerializer,
+    )
+    def post(self, request: Request, optometrist_id: UUID) -> Response:
+        """Gives each upcoming visit to a colleague who is free at its time. The other visits stay as they are."""
+        optometrist = get_managed_optometrist(self.member, optometrist_id)
+        count = reassign_upcoming_visits(actor=self.member, optometrist=optometrist)
+        return Response({"reassigned_count": count, "has_more": count == REASSIGNMENT_BATCH_SIZE})
+
+
 urlpatterns = [
     path("optometrists/<uuid:optometrist_id>/availability", AvailabilityView.as_view()),
     path("optometrists/<uuid:optometrist_id>/hours", WeeklyHoursView.as_view()),
@@ -172,4 +194,5 @@ urlpatterns = [
     path("optometrists/<uuid:optometrist_id>/time-off/<uuid:time_off_id>", TimeOffView.as_view()),
     path("optometrists/<uuid:optometrist_id>/affected-appointments", AffectedAppointmentListView.as_view()),
     path("optometrists/<uuid:optometrist_id>/upcoming-appointments", UpcomingAppointmentListView.as_view()),
+    path("optometrists/<uuid:optometrist_id>/reassignment", ReassignmentView.as_view()),
 ]

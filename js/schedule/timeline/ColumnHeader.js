@@ -27,5 +27,5 @@ const useStyles = createStyles(({sizes, spacing}) => ({
     minHeight: sizes.touchTarget,
     padding: spacing.xs,
   },
-  name: {flex: 1},
+  name: {flex: 1, minWidth: 0},
 }));

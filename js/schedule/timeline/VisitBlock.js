@@ -1,12 +1,17 @@
+import {useWindowDimensions} from 'react-native';
 import {APPOINTMENT_STATUSES, Icon, Row, Text, Touchable} from '../../components';
 import {createStyles, useTheme} from '../../theme';
 import {describeVisit} from '../visitText';
 
 const GAP = 2;
+// The heights, at a font scale of 1, from which the name and then the detail have room for a second line.
+const MIN_HEIGHT_FOR_THREE_LINES = 62;
+const MIN_HEIGHT_FOR_FOUR_LINES = 80;
 
 export function VisitBlock({visit, frame, laneIndex, laneCount, timeZone, onPress}) {
   const {tones} = useTheme();
   const styles = useStyles();
+  const textHeight = frame.height / useWindowDimensions().fontScale;
   const {label, tone, icon} = APPOINTMENT_STATUSES[visit.status];
   const placement = {
     top: frame.top + GAP / 2,
@@ -18,12 +23,17 @@ export function VisitBlock({visit, frame, laneIndex, laneCount, timeZone, onPres
   };
   return (
     <Touchable aria-label={describeVisit(visit, timeZone)} onPress={onPress} style={[styles.block, placement]}>
-      <Text variant="label" numberOfLines={1}>
+      <Text variant="label" numberOfLines={textHeight >= MIN_HEIGHT_FOR_THREE_LINES ? 2 : 1}>
         {visit.patientName}
       </Text>
-      <Row gap="xs">
-        <Icon name={icon} size={14} color={tone} />
-        <Text variant="caption" color={tone} numberOfLines={1} style={styles.detail}>
+      <Row gap="xs" align="flex-start">
+        <Icon name={icon} size={14} color={tone} style={styles.icon} />
+        <Text
+          variant="caption"
+          color={tone}
+          numberOfLines={textHeight >= MIN_HEIGHT_FOR_FOUR_LINES ? 2 : 1}
+          style={styles.detail}
+        >
           {visit.status === 'booked' ? visit.serviceName : label}
         </Text>
       </Row>
@@ -41,5 +51,6 @@ const useStyles = createStyles(({radius, spacing}) => ({
     borderLeftWidth: 4,
     borderRadius: radius.sm,
   },
+  icon: {marginTop: 2},
   detail: {flexShrink: 1},
 }));

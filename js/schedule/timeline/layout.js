@@ -43,8 +43,9 @@ export function buildTimeAxis({date, timeZone, columns, fontScale = 1}) {
   const firstTime = Math.min(...periods.map(({start}) => start));
   const lastTime = Math.max(...periods.map(({end}) => end));
 
+  // A visit can run past midnight, and a response cached under another time zone can start before it.
   const allMarks = getHourMarks(getDayPeriod(date, timeZone), timeZone);
-  const start = allMarks.filter(({time}) => time <= firstTime).pop().time;
+  const start = allMarks.filter(({time}) => time <= firstTime).pop()?.time ?? firstTime;
   const end = allMarks.find(({time}) => time >= lastTime)?.time ?? lastTime;
   const shortestMinutes = Math.min(...visits.map((visit) => (visit.end - visit.start) / MINUTE_MS));
   const pointsPerMinute = Math.max(MIN_POINTS_PER_MINUTE, MIN_VISIT_HEIGHT / shortestMinutes) * Math.max(1, fontScale);

@@ -43,6 +43,19 @@ def test_deactivation_succeeds_once_the_listed_visits_are_reassigned(owner_clien
     assert patch_inactive(owner_client, optometrist).json()["active"] is False
 
 
+def test_bulk_reassignment_moves_only_visits_with_a_free_colleague(owner_client, optometrist, create_visit, service):
+    colleague = OptometristFactory(practice=optometrist.practice, service_ids=[service.id])
+    create_hours(colleague, "09:00-11:00")
+    create_visit("10:00", optometrist=colleague)
+    free, busy, outside_hours = create_visit("09:00"), create_visit("10:00"), create_visit("11:00")
+
+    response = owner_client.post(f"/optometrists/{optometrist.id}/reassignment")
+
+    assert response.json() == {"reassignedCount": 1, "hasMore": False}
+    assert colleague.appointments.get(id=free.id).start_at == free.start_at
+    assert set(optometrist.appointments.all()) == {busy, outside_hours}
+
+
 @pytest.mark.django_db(transaction=True)
 def test_deactivation_and_a_concurrent_booking_never_both_succeed(owner, owner_client, practice, service):
     booking_client = ApiClient(owner.account)

@@ -40,6 +40,7 @@ ROUTES = [
         {200: ADMINS, 404: FOREIGN_OWNER},
         arrange_optometrist,
     ),
+    Route("POST", "/optometrists/{optometristId}/reassignment", {200: ADMINS, 404: FOREIGN_OWNER}, arrange_optometrist),
     Route("GET", "/schedule", {200: STAFF | FOREIGN_OWNER}, lambda scenario: {"query": {"date": "2030-01-07"}}),
     Route(
         "GET", "/schedule/week", {200: STAFF | FOREIGN_OWNER}, lambda scenario: {"query": {"startDate": "2030-01-07"}}
