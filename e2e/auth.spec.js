@@ -1,9 +1,6 @@
 const logins = require('../dev/demo/logins.json');
 const {createAccount, expect, generateEmail, listEmails, test, waitForCode} = require('./support');
-
-const tapButton = (phone, name) => phone.getByRole('button', {name, exact: true}).click();
-const fillField = (phone, label, text) => phone.getByRole('textbox', {name: label, exact: true}).fill(text);
-const expectHeading = (phone, name) => expect(phone.getByRole('heading', {name, exact: true})).toBeVisible();
+const {expectHeading, fillField, tapButton} = require('./support/interactions');
 
 async function signIn(phone, email, password) {
   await fillField(phone, 'Email', email);

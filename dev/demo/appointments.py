@@ -25,7 +25,8 @@ LOGIN_PATIENT_VISITS = [
 
 # Days from today -> the chance that a visit starts at an open quarter-hour.
 BOOKING_CHANCES = {
-    **dict.fromkeys(range(-400, -7, 19), 0.1),
+    **dict.fromkeys(range(-400, -56, 19), 0.1),
+    **{day_offset: 0.24 + day_offset / 400 for day_offset in range(-56, -7)},
     **dict.fromkeys(range(-7, 0), 0.25),
     0: 0.45,
     **dict.fromkeys(range(1, 7), 0.25),

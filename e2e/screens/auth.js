@@ -1,7 +1,5 @@
 const {createAccount, createPractice} = require('../support');
-
-const tapButton = (phone, name) => phone.getByRole('button', {name, exact: true}).click();
-const fillField = (phone, label, text) => phone.getByRole('textbox', {name: label, exact: true}).fill(text);
+const {fillField, tapButton} = require('../support/interactions');
 
 async function openCodeRequest(phone) {
   await tapButton(phone, 'Create an account');

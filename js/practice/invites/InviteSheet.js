@@ -9,7 +9,7 @@ import {
   formatInviteExpiry,
   getInviteInstructions,
   getInviteMessage,
-  getInviteTitle,
+  INVITE_ROLES,
 } from './inviteText';
 
 /** Shows an `invite` of the API with its code, and shares or revokes it. */
@@ -42,7 +42,7 @@ export function InviteSheet({invite, onClose}) {
 
   return (
     <Sheet
-      title={getInviteTitle(invite)}
+      title={`${INVITE_ROLES[invite.role].label} invite`}
       onClose={onClose}
       footer={
         <>
@@ -51,6 +51,7 @@ export function InviteSheet({invite, onClose}) {
         </>
       }
     >
+      {invite.targetName && <Text>{`For ${invite.targetName}`}</Text>}
       <View style={styles.codePanel}>
         <Text
           variant="title"
@@ -74,7 +75,7 @@ export function InviteSheet({invite, onClose}) {
 const useStyles = createStyles(({colors, radius, spacing}) => ({
   codePanel: {
     gap: spacing.xs,
-    marginTop: spacing.xs,
+
     padding: spacing.lg,
     borderRadius: radius.card,
     backgroundColor: colors.primaryTint,

@@ -17,10 +17,6 @@ export function formatInviteExpiry({expiresAt}, timeZone) {
   return `${formatWeekdayDate(getDateInZone(expiresAt, timeZone))} at ${formatTime(expiresAt, timeZone)}`;
 }
 
-export function getInviteTitle({role, targetName}) {
-  return targetName ? `Invite for ${targetName}` : `${INVITE_ROLES[role].label} invite`;
-}
-
 export function getInviteInstructions(invite) {
   const steps = 'They install Fovea, create an account and enter this code';
   if (invite.role !== 'patient') {
