@@ -42,5 +42,6 @@ export {Text} from './Text';
 export {Tile, TileGrid} from './Tile';
 export {TimeSheet} from './TimeSheet';
 export {Touchable} from './Touchable';
+export {useDialer} from './useDialer';
 export {useRefreshControl} from './useRefreshControl';
 export {useMutationFeedback, useSchemaForm, useSubmit} from './useSubmit';

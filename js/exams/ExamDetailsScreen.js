@@ -32,6 +32,8 @@ import {
 } from './measurements';
 import {RefractionTable} from './RefractionTable';
 
+const ERROR_MARK_CONSEQUENCE = 'It leaves the charts, and any prescription issued from it is withdrawn.';
+
 function ValueRow({measurement, exam, style}) {
   return (
     <Row justify="space-between" wrap>
@@ -157,7 +159,10 @@ function ExamDetails({exam, onRefresh}) {
       <ActionMenu
         visible={isMenuOpen}
         onClose={() => setIsMenuOpen(false)}
-        actions={[correctAction, createErrorMarkAction('exam', () => markExamInError({examId: exam.id}))]}
+        actions={[
+          correctAction,
+          createErrorMarkAction('exam', () => markExamInError({examId: exam.id}), ERROR_MARK_CONSEQUENCE),
+        ]}
       />
     </Screen>
   );

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {get, useFormContext} from 'react-hook-form';
 import {Button, Card, Column, MultilineField, Notice, Row, SectionHeader, Text, useConfirm} from '../components';
+import {createStyles} from '../theme';
 import {MAX_NOTES_LENGTH} from './examSchema';
 import {EYES, formatRefraction, isMeasured} from './formatting';
 import {MeasurementGrid, useMeasuredValues} from './MeasurementGrid';
@@ -50,6 +51,7 @@ function EyeRow({eye, measurements, ...gridProps}) {
 }
 
 function RefractionCard({lastExam, ...gridProps}) {
+  const styles = useStyles();
   const exam = useMeasuredValues();
   const fillValues = useFillValues();
 
@@ -65,14 +67,19 @@ function RefractionCard({lastExam, ...gridProps}) {
 
   return (
     <Card>
-      <SectionHeader
-        title="Refraction"
-        action={
-          lastExam && (
-            <Button variant="text" compact icon="history" label="Start from last exam" onPress={startFromLastExam} />
-          )
-        }
-      />
+      <Row gap="none" justify="space-between" wrap>
+        <SectionHeader title="Refraction" />
+        {lastExam && (
+          <Button
+            variant="text"
+            compact
+            icon="history"
+            label="Start from last exam"
+            style={styles.inlineAction}
+            onPress={startFromLastExam}
+          />
+        )}
+      </Row>
       {EYES.map((eye) => (
         <Column key={eye.key} gap="sm">
           <EyeRow eye={eye} measurements={REFRACTION_MEASUREMENTS} {...gridProps} />
@@ -91,6 +98,7 @@ function RefractionCard({lastExam, ...gridProps}) {
           icon="content-copy"
           label="Copy right to left"
           disabled={!isMeasured(exam.od.sphere)}
+          style={styles.inlineAction}
           onPress={copyRightToLeft}
         />
       </Row>
@@ -142,3 +150,5 @@ export function ExamFields({lastExam}) {
     </>
   );
 }
+
+const useStyles = createStyles(({spacing}) => ({inlineAction: {flexShrink: 1, marginVertical: -spacing.sm}}));

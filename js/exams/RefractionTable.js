@@ -1,22 +1,35 @@
 import {Fragment} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 import {Column, Divider, Row, Text} from '../components';
+import {enteredInErrorStyles} from '../patients/enteredInError';
 import {createStyles} from '../theme';
-import {EYES, formatAxis, formatCylinder, formatDioptres, formatPrism, formatSphere, NOT_MEASURED} from './formatting';
+import {
+  EYES,
+  formatAcuity,
+  formatAxis,
+  formatCylinder,
+  formatDioptres,
+  formatPrism,
+  formatSphere,
+  NOT_MEASURED,
+} from './formatting';
 
 // Window widths, at a font scale of 1, from which the eye's full label and the four columns fit.
 const MIN_WIDTH_FOR_FULL_LABELS = 380;
 const MIN_WIDTH_FOR_TABLE = 310;
+// A longer acuity, such as '20/30 −2', moves to the second table.
+const MAX_INLINE_ACUITY_LENGTH = 5;
 
 const MAIN_COLUMNS = [
   {label: 'Sphere', format: (eye) => formatSphere(eye.sphere)},
   {label: 'Cylinder', format: (eye) => formatCylinder(eye.cylinder)},
-  {label: 'Axis', format: (eye) => (eye.cylinder ? formatAxis(eye.axis) : null)},
-  {label: 'Acuity', format: (eye) => eye.acuity, isOptional: true},
+  {label: 'Axis', flex: 0.7, format: (eye) => (eye.cylinder ? formatAxis(eye.axis) : null)},
 ];
 
+const ACUITY_COLUMN = {label: 'Acuity', format: (eye) => formatAcuity(eye.acuity), isOptional: true};
+
 const EXTRA_COLUMNS = [
-  {label: 'Add', format: (eye) => formatDioptres(eye.add), isOptional: true},
+  {label: 'Add', flex: 0.7, format: (eye) => formatDioptres(eye.add), isOptional: true},
   {label: 'Prism', format: formatPrism, isOptional: true},
 ];
 
@@ -31,8 +44,8 @@ function Table({columns, eyeValues, hasFullLabels, valueStyle}) {
     <Column gap="sm">
       <Row gap="xs" aria-hidden>
         <View style={labelStyle} />
-        {columns.map(({label}) => (
-          <Text key={label} variant="captionStrong" color="textSecondary" align="right" style={styles.cell}>
+        {columns.map(({label, flex = 1}) => (
+          <Text key={label} variant="captionStrong" color="textSecondary" align="right" style={{flex}}>
             {label}
           </Text>
         ))}
@@ -44,8 +57,8 @@ function Table({columns, eyeValues, hasFullLabels, valueStyle}) {
             <Text variant="label" color={eye.color} style={labelStyle}>
               {hasFullLabels ? eye.label : eye.abbreviation}
             </Text>
-            {columns.map(({label, format}) => (
-              <Text key={label} variant="bodyStrong" align="right" tabular style={[styles.cell, valueStyle]}>
+            {columns.map(({label, format, flex = 1}) => (
+              <Text key={label} variant="bodyStrong" align="right" tabular style={[{flex}, valueStyle]}>
                 {format(eyeValues[eye.key]) ?? NOT_MEASURED}
               </Text>
             ))}
@@ -76,13 +89,16 @@ function EyeLists({columns, eyeValues, valueStyle}) {
 
 /** The values of both eyes, for a Card. Acuity, add and prism appear only when an eye has them. */
 export function RefractionTable({od, os, struckThrough = false}) {
-  const styles = useStyles();
   const {width, fontScale} = useWindowDimensions();
   const scaledWidth = width / fontScale;
-  const [mainColumns, extraColumns] = [MAIN_COLUMNS, EXTRA_COLUMNS].map((columns) =>
+  const isAcuityInline = [od, os].every(({acuity}) => (acuity?.length ?? 0) <= MAX_INLINE_ACUITY_LENGTH);
+  const columnGroups = isAcuityInline
+    ? [[...MAIN_COLUMNS, ACUITY_COLUMN], EXTRA_COLUMNS]
+    : [MAIN_COLUMNS, [ACUITY_COLUMN, ...EXTRA_COLUMNS]];
+  const [mainColumns, extraColumns] = columnGroups.map((columns) =>
     columns.filter(({format, isOptional}) => !isOptional || format(od) || format(os)),
   );
-  const sharedProps = {eyeValues: {od, os}, valueStyle: struckThrough && styles.struckThrough};
+  const sharedProps = {eyeValues: {od, os}, valueStyle: struckThrough && enteredInErrorStyles.struckThrough};
 
   if (scaledWidth < MIN_WIDTH_FOR_TABLE) {
     return <EyeLists columns={[...mainColumns, ...extraColumns]} {...sharedProps} />;
@@ -99,6 +115,4 @@ export function RefractionTable({od, os, struckThrough = false}) {
 const useStyles = createStyles(() => ({
   fullLabel: {width: '23%'},
   shortLabel: {width: '10%'},
-  cell: {flex: 1},
-  struckThrough: {textDecorationLine: 'line-through'},
 }));

@@ -34,6 +34,11 @@ export function formatAxis(axis) {
   return isMeasured(axis) ? String(axis || 180).padStart(3, '0') : null;
 }
 
+/** '20/30 −2'. The space lets a narrow cell wrap before the letter count. */
+export function formatAcuity(acuity) {
+  return acuity?.replace(/(\d)([+-]\d)$/, '$1 $2').replace(/ -(\d)$/, ` ${MINUS_SIGN}$1`) ?? null;
+}
+
 /** '1.50 in' */
 export function formatPrism({prism, prismBase}) {
   return isMeasured(prism) ? [prism.toFixed(2), prismBase].filter(Boolean).join(' ') : null;

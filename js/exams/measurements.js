@@ -1,6 +1,7 @@
 import {get} from 'react-hook-form';
 import {
   EYES,
+  formatAcuity,
   formatAxis,
   formatCylinder,
   formatDioptres,
@@ -26,7 +27,7 @@ const EYE_FORMATTERS = {
   sphere: ({sphere}) => formatSphere(sphere),
   cylinder: ({cylinder}) => formatCylinder(cylinder),
   axis: ({axis}) => formatAxis(axis),
-  acuity: ({acuity}) => acuity,
+  acuity: ({acuity}) => formatAcuity(acuity),
   add: ({add}) => formatDioptres(add),
   prism: formatPrism,
 };

@@ -11,11 +11,10 @@ export function useErrorMarking() {
   const confirm = useConfirm();
   const runMutation = useMutationFeedback();
 
-  async function confirmMarking(noun, mark) {
+  async function confirmMarking(noun, mark, consequence) {
     const isConfirmed = await confirm({
       title: `Mark this ${noun} as entered in error?`,
-      message:
-        'Staff will still see it, struck through. It no longer counts in the patient’s care. This can’t be undone.',
+      message: `Staff will still see it, struck through. ${consequence} This can’t be undone.`,
       confirmLabel: 'Mark in error',
       destructive: true,
     });
@@ -24,12 +23,12 @@ export function useErrorMarking() {
     }
   }
 
-  return (noun, mark) => ({
+  return (noun, mark, consequence = 'The patient will no longer see it.') => ({
     label: 'Mark as entered in error',
     icon: 'format-strikethrough-variant',
     destructive: true,
     requiresConnection: true,
-    onPress: () => confirmMarking(noun, mark),
+    onPress: () => confirmMarking(noun, mark, consequence),
   });
 }
 

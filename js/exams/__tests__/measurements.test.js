@@ -1,7 +1,7 @@
 import {expectFormLimitsToMatchApi} from '../../../test/formLimits';
 import {getDateLabels, getValueTicks} from '../chartLayout';
 import {examSchema, newExamSchema} from '../examSchema';
-import {formatRefraction} from '../formatting';
+import {formatAcuity, formatRefraction} from '../formatting';
 import {EMPTY_EXAM, transposeToMinusCylinder} from '../measurements';
 
 function getRightEyeErrors(values) {
@@ -20,6 +20,15 @@ test.each([
   [{sphere: null, cylinder: null, axis: null}, null],
 ])('formats %j as %s', (eye, expected) => {
   expect(formatRefraction(eye)).toBe(expected);
+});
+
+test.each([
+  ['20/30-2', '20/30 −2'],
+  ['6/6+1', '6/6 +1'],
+  ['CF', 'CF'],
+  [null, null],
+])('formats the acuity %s as %s', (acuity, expected) => {
+  expect(formatAcuity(acuity)).toBe(expected);
 });
 
 test('transposes +1.00 +2.00 × 090', () => {

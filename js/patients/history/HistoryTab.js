@@ -14,7 +14,7 @@ const useHistoryPages = createPagedQuery('listHistoryEntries');
 function HistoryRow({entry, onPress}) {
   const {timeZone} = useSession();
   const {label, icon, tone} = HISTORY_KINDS[entry.kind];
-  const subtitle = joinDetails(label, formatDate(entry.recordedAt), entry.authorName);
+  const subtitle = `${joinDetails(label, formatDate(entry.recordedAt))}\n${entry.authorName}`;
 
   if (!entry.enteredInErrorAt) {
     return (

@@ -1,7 +1,6 @@
-import {Avatar, Column, Detail, IconButton, Row, Sheet, Text, Touchable, useSnackbar} from '../../components';
+import {Avatar, Column, Detail, IconButton, Row, Sheet, Text, Touchable, useDialer} from '../../components';
 import {createStyles} from '../../theme';
 import {getDateInZone, getToday} from '../../utilities/DateTime';
-import {useDevice} from '../../utilities/DeviceContext';
 import {formatDate} from '../../utilities/PlainDate';
 import {useSession} from '../../utilities/SessionContext';
 import {formatBirthDetails} from '../PatientSearch';
@@ -22,14 +21,7 @@ export function DemographicsSheet({patient, onClose}) {
 export function PatientIdentity({patient, onPress}) {
   const styles = useStyles();
   const {timeZone} = useSession();
-  const device = useDevice();
-  const showSnackbar = useSnackbar();
-
-  async function callPatient() {
-    if (!(await device.phone.dial(patient.phone))) {
-      showSnackbar(`This device can’t make calls. The number is ${patient.phone}.`);
-    }
-  }
+  const dialNumber = useDialer();
 
   return (
     <Row>
@@ -41,7 +33,12 @@ export function PatientIdentity({patient, onPress}) {
         </Column>
       </Touchable>
       {patient.phone && !patient.archived ? (
-        <IconButton variant="tonal" icon="phone-outline" label={`Call ${patient.fullName}`} onPress={callPatient} />
+        <IconButton
+          variant="tonal"
+          icon="phone-outline"
+          label={`Call ${patient.fullName}`}
+          onPress={() => dialNumber(patient.phone)}
+        />
       ) : null}
     </Row>
   );

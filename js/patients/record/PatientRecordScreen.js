@@ -28,11 +28,11 @@ function RecordSkeleton() {
   );
 }
 
-function PatientRecord({record, initialTab = RECORD_TABS[0].value}) {
+function PatientRecord({record}) {
   const {patient, highlights} = record;
   const session = useSession();
   const {height, fontScale} = useWindowDimensions();
-  const [tabValue, setTabValue] = useState(initialTab);
+  const [tabValue, setTabValue] = useState(RECORD_TABS[0].value);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [showsDemographics, setShowsDemographics] = useState(false);
   const {component: TabContent, footer: TabFooter, hasFooter} = RECORD_TABS.find(({value}) => value === tabValue);
@@ -71,14 +71,14 @@ function PatientRecord({record, initialTab = RECORD_TABS[0].value}) {
 }
 
 export function PatientRecordScreen({route}) {
-  const {patientId, tab} = route.params;
+  const {patientId} = route.params;
   const query = useGetPatientRecordQuery({patientId});
   // Starts the first tab's request together with the record's.
   useExamPages({patientId});
 
   return (
     <PendingScreen title="Patient record" query={query} skeleton={<RecordSkeleton />}>
-      {(record) => <PatientRecord key={patientId} record={record} initialTab={tab} />}
+      {(record) => <PatientRecord key={patientId} record={record} />}
     </PendingScreen>
   );
 }
