@@ -55,10 +55,10 @@ export function LockScreen({onUnlock}) {
   return (
     <BrandScreen
       title="Fovea is locked"
-      message="Patient records lock after 15 minutes without use. Your work is still here."
+      message="Patient records lock after 15 minutes without use."
       footer={<Button variant="text" label="Sign out" onPress={confirmSignOut} />}
     >
-      {canUsePhoneLock && <Button icon="fingerprint" label="Use biometrics or passcode" onPress={unlockWithPhone} />}
+      {canUsePhoneLock && <Button icon="fingerprint" label="Biometrics or passcode" onPress={unlockWithPhone} />}
       <PasswordField
         control={form.control}
         name="password"

@@ -111,13 +111,13 @@ test('the screens are hidden from screen readers while locked', async () => {
 
 test('the phone unlocks the app, with unsaved input intact', async () => {
   await renderLocked();
-  await pressButton('Use biometrics or passcode');
+  await pressButton('Biometrics or passcode');
   expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Unsaved text');
 });
 
 test('failed biometrics leave the app locked', async () => {
   await renderLocked({prepareDevice: ({controls}) => controls.setOwnerAuthentication('fails')});
-  await pressButton('Use biometrics or passcode');
+  await pressButton('Biometrics or passcode');
   expect(isLocked()).toBe(true);
 });
 
@@ -126,7 +126,7 @@ test('a phone without a passcode offers only the password, which unlocks', async
     prepareDevice: ({controls}) => controls.setOwnerAuthentication('unavailable'),
     stubs: {verifyPassword: undefined},
   });
-  expect(screen.queryByText('Use biometrics or passcode')).toBeNull();
+  expect(screen.queryByText('Biometrics or passcode')).toBeNull();
   await typeText('Password', 'correct horse');
   await pressButton('Unlock');
   expect(isLocked()).toBe(false);
