@@ -7,7 +7,7 @@ from uuid import UUID, uuid4
 from django.core.files.base import ContentFile
 from django.core.files.storage import default_storage
 from django.db import transaction
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 
 from core.database import get_or_raise_not_found, save_changes
 from core.errors import InvalidInputError, NotFoundError, TooLargeError
@@ -62,7 +62,7 @@ def convert_photo(file: IO[bytes]) -> bytes:
         thumbnail = _decode_thumbnail(file)
     except Image.DecompressionBombError as error:
         raise TooLargeError(TOO_MANY_PIXELS_MESSAGE) from error
-    except (OSError, SyntaxError, ValueError) as error:
+    except (IndexError, OSError, SyntaxError, ValueError) as error:
         raise InvalidInputError(UNREADABLE_MESSAGE, fields={"file": UNREADABLE_MESSAGE}) from error
     # A new image has no EXIF, XMP, comment or ICC profile, and puts transparent areas on white.
     photo = Image.new("RGB", PHOTO_SIZE, "white")
@@ -79,8 +79,13 @@ def _decode_thumbnail(file: IO[bytes]) -> Image.Image:
             raise TooLargeError(TOO_MANY_PIXELS_MESSAGE)
         # A JPEG is then decoded at the smallest scale that covers PHOTO_SIZE.
         image.draft("RGB", PHOTO_SIZE)
-        ImageOps.exif_transpose(image, in_place=True)
-        return ImageOps.fit(image.convert("RGBA"), PHOTO_SIZE, Image.Resampling.LANCZOS, centering=CROP_CENTER)
+        pixels = image.convert("RGBA")
+        orientation = image.getexif().get(ExifTags.Base.Orientation)
+    # `exif_transpose` rewrites all the metadata, and raises if any tag is damaged, so it gets only the orientation.
+    pixels.info.clear()
+    pixels.getexif()[ExifTags.Base.Orientation] = orientation
+    ImageOps.exif_transpose(pixels, in_place=True)
+    return ImageOps.fit(pixels, PHOTO_SIZE, Image.Resampling.LANCZOS, centering=CROP_CENTER)
 
 
 @transaction.atomic

@@ -1,11 +1,13 @@
 import struct
 import zlib
 from io import BytesIO
+from random import Random
 
 import pytest
 from PIL import ExifTags, Image
 
-from practices.photos import MAX_PHOTO_BYTES, PHOTO_SIZE, convert_photo
+from core.errors import DomainError
+from practices.photos import MAX_PHOTO_BYTES, PHOTO_FORMATS, PHOTO_SIZE, convert_photo
 from tests.support.factories import OptometristFactory
 from tests.support.uploads import MULTIPART_CONTENT_TYPE, encode_image, encode_upload
 
@@ -97,6 +99,26 @@ def test_unreadable_file_is_refused_and_keeps_the_current_photo(upload_photo, me
 
     assert (response.status_code, list(response.json()["fields"])) == (400, ["file"])
     assert list_stored_ids(media_directory) == [photo_id]
+
+
+@pytest.mark.filterwarnings("ignore::UserWarning", "ignore::PIL.Image.DecompressionBombWarning")
+@pytest.mark.parametrize("image_format", PHOTO_FORMATS)
+def test_damaged_header_gives_a_photo_or_a_refusal(image_format):
+    exif = Image.Exif()
+    exif.update({ExifTags.Base.Orientation: 6, ExifTags.Base.Make: "camera"})
+    exif.get_ifd(ExifTags.IFD.GPSInfo)[ExifTags.GPS.GPSLatitudeRef] = "N"
+    random = Random(1)
+    outcomes = set()
+    for _ in range(100):
+        content = bytearray(encode_image(image_format=image_format, exif=exif))
+        for index in random.sample(range(150), 3):
+            content[index] = random.randrange(256)
+        try:
+            outcomes.add(Image.open(BytesIO(convert_photo(BytesIO(content)))).size)
+        except DomainError:
+            outcomes.add("refused")
+
+    assert outcomes <= {PHOTO_SIZE, "refused"}
 
 
 def test_oversized_file_is_refused(upload_photo):
