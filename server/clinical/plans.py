@@ -9,7 +9,7 @@ from django.db.models.functions import Concat
 from clinical.entries import filter_visible_entries, get_author_values, lock_entry, mark_entered_in_error
 from clinical.models import Plan, PlanStatus, PlanVersion
 from core.database import save_changes
-from core.errors import ConflictError
+from core.errors import ConflictError, NotAllowedError
 from core.events import get_staff_group, publish_change
 from members.access import get_accessible_patients
 from members.models import Member
@@ -76,6 +76,8 @@ def mark_plan_in_error(*, actor: Member, plan_id: UUID) -> Plan:
 def _add_version(
     actor: Member, plan: Plan, content: Mapping[str, Any], version_id: UUID, action: AuditAction
 ) -> PlanVersion:
+    if actor.optometrist is None:
+        raise NotAllowedError
     number = plan.version + 1
     is_published = content["status"] != PlanStatus.DRAFT
     save_changes(plan, {"version": number, "published_version": number if is_published else plan.published_version})
@@ -83,7 +85,7 @@ def _add_version(
     return plan.versions.create(
         id=version_id,
         version=number,
-        optometrist_id=actor.optometrist_id,
+        optometrist=actor.optometrist,
         **{**content, "items": [_serialize_item(item) for item in content.get("items", [])]},
         **get_author_values(actor),
     )

@@ -1,0 +1,3 @@
+import {CareScreen} from './CareScreen';
+
+export const tabs = [{name: 'CareTab', component: CareScreen}];
