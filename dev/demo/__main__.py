@@ -15,6 +15,7 @@ SUBJECT_MODULES = [
     "demo.hours",
     "demo.appointments",
     "demo.records",
+    "demo.care",
     "demo.messages",
 ]
 

@@ -67,7 +67,13 @@ export function CarePlans({patientId}) {
         />
       }
       getSectionTitle={(plan) => isPast(plan) && 'Past plans'}
-      renderItem={(plan) => isPast(plan) ? <PastPlan plan={plan} /> : <PlanCard plan={plan} followUpStatus={<FollowUpStatus plan={plan} />} />}
+      renderItem={(plan) =>
+        isPast(plan) ? (
+          <PastPlan plan={plan} />
+        ) : (
+          <PlanCard plan={plan} followUpStatus={<FollowUpStatus plan={plan} />} />
+        )
+      }
     />
   );
 }

@@ -16,7 +16,12 @@ export function CareScreen() {
   const patientId = usePatientId();
   const [section, setSection] = useState(SECTIONS[0].value);
   return (
-    <Screen title="My care" large scroll={false} header={<Tabs options={SECTIONS} value={section} onChange={setSection} />}>
+    <Screen
+      title="My care"
+      large
+      scroll={false}
+      header={<Tabs options={SECTIONS} value={section} onChange={setSection} />}
+    >
       {section === 'plans' && <CarePlans patientId={patientId} />}
       {section === 'prescriptions' && <PrescriptionList patientId={patientId} emptyState={NO_PRESCRIPTIONS} />}
       {section === 'history' && <CareHistory patientId={patientId} />}

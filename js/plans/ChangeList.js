@@ -13,7 +13,10 @@ export function ChangeList({changes}) {
       </Text>
       {before ? (
         <Text color="textSecondary">
-          Was: <Text color="textSecondary" style={enteredInErrorStyles.struckThrough}>{before}</Text>
+          Was:{' '}
+          <Text color="textSecondary" style={enteredInErrorStyles.struckThrough}>
+            {before}
+          </Text>
         </Text>
       ) : null}
       {after ? <Text selectable>{after}</Text> : null}

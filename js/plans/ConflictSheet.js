@@ -16,7 +16,11 @@ export function ConflictSheet({base, latest, merged, onMerge, onClose}) {
     return {...change, note: override && `You changed this too. Yours is kept: ${override.after || 'left empty'}`};
   });
   return (
-    <Sheet title="This plan has changed" onClose={onClose} footer={<Button label="Combine with my changes" onPress={onMerge} />}>
+    <Sheet
+      title="This plan has changed"
+      onClose={onClose}
+      footer={<Button label="Combine with my changes" onPress={onMerge} />}
+    >
       <Text>{`${describeConflict(base, latest)} Everything you typed is kept, and their version stays in the history.`}</Text>
       <ChangeList changes={changes} />
     </Sheet>

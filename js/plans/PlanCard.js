@@ -13,7 +13,9 @@ export function describeUpdate({optometristName, updatedAt}, timeZone) {
 
 /** Tells staff what the patient sees of a plan whose latest version is a draft. */
 export function describeVisibility({publishedVersion}) {
-  return publishedVersion ? `The patient still sees version ${publishedVersion}, not this draft.` : 'The patient can’t see this draft.';
+  return publishedVersion
+    ? `The patient still sees version ${publishedVersion}, not this draft.`
+    : 'The patient can’t see this draft.';
 }
 
 export function PlanStatusChip({plan}) {

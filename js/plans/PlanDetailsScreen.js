@@ -1,7 +1,21 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useGetPlanQuery, useMarkPlanInErrorMutation} from '../api/generatedApi';
-import {ActionMenu, Button, Card, Column, Icon, IconButton, Notice, PagedList, Row, Screen, SectionHeader, Sheet, Text} from '../components';
+import {
+  ActionMenu,
+  Button,
+  Card,
+  Column,
+  Icon,
+  IconButton,
+  Notice,
+  PagedList,
+  Row,
+  Screen,
+  SectionHeader,
+  Sheet,
+  Text,
+} from '../components';
 import {EnteredInErrorNotice, useErrorMarking} from '../patients/enteredInError';
 import {PendingScreen} from '../patients/PendingScreen';
 import {formatTime, getDateInZone} from '../utilities/DateTime';
@@ -49,8 +63,15 @@ function PlanDetails({plan, query}) {
     <Screen
       title={`Plan · ${plan.patientName}`}
       scroll={false}
-      action={!isInError && <IconButton icon="dots-vertical" label="More actions" onPress={() => setIsMenuOpen(true)} />}
-      footer={!isInError && canWritePlans(session) && <Button label="Edit plan" icon="pencil-outline" requiresConnection onPress={openEditor} />}
+      action={
+        !isInError && <IconButton icon="dots-vertical" label="More actions" onPress={() => setIsMenuOpen(true)} />
+      }
+      footer={
+        !isInError &&
+        canWritePlans(session) && (
+          <Button label="Edit plan" icon="pencil-outline" requiresConnection onPress={openEditor} />
+        )
+      }
     >
       <PagedList
         query={query}
@@ -60,13 +81,19 @@ function PlanDetails({plan, query}) {
         header={
           <>
             <EnteredInErrorNotice entry={plan} />
-            {!isInError && plan.status === 'draft' && <Notice icon="eye-off-outline" message={describeVisibility(plan)} />}
+            {!isInError && plan.status === 'draft' && (
+              <Notice icon="eye-off-outline" message={describeVisibility(plan)} />
+            )}
             <PlanCard plan={plan} />
             <SectionHeader title="Version history" />
           </>
         }
         renderItem={(version, index) => (
-          <VersionCard version={version} previousVersion={plan.versions[index + 1]} onPress={() => setOpenVersion(version)} />
+          <VersionCard
+            version={version}
+            previousVersion={plan.versions[index + 1]}
+            onPress={() => setOpenVersion(version)}
+          />
         )}
       />
       {openVersion && (

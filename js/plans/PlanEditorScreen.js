@@ -40,14 +40,23 @@ function PlanEditor({title, patientId, initialPlan}) {
       form={form}
       onSubmit={conflict ? openReview : submit}
       submitLabel={conflict ? 'Review changes' : status === 'draft' ? 'Save draft' : 'Save plan'}
-      footer={conflict && !form.formState.errors.root && <Notice tone="warning" message={describeConflict(base, conflict.latest)} />}
+      footer={
+        conflict &&
+        !form.formState.errors.root && <Notice tone="warning" message={describeConflict(base, conflict.latest)} />
+      }
     >
       <TextField name="title" label="Title" />
       <MultilineField name="diagnosis" label="Diagnosis" optional limit={1000} hint="Use words the patient knows." />
       <MultilineField name="goals" label="Goals" optional limit={1000} />
       <PlanItemsField today={today} />
       <DateField name="followUpDate" label="Next follow-up" optional today={today} minDate={today} />
-      <ChoiceField name="status" label="Status" options={STATUS_OPTIONS} columns={3} hint={STATUS_HINTS[status] ?? describeVisibility(base)} />
+      <ChoiceField
+        name="status"
+        label="Status"
+        options={STATUS_OPTIONS}
+        columns={3}
+        hint={STATUS_HINTS[status] ?? describeVisibility(base)}
+      />
       {conflict && isReviewing && (
         <ConflictSheet
           {...conflict}
@@ -68,7 +77,14 @@ function NewPlanEditor({patientId}) {
 function ExistingPlanEditor({planId}) {
   return (
     <PendingScreen title="Edit plan" query={useGetPlanQuery({planId})}>
-      {(plan) => <PlanEditor key={plan.id} title={joinDetails('Edit plan', plan.patientName)} patientId={plan.patientId} initialPlan={plan} />}
+      {(plan) => (
+        <PlanEditor
+          key={plan.id}
+          title={joinDetails('Edit plan', plan.patientName)}
+          patientId={plan.patientId}
+          initialPlan={plan}
+        />
+      )}
     </PendingScreen>
   );
 }

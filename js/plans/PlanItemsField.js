@@ -1,6 +1,17 @@
 import {useFieldArray, useFormState} from 'react-hook-form';
 import uuid from 'react-native-uuid';
-import {Button, Card, Column, DateField, FieldError, IconButton, SectionHeader, SwitchField, Text, TextField} from '../components';
+import {
+  Button,
+  Card,
+  Column,
+  DateField,
+  FieldError,
+  IconButton,
+  SectionHeader,
+  SwitchField,
+  Text,
+  TextField,
+} from '../components';
 import {MAX_ITEM_COUNT} from './planSchema';
 
 export function PlanItemsField({today}) {
@@ -17,7 +28,9 @@ export function PlanItemsField({today}) {
           <TextField
             name={`items.${index}.text`}
             label={`Step ${index + 1}`}
-            trailing={<IconButton icon="delete-outline" label={`Remove step ${index + 1}`} onPress={() => remove(index)} />}
+            trailing={
+              <IconButton icon="delete-outline" label={`Remove step ${index + 1}`} onPress={() => remove(index)} />
+            }
           />
           <DateField name={`items.${index}.dueDate`} label="Due date" optional today={today} />
           <SwitchField name={`items.${index}.done`} label="Done" />

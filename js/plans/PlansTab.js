@@ -49,6 +49,11 @@ export function PlansTab({patient, header}) {
 export function NewPlanButton({patient}) {
   const navigation = useNavigation();
   return (
-    <Button label="New plan" icon="plus" requiresConnection onPress={() => navigation.navigate('PlanEditor', {patientId: patient.id})} />
+    <Button
+      label="New plan"
+      icon="plus"
+      requiresConnection
+      onPress={() => navigation.navigate('PlanEditor', {patientId: patient.id})}
+    />
   );
 }

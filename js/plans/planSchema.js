@@ -9,7 +9,15 @@ export const PLAN_STATUSES = {
   completed: {label: 'Completed', tone: 'success'},
 };
 
-export const EMPTY_PLAN = {version: 0, title: '', diagnosis: '', goals: '', items: [], status: 'draft', followUpDate: null};
+export const EMPTY_PLAN = {
+  version: 0,
+  title: '',
+  diagnosis: '',
+  goals: '',
+  items: [],
+  status: 'draft',
+  followUpDate: null,
+};
 
 const itemSchema = z.object({
   id: z.string(),

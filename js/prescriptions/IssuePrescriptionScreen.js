@@ -1,7 +1,19 @@
 import {useNavigation} from '@react-navigation/native';
 import {useController} from 'react-hook-form';
 import {useGetPrescriptionPreviewQuery, useIssuePrescriptionMutation} from '../api/generatedApi';
-import {Card, Column, DateField, FormScreen, Notice, Text, TextField, Tile, TileGrid, useSchemaForm, useSubmit} from '../components';
+import {
+  Card,
+  Column,
+  DateField,
+  FormScreen,
+  Notice,
+  Text,
+  TextField,
+  Tile,
+  TileGrid,
+  useSchemaForm,
+  useSubmit,
+} from '../components';
 import {PendingScreen} from '../patients/PendingScreen';
 import {getToday} from '../utilities/DateTime';
 import {formatCount} from '../utilities/Formatting';
@@ -19,7 +31,13 @@ function ExpiryField({preview: {examDate, earliestExpiryDate, latestExpiryDate}}
   const today = getToday(useSession().timeZone);
   return (
     <Column gap="sm">
-      <DateField name="expiresOn" label="Expiry date" today={today} minDate={earliestExpiryDate} maxDate={latestExpiryDate} />
+      <DateField
+        name="expiresOn"
+        label="Expiry date"
+        today={today}
+        minDate={earliestExpiryDate}
+        maxDate={latestExpiryDate}
+      />
       <TileGrid columns={2} role="radiogroup" aria-label="Valid from the exam for">
         {VALIDITY_YEAR_COUNTS.map((yearCount) => {
           const date = addMonths(examDate, 12 * yearCount);
@@ -48,7 +66,8 @@ function IssueForm({examId, preview}) {
   const form = useSchemaForm(prescriptionSchema, values, {values});
   const submit = useSubmit(
     form,
-    (input) => issuePrescription({newPrescriptionRequest: {id, examId, examVersion, supersedesId: supersedes?.id, ...input}}),
+    (input) =>
+      issuePrescription({newPrescriptionRequest: {id, examId, examVersion, supersedesId: supersedes?.id, ...input}}),
     {
       successMessage: 'Prescription issued',
       onSuccess: (prescription) => navigation.replace('Prescription', {prescriptionId: prescription.id}),
@@ -65,7 +84,9 @@ function IssueForm({examId, preview}) {
     >
       <ObstacleNotices obstacles={obstacles} />
       {supersedes && (
-        <Notice message={`This replaces the prescription issued from this exam on ${formatDate(supersedes.issuedOn)}.`} />
+        <Notice
+          message={`This replaces the prescription issued from this exam on ${formatDate(supersedes.issuedOn)}.`}
+        />
       )}
       <Card>
         <Column gap="none">
@@ -75,8 +96,16 @@ function IssueForm({examId, preview}) {
         <PrescribedValues values={preview} />
       </Card>
       <ExpiryField preview={preview} />
-      <TextField name="remarks" label="Remarks" optional limit={300} hint="Printed on the prescription, such as “For driving”." />
-      <Text variant="secondary">The patient sees it at once. It can’t be edited afterwards, only replaced by a correction.</Text>
+      <TextField
+        name="remarks"
+        label="Remarks"
+        optional
+        limit={300}
+        hint="Printed on the prescription, such as “For driving”."
+      />
+      <Text variant="secondary">
+        The patient sees it at once. It can’t be edited afterwards, only replaced by a correction.
+      </Text>
     </FormScreen>
   );
 }

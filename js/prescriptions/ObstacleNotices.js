@@ -9,7 +9,11 @@ export function ObstacleNotices({obstacles}) {
   const navigation = useNavigation();
   const {isAdmin, member} = useSession();
   const remediesByCode = {
-    no_license_number: {route: 'OptometristForm', params: {optometristId: member.optometristId}, location: 'to your profile, under Optometrists'},
+    no_license_number: {
+      route: 'OptometristForm',
+      params: {optometristId: member.optometristId},
+      location: 'to your profile, under Optometrists',
+    },
     no_practice_address: PRACTICE_REMEDY,
     no_practice_phone: PRACTICE_REMEDY,
   };

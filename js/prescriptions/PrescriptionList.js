@@ -47,7 +47,14 @@ export function PrescriptionList({patientId, header, emptyState}) {
     <PagedList
       query={query}
       items={prescriptions.filter((prescription) => prescription !== current)}
-      header={(header || currentCards) && (<>{header}{currentCards}</>)}
+      header={
+        (header || currentCards) && (
+          <>
+            {header}
+            {currentCards}
+          </>
+        )
+      }
       empty={!current && <EmptyState icon="glasses" title="No prescriptions yet" {...emptyState} />}
       getSectionTitle={() => (current ? 'Other prescriptions' : 'Past prescriptions')}
       renderItem={(prescription) => (

@@ -20,13 +20,14 @@ function StaffMenu({prescription}) {
   const createErrorMarkAction = useErrorMarking();
   const actions = [
     {label: 'Open the exam', icon: 'eye-outline', onPress: () => navigation.navigate('ExamDetails', {examId})},
-    member.optometristId && !isWithdrawn(prescription) && {
-      label: 'Issue a correction',
-      subtitle: 'To change a value, correct the exam first',
-      icon: 'pencil-outline',
-      requiresConnection: true,
-      onPress: () => navigation.navigate('IssuePrescription', {patientId, examId}),
-    },
+    member.optometristId &&
+      !isWithdrawn(prescription) && {
+        label: 'Issue a correction',
+        subtitle: 'To change a value, correct the exam first',
+        icon: 'pencil-outline',
+        requiresConnection: true,
+        onPress: () => navigation.navigate('IssuePrescription', {patientId, examId}),
+      },
     !prescription.enteredInErrorAt && createErrorMarkAction('prescription', () => markInError({prescriptionId: id})),
   ];
   return (
@@ -46,13 +47,18 @@ export function PrescriptionScreen({route}) {
         <Screen
           title={`Prescription · ${prescription.patientName}`}
           action={isStaff && <StaffMenu prescription={prescription} />}
-          footer={<SharePdfButton prescription={prescription} variant={isWithdrawn(prescription) ? 'tonal' : 'primary'} />}
+          footer={
+            <SharePdfButton prescription={prescription} variant={isWithdrawn(prescription) ? 'tonal' : 'primary'} />
+          }
           onRefresh={query.refetch}
         >
           <EnteredInErrorNotice entry={prescription} />
           <ExamCorrectedNotice prescription={prescription} />
           {prescription.status === 'superseded' && (
-            <Notice tone="warning" message="A correction has replaced this prescription. Don’t order glasses with it." />
+            <Notice
+              tone="warning"
+              message="A correction has replaced this prescription. Don’t order glasses with it."
+            />
           )}
           <PrescriptionCard prescription={prescription} />
           {!isStaff && <ValueExplanations prescription={prescription} />}

@@ -13,10 +13,13 @@ export function SharePdfButton({prescription, ...props}) {
     try {
       await files.shareDownload({url: uri, headers, fileName, mimeType: 'application/pdf'});
     } catch (error) {
-      const message = error.status === 404 ? 'This prescription is no longer available.' : 'Couldn’t get the PDF. Try again.';
+      const message =
+        error.status === 404 ? 'This prescription is no longer available.' : 'Couldn’t get the PDF. Try again.';
       showSnackbar(message, {tone: 'error'});
     }
   }
 
-  return <Button label="Share or print" icon="share-variant-outline" requiresConnection onPress={sharePdf} {...props} />;
+  return (
+    <Button label="Share or print" icon="share-variant-outline" requiresConnection onPress={sharePdf} {...props} />
+  );
 }

@@ -1,7 +1,10 @@
 import {Card, Detail, SectionHeader} from '../components';
 import {isMeasured} from '../exams/formatting';
 
-const hasEyeValue = (predicate) => ({od, os}) => [od, os].some(predicate);
+const hasEyeValue =
+  (predicate) =>
+  ({od, os}) =>
+    [od, os].some(predicate);
 
 // Each line says what a value is, never what it implies about the patient's eyes.
 const EXPLANATIONS = [
@@ -12,8 +15,16 @@ const EXPLANATIONS = [
   {term: 'DS', text: 'No cylinder power.', appliesTo: hasEyeValue(({cylinder}) => cylinder === 0)},
   {term: 'Axis', text: 'The angle of the cylinder, from 1 to 180 degrees.'},
   {term: 'Add', text: 'Extra power for reading and close work.', appliesTo: hasEyeValue(({add}) => isMeasured(add))},
-  {term: 'Prism', text: 'How far the lens shifts the image, and the side on which it is thickest.', appliesTo: hasEyeValue(({prism}) => isMeasured(prism))},
-  {term: 'Pupillary distance', text: 'The distance between your pupils, for centering the lenses.', appliesTo: ({pupillaryDistance}) => isMeasured(pupillaryDistance)},
+  {
+    term: 'Prism',
+    text: 'How far the lens shifts the image, and the side on which it is thickest.',
+    appliesTo: hasEyeValue(({prism}) => isMeasured(prism)),
+  },
+  {
+    term: 'Pupillary distance',
+    text: 'The distance between your pupils, for centering the lenses.',
+    appliesTo: ({pupillaryDistance}) => isMeasured(pupillaryDistance),
+  },
 ];
 
 export function ValueExplanations({prescription}) {

@@ -1,4 +1,6 @@
 import {ExamsTab, NewExamButton} from '../../exams/ExamsTab';
+import {canWritePlans, NewPlanButton, PlansTab} from '../../plans/PlansTab';
+import {PrescriptionsTab} from '../../prescriptions/PrescriptionList';
 import {AddHistoryButton, HistoryTab} from '../history/HistoryTab';
 import {BookVisitButton, VisitsTab} from './VisitsTab';
 
@@ -9,5 +11,7 @@ import {BookVisitButton, VisitsTab} from './VisitsTab';
 export const RECORD_TABS = [
   {value: 'exams', label: 'Exams', component: ExamsTab, footer: NewExamButton},
   {value: 'history', label: 'History', component: HistoryTab, footer: AddHistoryButton},
+  {value: 'plans', label: 'Plans', component: PlansTab, footer: NewPlanButton, hasFooter: canWritePlans},
+  {value: 'prescriptions', label: 'Rx', component: PrescriptionsTab},
   {value: 'visits', label: 'Visits', component: VisitsTab, footer: BookVisitButton},
 ];

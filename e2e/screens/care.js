@@ -1,0 +1,114 @@
+const pressButton = (phone, name) => phone.getByRole('button', {name}).last().click();
+const pressTab = (phone, name) => phone.getByRole('tab', {name}).click();
+
+async function openCare(phone, section = 'Plans') {
+  await pressTab(phone, 'My care');
+  await pressTab(phone, section);
+}
+
+async function openRecordTab(phone, name) {
+  await pressTab(phone, 'Patients');
+  await phone.getByRole('searchbox').fill('Maya Chen');
+  await phone.getByRole('button', {name: 'Add a new patient'}).waitFor();
+  await pressButton(phone, 'Maya Chen');
+  await pressTab(phone, name);
+}
+
+async function openPlan(phone) {
+  await openRecordTab(phone, 'Plans');
+  await pressButton(phone, /Dry eye relief/);
+}
+
+async function openEditor(phone) {
+  await openPlan(phone);
+  await pressButton(phone, 'Edit plan');
+}
+
+async function openIssueForm(phone) {
+  await openRecordTab(phone, 'Exams');
+  await pressButton(phone, /^Latest refraction/);
+  await pressButton(phone, 'Issue prescription');
+}
+
+function addUnbookedPlans({results: [plan]}) {
+  const brief = {...plan, diagnosis: '', goals: '', items: []};
+  const title = 'Myopia control with low-dose atropine and orthokeratology lenses';
+  const results = [
+    {...brief, followUp: {visit: null, bookingOpensOn: null}},
+    {...brief, id: 'later', title, followUp: {visit: null, bookingOpensOn: plan.followUpDate}},
+  ];
+  return {results, next: null};
+}
+
+function addColleagueVersion(plan) {
+  const changes = {
+    version: plan.version + 1,
+    optometristName: 'Dr. Erik Lindqvist',
+    goals: 'Read for an hour in comfort',
+    items: plan.items.map((item) => ({...item, done: true})),
+  };
+  return {...plan, ...changes, versions: [{...plan.versions[0], ...changes}, ...plan.versions]};
+}
+
+const patientScenarios = [
+  {name: 'plans', steps: (phone) => openCare(phone)},
+  {
+    name: 'plans-unbooked',
+    beforeLaunch: ({network}) => network.editResponse('GET /plans', addUnbookedPlans),
+    steps: (phone) => openCare(phone),
+  },
+  {
+    name: 'plans-empty',
+    beforeLaunch: ({network}) => network.returnEmptyList('GET /plans'),
+    steps: (phone) => openCare(phone),
+  },
+  {name: 'prescriptions', steps: (phone) => openCare(phone, 'Prescriptions')},
+  {name: 'history', steps: (phone) => openCare(phone, 'History')},
+];
+
+const staffScenarios = [
+  {name: 'record-plans', steps: (phone) => openRecordTab(phone, 'Plans')},
+  {name: 'record-prescriptions', steps: (phone) => openRecordTab(phone, 'Rx')},
+  {name: 'plan-details', steps: openPlan},
+  {name: 'plan-editor', steps: openEditor},
+  {
+    name: 'plan-conflict',
+    async steps(phone) {
+      await openEditor(phone);
+      await phone.getByRole('textbox', {name: 'Goals'}).fill('A full working day without drops');
+      await phone.network.editResponse('GET /plans/*', addColleagueVersion);
+      await phone.network.respond('PUT /plans', {code: 'stale_version', message: 'Someone else saved this plan.'}, 409);
+      await pressButton(phone, 'Save plan');
+      await phone.getByRole('dialog').waitFor();
+    },
+  },
+  {name: 'prescription-issue', steps: openIssueForm},
+  {
+    name: 'prescription-blocked',
+    beforeLaunch: ({network}) =>
+      network.editResponse('GET /exams/*/prescription-preview', (preview) => ({
+        ...preview,
+        supersedes: null,
+        obstacles: [{code: 'no_license_number', message: 'Your profile has no license number.'}],
+      })),
+    steps: openIssueForm,
+  },
+  {
+    name: 'prescription-superseded',
+    beforeLaunch: ({network}) =>
+      network.editResponse('GET /prescriptions/*', (row) => ({
+        ...row,
+        status: 'superseded',
+        supersededOn: row.issuedOn,
+      })),
+    async steps(phone) {
+      await openRecordTab(phone, 'Rx');
+      await pressButton(phone, 'Details');
+    },
+  },
+];
+
+module.exports = [
+  ...patientScenarios.map((scenario) => ({role: 'patient', ...scenario})),
+  ...staffScenarios.map((scenario) => ({role: 'optometrist', ...scenario})),
+];
