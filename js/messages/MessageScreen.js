@@ -24,7 +24,8 @@ function MessageContent({message}) {
   const {subject, body, sentAt, delivery} = message;
   return (
     <>
-      <Card>
+      {/* Focusable, so that a keyboard or a switch can scroll a long message. */}
+      <Card tabIndex={0}>
         <Text variant="headline" role="heading">
           {subject}
         </Text>
