@@ -20,6 +20,8 @@ DATE_PATTERN = re.compile(
 )
 ORDINAL_SUFFIX_PATTERN = re.compile(r"(?<=\d)(?:st|nd|rd|th)\b")
 DATE_FORMATS = ["%Y %m %d", "%d %m %Y", "%m %d %Y", "%d %b %Y", "%b %d %Y", "%Y%m%d", "%d%m%Y", "%m%d%Y"]
+# Roughly from the most to the least common in names. The order affects speed and sorting, not what is found.
+INITIALS_BY_FREQUENCY = "mjscarbdhlwktgpenfvoyizqux0123456789"
 
 
 @dataclass(frozen=True)
@@ -39,8 +41,7 @@ def parse_search_query(text: str) -> SearchQuery:
 
 def find_search_words(*, practice_id: UUID, archived: bool, prefixes: list[str]) -> QuerySet[SearchWord]:
     """Return one row for each patient who has a word for each of `prefixes`. Order the result by `sort_key`."""
-    # The longest prefix tends to select the shortest index range.
-    leading_prefix, *other_prefixes = sorted(dict.fromkeys(prefixes), key=len, reverse=True)
+    leading_prefix, *other_prefixes = sorted(dict.fromkeys(prefixes), key=_estimate_selectivity, reverse=True)
     search_words = SearchWord.objects.filter(
         practice_id=practice_id,
         archived=archived,
@@ -59,6 +60,11 @@ def filter_by_date_of_birth(patients: QuerySet[Patient], query: SearchQuery) -> 
             Exists(SearchWord.objects.filter(patient=OuterRef("pk"), sort_key__contains=f" {prefix}"))
         )
     return patients
+
+
+def _estimate_selectivity(prefix: str) -> tuple[int, int]:
+    """Rank a longer prefix, and then a rarer initial, higher: it tends to select a shorter index range."""
+    return len(prefix), INITIALS_BY_FREQUENCY.index(prefix[0])
 
 
 def _parse_date_readings(text: str) -> set[date]:
