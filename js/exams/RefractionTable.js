@@ -23,13 +23,13 @@ const MAX_INLINE_ACUITY_LENGTH = 5;
 const MAIN_COLUMNS = [
   {label: 'Sphere', format: (eye) => formatSphere(eye.sphere)},
   {label: 'Cylinder', format: (eye) => formatCylinder(eye.cylinder)},
-  {label: 'Axis', flex: 0.7, format: (eye) => (eye.cylinder ? formatAxis(eye.axis) : null)},
+  {label: 'Axis', flex: 2, format: (eye) => (eye.cylinder ? formatAxis(eye.axis) : null)},
 ];
 
 const ACUITY_COLUMN = {label: 'Acuity', format: (eye) => formatAcuity(eye.acuity), isOptional: true};
 
 const EXTRA_COLUMNS = [
-  {label: 'Add', flex: 0.7, format: (eye) => formatDioptres(eye.add), isOptional: true},
+  {label: 'Add', flex: 2, format: (eye) => formatDioptres(eye.add), isOptional: true},
   {label: 'Prism', format: formatPrism, isOptional: true},
 ];
 
@@ -44,7 +44,7 @@ function Table({columns, eyeValues, hasFullLabels, valueStyle}) {
     <Column gap="sm">
       <Row gap="xs" aria-hidden>
         <View style={labelStyle} />
-        {columns.map(({label, flex = 1}) => (
+        {columns.map(({label, flex = 3}) => (
           <Text key={label} variant="captionStrong" color="textSecondary" align="right" style={{flex}}>
             {label}
           </Text>
@@ -57,7 +57,7 @@ function Table({columns, eyeValues, hasFullLabels, valueStyle}) {
             <Text variant="label" color={eye.color} style={labelStyle}>
               {hasFullLabels ? eye.label : eye.abbreviation}
             </Text>
-            {columns.map(({label, format, flex = 1}) => (
+            {columns.map(({label, format, flex = 3}) => (
               <Text key={label} variant="bodyStrong" align="right" tabular style={[{flex}, valueStyle]}>
                 {format(eyeValues[eye.key]) ?? NOT_MEASURED}
               </Text>

@@ -1,7 +1,7 @@
 import {get, useWatch} from 'react-hook-form';
 import {Button, Column, FieldError, Row, Sheet, Text} from '../../components';
 import {createStyles} from '../../theme';
-import {isMeasured, NOT_MEASURED} from '../formatting';
+import {isMeasured} from '../formatting';
 import {getNextMeasurement, RANGES} from '../measurements';
 import {useSetExamValues} from '../useSetExamValues';
 import {MeasurementTiles} from './MeasurementTiles';
@@ -75,7 +75,7 @@ export function MeasurementSheet({measurements, measurement, lastExam, onSelect}
           </Row>
         </Column>
         <Text variant="title" tabular aria-live="polite">
-          {format(exam) ?? NOT_MEASURED}
+          {format(exam)}
         </Text>
       </Row>
       <MeasurementTiles key={name} measurement={measurement} exam={exam} lastExam={lastExam} onChange={setExamValues} />

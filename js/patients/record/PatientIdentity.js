@@ -18,7 +18,7 @@ export function DemographicsSheet({patient, onClose}) {
   );
 }
 
-export function PatientIdentity({patient, onPress}) {
+export function PatientIdentity({patient, compact, onPress}) {
   const styles = useStyles();
   const {timeZone} = useSession();
   const dialNumber = useDialer();
@@ -26,9 +26,9 @@ export function PatientIdentity({patient, onPress}) {
   return (
     <Row>
       <Touchable accessibilityHint="Shows contact details" style={styles.identity} onPress={onPress}>
-        <Avatar name={patient.fullName} size={56} />
+        {!compact && <Avatar name={patient.fullName} size={56} />}
         <Column gap="none" flex={1}>
-          <Text variant="section">{patient.fullName}</Text>
+          <Text variant={compact ? 'rowTitle' : 'section'}>{patient.fullName}</Text>
           <Text variant="secondary">{formatBirthDetails(patient, getToday(timeZone))}</Text>
         </Column>
       </Touchable>

@@ -37,7 +37,9 @@ function PatientRecord({record}) {
   const [showsDemographics, setShowsDemographics] = useState(false);
   const {component: TabContent, footer: TabFooter, hasFooter} = RECORD_TABS.find(({value}) => value === tabValue);
   const isIdentityFixed = height / fontScale >= MIN_HEIGHT_FOR_FIXED_IDENTITY;
-  const identity = <PatientIdentity patient={patient} onPress={() => setShowsDemographics(true)} />;
+  const identity = (
+    <PatientIdentity patient={patient} compact={!isIdentityFixed} onPress={() => setShowsDemographics(true)} />
+  );
 
   return (
     <Screen

@@ -6,6 +6,7 @@ from django.db import models
 from accounts.codes import send_code
 from members.models import Member
 from patients.models import AuditEntry, Patient
+from tests.care.factories import PlanFactory, PrescriptionFactory
 from tests.records.factories import ExamFactory, HistoryEntryFactory
 from tests.scheduling.factories import create_hours, get_future_hour
 from tests.support.client import ApiClient
@@ -75,13 +76,15 @@ def test_deletion_leaves_nothing_but_audit_entries(owner_client, practice, booki
     appointment_id = patient_client.post("/appointments", booking).json()["id"]
     exam = ExamFactory(patient=patient, appointment_id=appointment_id)
     entry = HistoryEntryFactory(patient=patient)
+    plan = PlanFactory(patient=patient)
+    PrescriptionFactory(patient=patient, exam=exam)
     InviteFactory(practice=practice, patient=patient)
     owner_client.post("/messages", {"recipientPatientId": patient.id, "subject": "Wendeline’s lenses", "body": "Ready"})
     send_code(email=member.account.email)
 
     delete_patient(owner_client, patient)
 
-    identifiers = [patient.id, member.id, member.account_id, appointment_id, exam.id, entry.id]
+    identifiers = [patient.id, member.id, member.account_id, appointment_id, exam.id, entry.id, plan.id]
     assert find_models_mentioning([*identifiers, "endeline", member.account.email]) == {AuditEntry}
     assert patient_client.get("/me").status_code == 401
 
