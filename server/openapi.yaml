@@ -271,6 +271,30 @@ paths:
           description: No response body
         4XX:
           $ref: '#/components/responses/Error'
+  /dependants:
+    post:
+      operationId: addDependant
+      description: 'Creates a record for a child under 18. Refusals are 409: `dependant_limit`
+        and `duplicate_dependant`.'
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewDependantRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Dependant'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
   /exams:
     get:
       operationId: listExams
@@ -432,6 +456,75 @@ paths:
               schema:
                 $ref: '#/components/schemas/ExamDetails'
           description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /guardianships/{guardianshipId}:
+    delete:
+      operationId: revokeGuardianship
+      description: Staff can revoke any link, and a guardian their own.
+      parameters:
+      - in: path
+        name: guardianshipId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - patients
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+  /guardianships/{guardianshipId}/care-access:
+    put:
+      operationId: setCareAccess
+      description: A route that needs a session. `access` holds the role check of
+        each HTTP method; an unlisted one is refused.
+      parameters:
+      - in: path
+        name: guardianshipId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - patients
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CareAccessRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+  /guardianships/{guardianshipId}/renewal:
+    post:
+      operationId: renewGuardianship
+      description: Continues the link past the 18th birthday. One that had ended resumes
+        without care access.
+      parameters:
+      - in: path
+        name: guardianshipId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - patients
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
         4XX:
           $ref: '#/components/responses/Error'
   /health:
@@ -601,6 +694,30 @@ paths:
       responses:
         '204':
           description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+  /invites/preview:
+    post:
+      operationId: previewInvite
+      description: Names the record that redeeming this body would link. A wrong date
+        of birth counts as in a redemption.
+      tags:
+      - invites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RedemptionRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InvitePreview'
+          description: ''
         4XX:
           $ref: '#/components/responses/Error'
   /invites/redeem:
@@ -1400,7 +1517,7 @@ paths:
           $ref: '#/components/responses/Error'
     patch:
       operationId: updatePatient
-      description: A patient can change only `email` and `phone`.
+      description: A patient can change only their own `email` and `phone`.
       parameters:
       - in: path
         name: patientId
@@ -2530,6 +2647,15 @@ components:
       required:
       - next
       - results
+    CareAccessRequest:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        canReadCare:
+          type: boolean
+      required:
+      - canReadCare
     CodeRequest:
       type: object
       description: Describes one request or response shape. Serializers validate and
@@ -2561,6 +2687,36 @@ components:
       - count
       - next
       - results
+    Dependant:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        guardianshipId:
+          type: string
+          format: uuid
+        patientId:
+          type: string
+          format: uuid
+        fullName:
+          type: string
+        dateOfBirth:
+          type: string
+          format: date
+        canReadCare:
+          type: boolean
+        endsOn:
+          type: string
+          format: date
+          nullable: true
+          description: 'The first date without access. Null: until revoked.'
+      required:
+      - canReadCare
+      - dateOfBirth
+      - endsOn
+      - fullName
+      - guardianshipId
+      - patientId
     EmailQuota:
       type: object
       description: Describes one request or response shape. Serializers validate and
@@ -3027,6 +3183,47 @@ components:
       - id
       - startAt
       - status
+    Guardianship:
+      type: object
+      description: Describes the result of `format_guardianship`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        patientId:
+          type: string
+          format: uuid
+        patientName:
+          type: string
+        guardianName:
+          type: string
+        guardianEmail:
+          type: string
+        canReadCare:
+          type: boolean
+        endsOn:
+          type: string
+          format: date
+          nullable: true
+          description: 'The first date without access. Null: until revoked.'
+        hasEnded:
+          type: boolean
+        canRenew:
+          type: boolean
+        sharesEmail:
+          type: boolean
+          description: Revoking also removes the guardian's address from the record.
+      required:
+      - canReadCare
+      - canRenew
+      - endsOn
+      - guardianEmail
+      - guardianName
+      - hasEnded
+      - id
+      - patientId
+      - patientName
+      - sharesEmail
     Health:
       type: object
       description: Describes one request or response shape. Serializers validate and
@@ -3201,12 +3398,15 @@ components:
         targetName:
           type: string
           nullable: true
+        forGuardian:
+          type: boolean
         expiresAt:
           type: string
           format: date-time
       required:
       - code
       - expiresAt
+      - forGuardian
       - id
       - role
       - targetId
@@ -3226,6 +3426,19 @@ components:
       required:
       - next
       - results
+    InvitePreview:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        targetName:
+          type: string
+          nullable: true
+        forGuardian:
+          type: boolean
+      required:
+      - forGuardian
+      - targetName
     LocalReminder:
       type: object
       description: Describes one request or response shape. Serializers validate and
@@ -3264,8 +3477,13 @@ components:
           allOf:
           - $ref: '#/components/schemas/Practice'
           nullable: true
+        dependants:
+          type: array
+          items:
+            $ref: '#/components/schemas/Dependant'
       required:
       - account
+      - dependants
       - member
       - practice
     Member:
@@ -3421,6 +3639,27 @@ components:
       required:
       - serviceId
       - startAt
+    NewDependantRequest:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Chosen by the client, so that a retry has no second effect.
+        fullName:
+          type: string
+          minLength: 1
+          maxLength: 150
+        dateOfBirth:
+          type: string
+          format: date
+        phone:
+          type: string
+      required:
+      - dateOfBirth
+      - fullName
     NewExamRequest:
       type: object
       description: Describes one request or response shape. Serializers validate and
@@ -3531,6 +3770,9 @@ components:
           format: uuid
           nullable: true
           description: An existing patient record or optometrist profile.
+        forGuardian:
+          type: boolean
+          description: Invites a guardian of the patient `targetId`.
       required:
       - role
     NewMessageRequest:
@@ -4185,6 +4427,11 @@ components:
           items:
             $ref: '#/components/schemas/HistoryHighlight'
           description: Every allergy, then the family history.
+        guardianships:
+          type: array
+          items:
+            $ref: '#/components/schemas/Guardianship'
+          description: Links to guardians and to dependants.
         latestRefraction:
           allOf:
           - $ref: '#/components/schemas/Exam'
@@ -4198,6 +4445,7 @@ components:
           items:
             $ref: '#/components/schemas/TrendPoint'
       required:
+      - guardianships
       - highlights
       - latestRefraction
       - patient
@@ -4823,6 +5071,13 @@ components:
           type: string
           format: date
           nullable: true
+        forChild:
+          type: boolean
+          description: '`fullName` and `dateOfBirth` create a record for the caller''s
+            child.'
+        guardianName:
+          type: string
+          maxLength: 100
       required:
       - code
     SavedTimeOff:

@@ -14,7 +14,7 @@ export const OPTOMETRIST_ID = '00000000-0000-4000-8000-000000000003';
 export function buildMe(role, overrides = {}) {
   const account = {id: '00000000-0000-4000-8000-000000000004', email: 'maya@example.com', ...overrides.account};
   if (role === 'noPractice') {
-    return {account, member: null, practice: null};
+    return {account, member: null, practice: null, dependants: []};
   }
   const member = {
     id: '00000000-0000-4000-8000-000000000005',
@@ -26,7 +26,7 @@ export function buildMe(role, overrides = {}) {
     emailEnabled: true,
     ...overrides.member,
   };
-  return {...overrides, account, member, practice: {...PRACTICE, ...overrides.practice}};
+  return {dependants: [], ...overrides, account, member, practice: {...PRACTICE, ...overrides.practice}};
 }
 
 export function buildList(results, next = null) {

@@ -10,7 +10,12 @@ const buildSession = (account) => ({token: account.email});
 
 export function createAccountRoutes(data) {
   const findAccount = (email) => data.accounts.find((account) => account.email === email);
-  const buildMe = ({id, email, member}) => ({account: {id, email}, member, practice: member && data.practice});
+  const buildMe = ({id, email, member}) => ({
+    account: {id, email},
+    member,
+    practice: member && data.practice,
+    dependants: [],
+  });
 
   function signIn({body}) {
     const account = findAccount(body.email);

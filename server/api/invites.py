@@ -15,7 +15,7 @@ from api.me import MeSerializer, build_me_response
 from core.rate_limits import enforce_rate_limit
 from members.invites import create_invite, filter_pending, get_accessible_invites, revoke_invite
 from members.models import Role
-from members.redemption import redeem_invite
+from members.redemption import Redemption, preview_invite, redeem_invite
 
 
 class InviteSerializer(BaseSerializer):
@@ -24,6 +24,7 @@ class InviteSerializer(BaseSerializer):
     role = serializers.ChoiceField(Role.values)
     target_id = serializers.UUIDField(allow_null=True)
     target_name = serializers.CharField(allow_null=True)
+    for_guardian = serializers.BooleanField()
     expires_at = serializers.DateTimeField()
 
 
@@ -35,12 +36,22 @@ class NewInviteSerializer(ClientIdSerializer):
     target_id = serializers.UUIDField(
         required=False, allow_null=True, help_text="An existing patient record or optometrist profile."
     )
+    for_guardian = serializers.BooleanField(required=False, help_text="Invites a guardian of the patient `targetId`.")
 
 
 class RedemptionSerializer(BaseSerializer):
     code = CodeField(max_length=40)
     full_name = LineField(max_length=100, required=False, allow_blank=True)
     date_of_birth = DateOfBirthField(required=False, allow_null=True)
+    for_child = serializers.BooleanField(
+        required=False, help_text="`fullName` and `dateOfBirth` create a record for the caller's child."
+    )
+    guardian_name = LineField(max_length=100, required=False, allow_blank=True)
+
+
+class InvitePreviewSerializer(BaseSerializer):
+    target_name = serializers.CharField(allow_null=True)
+    for_guardian = serializers.BooleanField()
 
 
 class InviteListView(ApiView):
@@ -63,7 +74,11 @@ class InviteListView(ApiView):
         invite = self.create_once(
             values,
             create=lambda: create_invite(
-                actor=self.member, role=values["role"], target_id=values.get("target_id"), invite_id=values.get("id")
+                actor=self.member,
+                role=values["role"],
+                target_id=values.get("target_id"),
+                for_guardian=values.get("for_guardian", False),
+                invite_id=values.get("id"),
             ),
             existing=get_accessible_invites(self.member),
         )
@@ -79,20 +94,36 @@ class InviteView(ApiView):
         return Response(status=204)
 
 
-class RedemptionView(ApiView):
+class BaseRedemptionView(ApiView):
     access = {"POST": is_signed_in}
 
-    @extend_schema(operation_id="redeemInvite", tags=["me"], request=RedemptionSerializer, responses=MeSerializer)
-    def post(self, request: Request) -> Response:
-        """A valid code that needs a name or date of birth gives 400 `details_required`, with those in `fields`."""
+    def read_redemption(self) -> Redemption:
         values = self.validate_body(RedemptionSerializer)
         enforce_rate_limit("redemption_per_address", self.get_client_address())
         enforce_rate_limit("redemption_per_account", self.account.id)
-        return build_me_response(self.account, redeem_invite(account=self.account, **values))
+        return Redemption(**values)
+
+
+class InvitePreviewView(BaseRedemptionView):
+    @extend_schema(
+        operation_id="previewInvite", tags=["invites"], request=RedemptionSerializer, responses=InvitePreviewSerializer
+    )
+    def post(self, request: Request) -> Response:
+        """Names the record that redeeming this body would link. A wrong date of birth counts as in a redemption."""
+        invite = preview_invite(account=self.account, redemption=self.read_redemption())
+        return Response(InvitePreviewSerializer(invite).data)
+
+
+class RedemptionView(BaseRedemptionView):
+    @extend_schema(operation_id="redeemInvite", tags=["me"], request=RedemptionSerializer, responses=MeSerializer)
+    def post(self, request: Request) -> Response:
+        """A valid code that needs a name or date of birth gives 400 `details_required`, with those in `fields`."""
+        return build_me_response(self.account, redeem_invite(account=self.account, redemption=self.read_redemption()))
 
 
 urlpatterns = [
     path("invites", InviteListView.as_view()),
+    path("invites/preview", InvitePreviewView.as_view()),
     path("invites/redeem", RedemptionView.as_view()),
     path("invites/<uuid:invite_id>", InviteView.as_view()),
 ]

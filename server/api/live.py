@@ -11,7 +11,7 @@ from django.urls import path
 from members.live_groups import find_live_groups
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
-# Covers a token that expires, and a revocation that was published while Redis was down.
+# Covers a token or a guardianship that expires, and a revocation that was published while Redis was down.
 ACCESS_CHECK_INTERVAL_SECONDS = 300
 CLOSE_NOT_AUTHENTICATED = 4401
 CLOSE_TIMEOUT = 4408
@@ -65,9 +65,13 @@ class LiveConsumer(AsyncJsonWebsocketConsumer):
         await self.close(CLOSE_TIMEOUT)
 
     async def check_access_periodically(self) -> None:
-        await asyncio.sleep(ACCESS_CHECK_INTERVAL_SECONDS)
-        while await self.apply_access():
+        while True:
             await asyncio.sleep(ACCESS_CHECK_INTERVAL_SECONDS)
+            previous_groups = self.joined_groups
+            if not await self.apply_access():
+                return
+            if self.joined_groups != previous_groups:
+                await self.send_json({"type": "changed", "resources": ["me"]})
 
 
 def _parse_token(text: str) -> str:

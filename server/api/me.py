@@ -9,6 +9,7 @@ from api.common.permissions import is_member, is_signed_in
 from api.common.serializers import BaseSerializer
 from api.common.views import ApiView
 from api.practice import PracticeSerializer
+from members.dependants import get_dependants
 from members.memberships import delete_account, update_preferences
 from members.models import Member, Role
 from members.sessions import find_member
@@ -29,10 +30,20 @@ class MemberSerializer(BaseSerializer):
     email_enabled = serializers.BooleanField()
 
 
+class DependantSerializer(BaseSerializer):
+    guardianship_id = serializers.UUIDField()
+    patient_id = serializers.UUIDField()
+    full_name = serializers.CharField()
+    date_of_birth = serializers.DateField()
+    can_read_care = serializers.BooleanField()
+    ends_on = serializers.DateField(allow_null=True, help_text="The first date without access. Null: until revoked.")
+
+
 class MeSerializer(BaseSerializer):
     account = AccountSerializer()
     member = MemberSerializer(allow_null=True)
     practice = PracticeSerializer(allow_null=True)
+    dependants = DependantSerializer(many=True)
 
 
 class PreferencesSerializer(BaseSerializer):
@@ -42,7 +53,9 @@ class PreferencesSerializer(BaseSerializer):
 
 def build_me_response(account: Account, member: Member | None) -> Response:
     practice = member.practice if member else None
-    return Response(MeSerializer({"account": account, "member": member, "practice": practice}).data)
+    dependants = get_dependants(member) if member else []
+    me = {"account": account, "member": member, "practice": practice, "dependants": dependants}
+    return Response(MeSerializer(me).data)
 
 
 class MeView(ApiView):

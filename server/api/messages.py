@@ -93,7 +93,9 @@ class BaseMessageView(ApiView):
         return get_accessible_patient(self.member, patient_id)
 
     def get_messages(self) -> QuerySet[Message]:
-        return get_sent_messages(self.member) if self.member.is_admin else get_inbox(self.get_inbox_patient())
+        if self.member.is_admin:
+            return get_sent_messages(self.member)
+        return get_inbox(self.member, self.get_inbox_patient())
 
     def serialize(self, serializer_class: type[BaseSerializer], instance: object) -> object:
         return serializer_class(instance, context={"member": self.member}).data
@@ -154,7 +156,7 @@ class MessageReadView(BaseMessageView):
         responses={204: None},
     )
     def post(self, request: Request, message_id: UUID) -> Response:
-        mark_message_read(patient=self.get_inbox_patient(), message_id=message_id)
+        mark_message_read(reader=self.member, patient=self.get_inbox_patient(), message_id=message_id)
         return Response(status=204)
 
 
@@ -168,7 +170,7 @@ class UnreadCountView(BaseMessageView):
         responses=UnreadCountSerializer,
     )
     def get(self, request: Request) -> Response:
-        return Response({"unread_count": count_unread_messages(self.get_inbox_patient())})
+        return Response({"unread_count": count_unread_messages(self.member, self.get_inbox_patient())})
 
 
 class AudienceView(ApiView):

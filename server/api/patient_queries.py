@@ -7,7 +7,7 @@ from rest_framework import serializers
 
 from api.common.pagination import PageQuerySerializer
 from core.errors import InvalidInputError
-from members.access import get_accessible_patient
+from members.access import get_care_patient
 from members.models import Member
 from patients.models import Patient
 
@@ -19,7 +19,8 @@ class PatientQuerySerializer(PageQuerySerializer):
 
 
 def get_requested_patient(member: Member, query: Mapping[str, Any]) -> Patient:
+    """Return the patient whose care `query` asks for."""
     patient_id = query.get("patient_id", member.patient_id)
     if patient_id is None:
         raise InvalidInputError(fields={"patient_id": "Choose a patient."})
-    return get_accessible_patient(member, patient_id)
+    return get_care_patient(member, patient_id)

@@ -14,6 +14,7 @@ from api.common.permissions import is_admin, is_staff
 from api.common.serializers import BaseSerializer
 from api.common.views import ApiView
 from api.exams import ExamSerializer
+from api.family import GuardianshipSerializer, format_guardianship
 from api.history import HistoryHighlightSerializer
 from api.patients import PatientSerializer, get_patients_with_accounts
 from clinical.deletion import delete_patient
@@ -21,6 +22,7 @@ from clinical.exams import get_exam_overview
 from clinical.history import get_highlighted_history
 from core.database import get_or_raise_not_found
 from members.access import get_accessible_patient
+from members.guardianships import get_record_guardianships
 from patients.audit import AuditAction, AuditSubject, describe_audit_entry, record_audit_entry
 from patients.models import AuditEntry
 
@@ -34,6 +36,7 @@ class TrendPointSerializer(BaseSerializer):
 class PatientRecordSerializer(BaseSerializer):
     patient = PatientSerializer()
     highlights = HistoryHighlightSerializer(many=True, help_text="Every allergy, then the family history.")
+    guardianships = GuardianshipSerializer(many=True, help_text="Links to guardians and to dependants.")
     latest_refraction = ExamSerializer(allow_null=True)
     pressure_trend = TrendPointSerializer(many=True)
     spherical_equivalent_trend = TrendPointSerializer(many=True)
@@ -67,9 +70,13 @@ class PatientRecordView(ApiView):
     def get(self, request: Request, patient_id: UUID) -> Response:
         """The trends cover the latest 40 exams. Nothing that was entered in error is included."""
         patient = get_or_raise_not_found(get_patients_with_accounts(self.member), id=patient_id)
+        today = self.member.practice.get_local_date()
         record = {
             "patient": patient,
             "highlights": get_highlighted_history(patient),
+            "guardianships": [
+                format_guardianship(link, today) for link in get_record_guardianships(self.member, patient)
+            ],
             **vars(get_exam_overview(patient.id)),
         }
         record_audit_entry(

@@ -13,7 +13,8 @@ from api.common.permissions import is_member, is_staff
 from api.common.serializers import BaseSerializer, ClientIdSerializer
 from api.common.views import ApiView
 from core.database import get_or_raise_not_found
-from members.access import get_accessible_patients
+from members.access import get_accessible_patients, get_care_patients
+from members.guardianships import publish_guardian_change
 from members.models import Member
 from patients.audit import AuditAction, AuditSubject, record_audit_entry
 from patients.models import Patient
@@ -62,7 +63,7 @@ class PatientChangesSerializer(PatientValuesSerializer):
 
 
 def get_patients_with_accounts(member: Member) -> QuerySet[Patient]:
-    return get_accessible_patients(member).select_related("member")
+    return get_care_patients(member).select_related("member")
 
 
 def search_patients(member: Member, *, q: str = "", archived: bool, cursor: str | None = None) -> Page[Patient]:
@@ -129,13 +130,15 @@ class PatientView(ApiView):
         responses=PatientSerializer,
     )
     def patch(self, request: Request, patient_id: UUID) -> Response:
-        """A patient can change only `email` and `phone`."""
-        patient = update_patient(
-            actor=self.member,
-            patients=get_patients_with_accounts(self.member),
-            patient_id=patient_id,
-            changes=self.validate_body(PatientChangesSerializer),
-        )
+        """A patient can change only their own `email` and `phone`."""
+        changes = self.validate_body(PatientChangesSerializer)
+        patients = get_patients_with_accounts(self.member)
+        if not self.member.is_staff:
+            # A guardian could otherwise enter an address that keeps receiving notices after their access ends.
+            patients = patients.filter(member=self.member)
+        patient = update_patient(actor=self.member, patients=patients, patient_id=patient_id, changes=changes)
+        if changes.keys() & {"full_name", "date_of_birth"}:
+            publish_guardian_change(patient.id)
         return Response(PatientSerializer(patient).data)
 
 

@@ -3,25 +3,35 @@ from uuid import UUID
 from django.db import transaction
 
 from accounts.codes import delete_codes
-from core.database import get_or_raise_not_found
+from core.database import get_or_raise_not_found, save_changes
 from core.errors import InvalidInputError
 from core.events import get_practice_group, get_staff_group, publish_access_change, publish_change
 from core.text import collapse_whitespace, normalize_name
 from members.access import get_accessible_patients
+from members.dependants import get_dependants
+from members.guardianships import publish_guardian_change
 from members.models import Member
 from patients.audit import AuditAction, AuditSubject, record_audit_entry
 
 
 @transaction.atomic
 def delete_patient(*, actor: Member, patient_id: UUID, confirmed_name: str) -> None:
-    """Delete the patient, their login and, by cascade, every row about them except the audit entries."""
+    """Delete the patient, their login and, by cascade, every row about them except the audit entries.
+
+    A patient who has dependants keeps the login, as a guardian without a record.
+    """
     patient = get_or_raise_not_found(get_accessible_patients(actor).select_for_update(), id=patient_id)
     if _get_comparable_name(confirmed_name) != _get_comparable_name(patient.full_name):
         raise InvalidInputError(fields={"confirmed_name": f"Type “{patient.full_name}” to confirm."})
-    member = Member.objects.filter(patient=patient).select_related("account").first()
+    member = Member.objects.select_for_update(of=["self"]).filter(patient=patient).select_related("account").first()
+    is_guardian = bool(member and get_dependants(member))
+    if member and is_guardian:
+        save_changes(member, {"patient": None, "guardian_name": patient.full_name})
+    publish_guardian_change(patient.id)
     patient.delete()
     if member:
         publish_access_change(member.account_id)
+    if member and not is_guardian:
         delete_codes(member.account.email)
         member.account.delete()
     record_audit_entry(actor=actor, patient_id=patient_id, action=AuditAction.DELETE, subject=AuditSubject.RECORD)

@@ -10,7 +10,7 @@ from django.utils import timezone
 from clinical.models.base import ClinicalEntry
 from core.database import get_or_raise_not_found, save_changes
 from core.errors import InvalidInputError
-from members.access import filter_by_patient_access
+from members.access import filter_by_care_access
 from members.models import Member
 
 EntryT = TypeVar("EntryT", bound=ClinicalEntry)
@@ -21,8 +21,8 @@ def get_author_values(actor: Member) -> dict[str, object]:
 
 
 def filter_visible_entries(entries: QuerySet[EntryT], member: Member) -> QuerySet[EntryT]:
-    """Narrow `entries` to the patients that `member` may reach. Only staff get those entered in error."""
-    entries = filter_by_patient_access(entries, member)
+    """Narrow `entries` to the patients whose care `member` may read. Only staff get those entered in error."""
+    entries = filter_by_care_access(entries, member)
     return entries if member.is_staff else entries.filter(entered_in_error_at__isnull=True)
 
 

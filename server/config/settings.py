@@ -92,6 +92,7 @@ RATE_LIMITS = {
     "password_attempt_per_email": (10, timedelta(minutes=15)),
     "password_attempt_per_address": (100, timedelta(minutes=15)),
     "password_check_per_account": (10, timedelta(minutes=15)),
+    "dependant_per_account": (20, timedelta(days=1)),
     "redemption_per_account": (20, timedelta(hours=1)),
     "redemption_per_address": (60, timedelta(hours=1)),
 }

@@ -22,7 +22,13 @@ def get_practice_group(practice_id: UUID) -> str:
 
 
 def get_patient_group(patient_id: UUID) -> str:
+    """Return the group of the patient and all their guardians."""
     return f"patient.{patient_id}"
+
+
+def get_care_group(patient_id: UUID) -> str:
+    """Return the group of the patient and those guardians who may read their care."""
+    return f"care.{patient_id}"
 
 
 def get_account_group(account_id: UUID) -> str:

@@ -11,6 +11,7 @@ from core.errors import ConflictError, InvalidInputError, NotAllowedError
 from core.events import get_staff_group, publish_change
 from members.access import get_accessible_optometrists, get_accessible_patient
 from members.models import Invite, Member, Role
+from patients.audit import AuditAction, AuditSubject, record_audit_entry
 
 # Without the look-alikes 0/O/Q, 1/I/L, 2/Z, 5/S, 8/B and U/V.
 CODE_ALPHABET = "34679ACDEFGHJKMNPRTWXY"
@@ -32,20 +33,32 @@ def filter_pending(invites: QuerySet[Invite]) -> QuerySet[Invite]:
 
 
 @transaction.atomic
-def create_invite(*, actor: Member, role: str, target_id: UUID | None = None, invite_id: UUID | None = None) -> Invite:
+def create_invite(
+    *,
+    actor: Member,
+    role: str,
+    target_id: UUID | None = None,
+    for_guardian: bool = False,
+    invite_id: UUID | None = None,
+) -> Invite:
     if role != Role.PATIENT and not actor.is_admin:
         raise NotAllowedError("Only an admin can invite staff.")
+    if for_guardian and (role != Role.PATIENT or target_id is None):
+        raise InvalidInputError(fields={"target_id": "Choose the patient whose guardian you’re inviting."})
     invite = Invite(
         id=invite_id or uuid4(),
         practice_id=actor.practice_id,
         code=generate_invite_code(),
         role=role,
+        for_guardian=for_guardian,
         created_by=actor,
         expires_at=timezone.now() + INVITE_LIFETIME,
     )
     if target_id:
         _set_target(invite, actor, target_id)
     invite.save(force_insert=True)
+    if for_guardian and target_id:
+        record_audit_entry(actor=actor, patient_id=target_id, action=AuditAction.INVITE, subject=AuditSubject.GUARDIAN)
     publish_change([get_staff_group(actor.practice_id)], ["invites"])
     return invite
 
@@ -61,8 +74,8 @@ def revoke_invite(*, actor: Member, invite_id: UUID) -> None:
 
 
 def is_target_linked(invite: Invite) -> bool:
-    """Return whether an account already signs in as the invite's patient or optometrist."""
-    if invite.target_id is None:
+    """Return whether an account already signs in as the patient or optometrist that the holder would become."""
+    if invite.target_id is None or invite.for_guardian:
         return False
     return Member.objects.filter(patient=invite.patient, optometrist=invite.optometrist).exists()
 

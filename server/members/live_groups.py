@@ -1,5 +1,5 @@
-from core.events import get_account_group, get_patient_group, get_practice_group, get_staff_group
-from members.access import get_accessible_patient_ids
+from core.events import get_account_group, get_care_group, get_patient_group, get_practice_group, get_staff_group
+from members.access import get_accessible_patient_ids, get_care_patient_ids
 from members.sessions import find_member, find_valid_token
 
 
@@ -15,4 +15,6 @@ def find_live_groups(bearer_token: str) -> set[str] | None:
     groups.add(get_practice_group(member.practice_id))
     if member.is_staff:
         return groups | {get_staff_group(member.practice_id)}
-    return groups | {get_patient_group(patient_id) for patient_id in get_accessible_patient_ids(member)}
+    groups.update(map(get_patient_group, get_accessible_patient_ids(member)))
+    groups.update(map(get_care_group, get_care_patient_ids(member)))
+    return groups

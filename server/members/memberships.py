@@ -14,16 +14,20 @@ from practices.models import Practice
 from practices.photos import delete_photo_after_commit
 
 
+class AlreadyMemberError(ConflictError):
+    default_code = "already_member"
+    default_message = "This account already belongs to a practice."
+
+
 def lock_practice(practice: Practice) -> None:
     """Serialize changes to the practice's owner, roles and profile links until the transaction ends."""
     Practice.objects.select_for_update(no_key=True).filter(id=practice.id).first()
 
 
-def lock_account_without_member(account: Account) -> None:
-    """Lock `account` until the transaction ends, and refuse if it belongs to a practice."""
+def lock_account(account: Account) -> Member | None:
+    """Lock `account` until the transaction ends, and return its member."""
     Account.objects.select_for_update(no_key=True).get(id=account.id)
-    if Member.objects.filter(account=account).exists():
-        raise ConflictError("This account already belongs to a practice.", code="already_member")
+    return Member.objects.filter(account=account).first()
 
 
 def publish_member_change(member: Member) -> None:
@@ -33,7 +37,8 @@ def publish_member_change(member: Member) -> None:
 
 @transaction.atomic
 def create_practice(*, account: Account, values: Mapping[str, Any]) -> Practice:
-    lock_account_without_member(account)
+    if lock_account(account):
+        raise AlreadyMemberError
     practice = Practice.objects.create(**values)
     publish_member_change(practice.members.create(account=account, role=Role.ADMIN, is_owner=True))
     return practice

@@ -25,7 +25,10 @@ def get_contactable_patients(practice_id: UUID) -> QuerySet[Patient]:
 def build_message_push(message: Message) -> PushContent:
     """The push leaves out the subject, which may be clinical."""
     return PushContent(
-        title=message.practice.name, body="You have a new message.", target={"messageId": str(message.id)}
+        title=message.practice.name,
+        body="You have a new message.",
+        target={"messageId": str(message.id)},
+        names_dependant=message.patient_id is not None,
     )
 
 

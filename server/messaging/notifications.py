@@ -9,7 +9,7 @@ from uuid import NAMESPACE_URL, UUID, uuid5
 from core.calendar_events import CalendarEvent
 from core.delivery import EntryHandler
 from core.emails import EMAIL_CHANNEL, Email
-from core.events import get_patient_group, publish_change
+from core.events import get_care_group, get_patient_group, publish_change
 from core.models import OutboxEntry, Priority
 from core.outbox import enqueue_entries
 from messaging.models import Message
@@ -26,6 +26,8 @@ class PushContent:
     body: str
     # What a tap opens: `messageId` if present, otherwise `appointmentId`.
     target: dict[str, str]
+    # Starts a guardian's copy of `body` with the patient's name.
+    names_dependant: bool = True
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -52,6 +54,8 @@ class Notification:
     message: Message | None = None
     push: PushContent | None = None
     email: EmailContent | None = None
+    # Leaves out the guardians who may not read the patient's care, for the whole `notify_patients` call.
+    requires_care_access: bool = False
     # A key of settings.OUTBOX_HANDLERS that names a subclass of NotificationHandler, and the values that it reads.
     handler: str = "notification"
     context: dict[str, str | int] = field(default_factory=dict)
@@ -63,7 +67,10 @@ def build_message_id(key: str) -> UUID:
 
 def notify_patients(notifications: Sequence[Notification]) -> None:
     """Store `notifications` in the caller's transaction, with three queries at most. Archived patients get none."""
-    recipients_by_patient_id = get_recipients(notification.patient_id for notification in notifications)
+    recipients_by_patient_id = get_recipients(
+        (notification.patient_id for notification in notifications),
+        requires_care_access=any(notification.requires_care_access for notification in notifications),
+    )
     messages, entries = [], []
     for notification in notifications:
         recipients = recipients_by_patient_id.get(notification.patient_id)
@@ -71,7 +78,8 @@ def notify_patients(notifications: Sequence[Notification]) -> None:
             continue
         if notification.message:
             messages.append(notification.message)
-            publish_change([get_patient_group(notification.patient_id)], ["messages"])
+            get_group = get_care_group if notification.requires_care_access else get_patient_group
+            publish_change([get_group(notification.patient_id)], ["messages"])
         entries += _build_push_entries(notification, recipients) + _build_email_entries(notification, recipients)
     Message.objects.bulk_create(messages, ignore_conflicts=True)
     enqueue_entries(entries)
@@ -82,7 +90,10 @@ class NotificationHandler(EntryHandler):
 
     def is_current(self) -> bool:
         patient_id, payload = UUID(str(self.entry.patient_id)), self.entry.payload
-        recipients = get_recipients([patient_id]).get(patient_id, Recipients())
+        requires_care_access = self.context.get("requires_care_access", False)
+        recipients = get_recipients([patient_id], requires_care_access=requires_care_access).get(
+            patient_id, Recipients()
+        )
         if self.entry.channel == PUSH_CHANNEL:
             return UUID(payload["member_id"]) in recipients.push_member_ids
         address = payload["recipient"]
@@ -123,11 +134,13 @@ def _build_push_entries(notification: Notification, recipients: Recipients) -> l
         "patientId": str(notification.patient_id),
         **content.target,
     }
-    payload = {"title": content.title, "body": content.body, "data": data}
-    return [
-        _build_entry(notification, PUSH_CHANNEL, str(member_id), {**payload, "member_id": str(member_id)})
-        for member_id in recipients.push_member_ids
-    ]
+    entries = []
+    for member_id in recipients.push_member_ids:
+        dependant_name = recipients.dependant_name_by_member_id.get(member_id)
+        body = f"For {dependant_name}: {content.body}" if dependant_name and content.names_dependant else content.body
+        payload = {"title": content.title, "body": body, "data": data, "member_id": str(member_id)}
+        entries.append(_build_entry(notification, PUSH_CHANNEL, str(member_id), payload))
+    return entries
 
 
 def _build_email_entries(notification: Notification, recipients: Recipients) -> list[OutboxEntry]:
@@ -155,7 +168,11 @@ def _build_entry(notification: Notification, channel: str, recipient_key: str, p
         channel=channel,
         payload=payload,
         handler=notification.handler,
-        context={**notification.context, "practice_id": str(notification.practice.id)},
+        context={
+            **notification.context,
+            "practice_id": str(notification.practice.id),
+            "requires_care_access": notification.requires_care_access,
+        },
         deduplication_key=f"{notification.key}:{recipient_key}",
         patient_id=notification.patient_id,
         priority=notification.priority,

@@ -4,12 +4,14 @@ from typing import Protocol
 from uuid import UUID, uuid4
 
 from django.conf import settings
+from django.db.models import Q
 from django.utils import timezone
 from django.utils.module_loading import import_string
 
 from core.delivery import ChannelSender
 from core.events import get_account_group, publish_change
 from core.models import OutboxEntry
+from members.access import get_accessible_patient_ids
 from members.models import Member
 from messaging.models import Push
 
@@ -65,8 +67,9 @@ class PushChannelSender(ChannelSender):
 
 
 def get_pushes(member: Member, *, created_after: datetime) -> list[Push]:
-    """Return the member's latest unexpired pushes, oldest first."""
+    """Return the member's latest unexpired pushes, oldest first, without those about a former dependant."""
     pushes = member.pushes.filter(created_at__gte=created_after, expires_at__gt=timezone.now())
+    pushes = pushes.filter(Q(patient__isnull=True) | Q(patient_id__in=get_accessible_patient_ids(member)))
     return list(pushes.order_by("-created_at")[:MAX_FETCHED_PUSH_COUNT])[::-1]
 
 

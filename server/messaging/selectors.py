@@ -2,6 +2,7 @@ from dataclasses import dataclass
 
 from django.db.models import Count, Exists, OuterRef, Q, QuerySet, Subquery
 
+from members.access import get_care_patient_ids
 from members.models import Member
 from messaging.broadcasts import get_contactable_patients
 from messaging.models import Message, MessageKind, MessageRead
@@ -17,13 +18,15 @@ class Audience:
     account_count: int
 
 
-def get_inbox(patient: Patient) -> QuerySet[Message]:
-    """Return the patient's messages, each with its `read_at`."""
-    return _get_received_messages(patient).annotate(read_at=Subquery(_get_read_marks(patient).values("read_at")))
+def get_inbox(reader: Member, patient: Patient) -> QuerySet[Message]:
+    """Return the patient's messages that `reader` may read, each with its `read_at`."""
+    return _get_received_messages(reader, patient).annotate(
+        read_at=Subquery(_get_read_marks(patient).values("read_at"))
+    )
 
 
-def count_unread_messages(patient: Patient) -> int:
-    unread_messages = _get_received_messages(patient).filter(~Exists(_get_read_marks(patient)))
+def count_unread_messages(reader: Member, patient: Patient) -> int:
+    unread_messages = _get_received_messages(reader, patient).filter(~Exists(_get_read_marks(patient)))
     return unread_messages.values("id")[:MAX_UNREAD_COUNT].count()
 
 
@@ -36,8 +39,11 @@ def get_audience(member: Member) -> Audience:
     return Audience(**patients.aggregate(recipient_count=Count("id"), account_count=Count("member")))
 
 
-def _get_received_messages(patient: Patient) -> QuerySet[Message]:
+def _get_received_messages(reader: Member, patient: Patient) -> QuerySet[Message]:
     condition = Q(patient=patient)
+    if patient.id not in get_care_patient_ids(reader):
+        # What staff write to one patient may be clinical; automatic notices never are.
+        condition &= ~Q(kind=MessageKind.MESSAGE)
     if not patient.archived:
         condition |= Q(patient__isnull=True, practice_id=patient.practice_id, sent_at__gte=patient.created_at)
     return Message.objects.filter(condition)

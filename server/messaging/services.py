@@ -6,11 +6,11 @@ from django.db.models import F
 
 from core.database import get_or_raise_not_found
 from core.errors import ConflictError
-from core.events import get_patient_group, get_practice_group, get_staff_group, publish_change
+from core.events import get_care_group, get_patient_group, get_practice_group, get_staff_group, publish_change
 from members.access import get_accessible_patient
 from members.models import Member
 from messaging.broadcasts import build_message_push, enqueue_broadcast, get_contactable_patients
-from messaging.models import Message, MessageRead
+from messaging.models import Message, MessageKind, MessageRead
 from messaging.notifications import EmailContent, Notification, notify_patients
 from messaging.selectors import get_inbox
 from patients.models import Patient
@@ -39,13 +39,14 @@ def send_message(
 
 
 @transaction.atomic
-def mark_message_read(*, patient: Patient, message_id: UUID) -> None:
-    message = get_or_raise_not_found(get_inbox(patient), id=message_id)
+def mark_message_read(*, reader: Member, patient: Patient, message_id: UUID) -> None:
+    message = get_or_raise_not_found(get_inbox(reader, patient), id=message_id)
     _, is_first_read = MessageRead.objects.get_or_create(message=message, patient=patient)
     if not is_first_read:
         return
     Message.objects.filter(id=message.id).update(read_count=F("read_count") + 1)
-    publish_change([get_patient_group(patient.id)], ["messages"])
+    is_personal = message.patient_id and message.kind == MessageKind.MESSAGE
+    publish_change([get_care_group(patient.id) if is_personal else get_patient_group(patient.id)], ["messages"])
     # Thousands of reads of one broadcast would make every staff phone refetch as often.
     if message.patient_id:
         resources = ["appointments"] if message.appointment_id else ["messages"]
@@ -71,6 +72,7 @@ def _send_to_patient(message: Message, patient: Patient) -> None:
         message=message,
         push=build_message_push(message),
         email=email,
+        requires_care_access=True,
     )
     notify_patients([notification])
     publish_change([get_staff_group(message.practice_id)], ["messages"])

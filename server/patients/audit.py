@@ -33,6 +33,10 @@ class AuditAction(models.TextChoices):
     IMPORT = "import", "Imported"
     EXPORT = "export", "Exported"
     MERGE = "merge", "Merged"
+    INVITE = "invite", "Invited"
+    GRANT = "grant", "Granted"
+    RENEW = "renew", "Renewed"
+    REVOKE = "revoke", "Revoked"
 
 
 class AuditSubject(models.TextChoices):
@@ -48,6 +52,9 @@ class AuditSubject(models.TextChoices):
     PRESCRIPTION = "prescription", "a prescription"
     APPOINTMENTS = "appointments", "the visits"
     APPOINTMENT = "appointment", "a visit"
+    GUARDIAN = "guardian", "a guardian"
+    GUARDIAN_ACCESS = "guardian_access", "a guardian’s access"
+    GUARDIAN_CARE_ACCESS = "guardian_care_access", "a guardian’s access to care"
 
 
 def record_audit_entry(*, actor: Actor, patient_id: UUID, action: AuditAction, subject: AuditSubject) -> None:

@@ -8,7 +8,7 @@ from django.db.models import QuerySet
 
 from core.database import get_or_raise_not_found, save_changes
 from core.errors import ConflictError, NotAllowedError
-from core.events import get_patient_group, get_staff_group, publish_change
+from core.events import get_care_group, get_staff_group, publish_change
 from patients.audit import Actor, AuditAction, AuditSubject, record_audit_entry
 from patients.models import Patient, SearchWord, derive_search_data, get_normalized_name
 from practices.models import Practice
@@ -24,8 +24,8 @@ def find_duplicates(*, practice_id: UUID, full_name: str, date_of_birth: date) -
 
 
 def publish_record_change(patient: Patient, resources: list[str]) -> None:
-    """Tell the staff and the patient. Not for what the patient may not see."""
-    publish_change([get_staff_group(patient.practice_id), get_patient_group(patient.id)], resources)
+    """Tell the staff, the patient and guardians with care access. Not for what the patient may not see."""
+    publish_change([get_staff_group(patient.practice_id), get_care_group(patient.id)], resources)
 
 
 @transaction.atomic

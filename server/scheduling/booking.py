@@ -54,8 +54,8 @@ def book_appointment(
         advice = "Restore it before booking." if actor.is_staff else "Please contact the practice to book."
         raise ConflictError(f"This patient record is archived. {advice}", code="patient_archived")
     if not actor.is_staff:
-        check_upcoming_count(patient)
-        count_patient_change(patient)
+        count_patient_change(actor)
+        check_upcoming_count(actor, patient)
     optometrist = lock_free_optometrist(
         visit, optometrist_id=optometrist_id, start_at=start_at, allow_outside_hours=allow_outside_hours
     )
@@ -145,7 +145,7 @@ def _build_refusal(actor: Member, appointment: Appointment) -> ConflictError:
 
 def _save_change(actor: Member, appointment: Appointment, change: Change, changes: dict[str, object]) -> None:
     if not actor.is_staff:
-        count_patient_change(appointment.patient)
+        count_patient_change(actor)
     # The update takes the appointment's row lock, which is last in the lock order.
     with _convert_overlap_errors():
         save_changes(appointment, {**changes, "updated_at": timezone.now()})

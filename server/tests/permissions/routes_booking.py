@@ -1,7 +1,7 @@
-from tests.permissions.table import FOREIGN, MEMBERS, OTHER_PATIENTS, OWN_PATIENT, STAFF, Route
+from tests.permissions.table import FOREIGN, MEMBERS, OTHER_PATIENTS, PATIENT_AND_GUARDIAN, STAFF, Route
 from tests.scheduling.factories import AppointmentFactory, create_hours, get_future_hour
 
-PATIENT_AND_STAFF = OWN_PATIENT | STAFF
+PATIENT_AND_STAFF = PATIENT_AND_GUARDIAN | STAFF
 OUTSIDERS = OTHER_PATIENTS | FOREIGN
 
 

@@ -1,4 +1,14 @@
-from tests.permissions.table import ADMINS, FOREIGN, FOREIGN_OWNER, MEMBERS, OWNER, STAFF, Route
+from tests.permissions.table import (
+    ADMINS,
+    FOREIGN,
+    FOREIGN_OWNER,
+    FORMER_GUARDIANS,
+    GUARDIANS,
+    MEMBERS,
+    OWNER,
+    STAFF,
+    Route,
+)
 from tests.support.factories import AdminFactory, InviteFactory, PatientFactory
 
 
@@ -18,7 +28,12 @@ def arrange_invite(scenario):
 ROUTES = [
     Route("GET", "/invites", {200: STAFF | FOREIGN_OWNER}, arrange_invite),
     Route("POST", "/invites", {201: STAFF, 404: FOREIGN_OWNER}, arrange_patient_invite),
-    Route("POST", "/invites/redeem", {200: {"no_practice"}, 409: MEMBERS | FOREIGN}, arrange_redemption),
+    Route(
+        "POST",
+        "/invites/redeem",
+        {200: {"no_practice"} | GUARDIANS | FORMER_GUARDIANS, 409: MEMBERS | FOREIGN},
+        arrange_redemption,
+    ),
     Route("DELETE", "/invites/{inviteId}", {204: STAFF, 404: FOREIGN_OWNER}, arrange_invite),
     Route("GET", "/staff", {200: ADMINS | FOREIGN_OWNER}),
     Route(

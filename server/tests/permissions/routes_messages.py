@@ -8,6 +8,7 @@ from tests.permissions.table import (
     FOREIGN_PATIENT,
     OTHER_PATIENTS,
     OWN_PATIENT,
+    PATIENT_AND_GUARDIAN,
     PATIENTS,
     Route,
 )
@@ -33,14 +34,22 @@ def arrange_unsubscribe_token(scenario):
 
 ROUTES = [
     Route(
-        "GET", "/messages", {200: OWN_PATIENT | ADMINS | FOREIGN_OWNER, 404: UNRELATED_PATIENTS}, arrange_patient_query
+        "GET",
+        "/messages",
+        {200: PATIENT_AND_GUARDIAN | ADMINS | FOREIGN_OWNER, 404: UNRELATED_PATIENTS},
+        arrange_patient_query,
     ),
     Route("POST", "/messages", {201: ADMINS, 404: FOREIGN_OWNER}, arrange_new_message),
     Route("GET", "/messages/audience", {200: ADMINS | FOREIGN_OWNER}),
     Route("GET", "/messages/email-quota", {200: ADMINS | FOREIGN_OWNER}),
-    Route("GET", "/messages/unread-count", {200: OWN_PATIENT, 404: UNRELATED_PATIENTS}, arrange_patient_query),
-    Route("GET", "/messages/{messageId}", {200: OWN_PATIENT | ADMINS, 404: OTHER_PATIENTS | FOREIGN}, arrange_message),
-    Route("POST", "/messages/{messageId}/read", {204: OWN_PATIENT, 404: UNRELATED_PATIENTS}, arrange_message),
+    Route("GET", "/messages/unread-count", {200: PATIENT_AND_GUARDIAN, 404: UNRELATED_PATIENTS}, arrange_patient_query),
+    Route(
+        "GET",
+        "/messages/{messageId}",
+        {200: OWN_PATIENT | ADMINS, 404: OTHER_PATIENTS | FOREIGN},
+        arrange_patient_query,
+    ),
+    Route("POST", "/messages/{messageId}/read", {204: OWN_PATIENT, 404: UNRELATED_PATIENTS}, arrange_patient_query),
     Route("GET", "/notifications", {200: PATIENTS | FOREIGN_PATIENT}),
     Route("GET", "/unsubscribe/{token}", {200: EVERYONE}, arrange_unsubscribe_token),
     Route("POST", "/unsubscribe/{token}", {200: EVERYONE}, arrange_unsubscribe_token),

@@ -1,4 +1,4 @@
-from tests.permissions.table import FOREIGN, FOREIGN_OWNER, OTHER_PATIENTS, OWN_PATIENT, STAFF, Route
+from tests.permissions.table import FOREIGN, FOREIGN_OWNER, GUARDIANS, OTHER_PATIENTS, OWN_PATIENT, STAFF, Route
 
 OWN_RECORD = {200: STAFF | OWN_PATIENT, 404: FOREIGN | OTHER_PATIENTS}
 
@@ -14,7 +14,7 @@ ROUTES = [
     Route(
         "PATCH",
         "/patients/{patientId}",
-        OWN_RECORD,
+        {200: STAFF | OWN_PATIENT, 404: FOREIGN | OTHER_PATIENTS | GUARDIANS},
         lambda scenario: {"patientId": scenario.patient.id, "body": {"phone": "207 555 0101"}},
     ),
 ]

@@ -3,9 +3,11 @@
 from collections.abc import Callable
 from dataclasses import dataclass, field
 
+from members.guardianships import revoke_guardianship
 from tests.support.factories import (
     AccountFactory,
     AdminFactory,
+    GuardianshipFactory,
     OptometristMemberFactory,
     PatientMemberFactory,
     PracticeFactory,
@@ -33,12 +35,31 @@ def create_foreign_owner(scenario):
     return OptometristMemberFactory(role="admin", is_owner=True).account
 
 
+def create_guardianship(scenario, **fields):
+    return GuardianshipFactory(member__practice=scenario.practice, patient=scenario.patient, **fields)
+
+
+def create_revoked_guardian(scenario):
+    guardianship = create_guardianship(scenario, can_read_care=True)
+    revoke_guardianship(actor=scenario.owner, guardianship_id=guardianship.id)
+    return guardianship.member.account
+
+
+def create_guardian_of_child_turned_18(scenario):
+    approved_on = scenario.patient.date_of_birth
+    return create_guardianship(scenario, can_read_care=True, approved_on=approved_on).member.account
+
+
 # Caller name -> the account that sends the request.
 CALLERS = {
     "signed_out": lambda scenario: None,
     "no_practice": lambda scenario: AccountFactory(),
     "patient": lambda scenario: scenario.patient_member.account,
     "other_patient": lambda scenario: PatientMemberFactory(practice=scenario.practice).account,
+    "guardian": lambda scenario: create_guardianship(scenario).member.account,
+    "care_guardian": lambda scenario: create_guardianship(scenario, can_read_care=True).member.account,
+    "revoked_guardian": create_revoked_guardian,
+    "guardian_of_child_turned_18": create_guardian_of_child_turned_18,
     "optometrist": lambda scenario: scenario.optometrist_member.account,
     "admin": lambda scenario: AdminFactory(practice=scenario.practice).account,
     "owner": lambda scenario: scenario.owner.account,
@@ -46,11 +67,23 @@ CALLERS = {
     "foreign_owner": create_foreign_owner,
 }
 
+# A guardian whom a row does not name must get the same status as this caller. A route that serves a guardian without
+# care access therefore fails until its row says so, with PATIENT_AND_GUARDIAN.
+EQUIVALENT_CALLERS = {
+    "guardian": "other_patient",
+    "care_guardian": "patient",
+    "revoked_guardian": "other_patient",
+    "guardian_of_child_turned_18": "other_patient",
+}
+
 OWNER = {"owner"}
 ADMINS = OWNER | {"admin"}
 STAFF = ADMINS | {"optometrist"}
 OWN_PATIENT = {"patient"}
 OTHER_PATIENTS = {"other_patient"}
+GUARDIANS = {"guardian", "care_guardian"}
+FORMER_GUARDIANS = {"revoked_guardian", "guardian_of_child_turned_18"}
+PATIENT_AND_GUARDIAN = OWN_PATIENT | GUARDIANS
 PATIENTS = OWN_PATIENT | OTHER_PATIENTS
 MEMBERS = STAFF | PATIENTS
 FOREIGN_OWNER = {"foreign_owner"}
@@ -74,5 +107,9 @@ class Route:
     arrange: Callable[[Scenario], dict] = field(default=lambda scenario: {})
 
     def get_expected_status(self, caller):
-        default_status = 401 if caller == "signed_out" else 403
-        return next((status for status, callers in self.expected.items() if caller in callers), default_status)
+        for status, callers in self.expected.items():
+            if caller in callers:
+                return status
+        if caller in EQUIVALENT_CALLERS:
+            return self.get_expected_status(EQUIVALENT_CALLERS[caller])
+        return 401 if caller == "signed_out" else 403

@@ -6,7 +6,7 @@ from factory.django import DjangoModelFactory
 
 from accounts.models import Account
 from members.invites import INVITE_LIFETIME, generate_invite_code
-from members.models import Invite, Member, Role
+from members.models import Guardianship, Invite, Member, Role
 from patients.models import Patient
 from practices.models import Optometrist, Practice, Service
 
@@ -75,6 +75,24 @@ class OptometristMemberFactory(AdminFactory):
 class PatientMemberFactory(AdminFactory):
     role = Role.PATIENT
     patient = factory.SubFactory(PatientFactory, practice=SAME_PRACTICE)
+
+
+class GuardianFactory(AdminFactory):
+    """A member with the patient role and no record of their own."""
+
+    role = Role.PATIENT
+    guardian_name = "Grace Guardian"
+
+
+class GuardianshipFactory(DjangoModelFactory):
+    """A link that staff approved today, so that it is in effect for a patient of any age."""
+
+    class Meta:
+        model = Guardianship
+
+    member = factory.SubFactory(GuardianFactory)
+    patient = factory.SubFactory(PatientFactory, practice=factory.SelfAttribute("..member.practice"))
+    approved_on = factory.LazyAttribute(lambda guardianship: guardianship.member.practice.get_local_date())
 
 
 class InviteFactory(DjangoModelFactory):
