@@ -119,3 +119,17 @@ test('deactivation leads through reassigning the upcoming visits', async ({pract
   await expect(phone.getByText('Dr. Amara Okafor is now inactive')).toBeVisible();
   expect(await listAppointments(practice)).toMatchObject([{optometristId: colleague.id}]);
 });
+
+test('a visit is cancelled from the patient’s record', async ({practice, openPhone}) => {
+  await addAppointment(practice, await setUpPractice(practice));
+  const phone = await openPhone(practice.admin);
+
+  await phone.getByRole('tab', {name: 'Patients'}).click();
+  await getButton(phone, /^Maya Chen/).click();
+  await phone.getByRole('tab', {name: 'Visits'}).click();
+  await getButton(phone, /Comprehensive eye exam/).click();
+  await getButton(phone, 'Cancel appointment').click();
+  await getButton(phone, 'Yes, cancel it').click();
+
+  await expect(getButton(phone, /Comprehensive eye exam.*Cancelled/)).toBeVisible();
+});
