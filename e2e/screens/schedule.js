@@ -1,5 +1,5 @@
 const {createPractice} = require('../support');
-const {getPracticeInstant} = require('../support/appointments');
+const {addAppointment, getPracticeInstant} = require('../support/appointments');
 
 const STATUSES = ['completed', 'no_show', 'checked_in', 'booked', 'booked', 'cancelled'];
 const PATIENT_NAMES = ['Tomás Herrera', 'Maria de los Ángeles Featherstonehaugh-Wolfeschlegel', 'Zoë O’Neill'];
@@ -26,7 +26,7 @@ async function stubBusyDay({network}) {
   const [startAt, endAt] = ['09:00', '17:00'].map((clockTime) => getPracticeInstant(0, clockTime));
   const columns = Array.from({length: 10}, (_, index) => ({
     optometristId: String(index),
-    optometristName: index % 2 ? 'Dr. Alexandria Papadopoulos-Whitfield' : 'Dr. Li Wei',
+    optometristName: index % 2 ? 'Dr. Alexandria Papadopoulos-Whitfield' : `Dr. Li Wei ${index + 1}`,
     active: true,
     working: [{startAt, endAt}],
     timeOff: [],
@@ -41,6 +41,24 @@ async function stubBusyDay({network}) {
   );
   await network.respond('GET /schedule', {columns});
   await network.respond('GET /appointments', {results, next: null});
+}
+
+/** Returns an optometrist with a lunch break and time off, in a time zone where the hour is 12, for the now line. */
+async function createMiddayOptometrist() {
+  const hourOffset = new Date().getUTCHours() - 12;
+  const getInstant = (minuteCount) => new Date(new Date().setUTCMinutes(minuteCount, 0, 0)).toISOString();
+  const practice = await createPractice({timeZone: `Etc/GMT${hourOffset < 0 ? '' : '+'}${hourOffset}`});
+  const service = await practice.addService();
+  const weeklyHours = [0, 1, 2, 3, 4, 5, 6].flatMap((weekday) => [
+    {weekday, start: '09:00', end: '12:30'},
+    {weekday, start: '13:00', end: '17:00'},
+  ]);
+  const optometrist = await practice.addOptometrist({weeklyHours});
+  const {id: patientId} = await practice.addPatient();
+  await addAppointment(practice, {patientId, service, optometrist, startAt: getInstant(0)});
+  const timeOff = {startAt: getInstant(75), endAt: getInstant(135), note: 'Training'};
+  await practice.admin.api.post(`/optometrists/${optometrist.id}/time-off`, timeOff);
+  return practice.addOptometristAccount(optometrist);
 }
 
 /** The demo's statuses depend on the time of day, so this sets them. */
@@ -77,12 +95,16 @@ async function chooseService(phone, startButtonName) {
 
 module.exports = [
   {name: 'day', role: 'admin'},
+  {name: 'own-day', createAccount: createMiddayOptometrist},
   {
-    name: 'own-day',
-    role: 'optometrist',
-    beforeLaunch: (phone) => phone.clock.setFixedTime(getPracticeInstant(0, '12:10')),
+    name: 'busy-day',
+    role: 'admin',
+    beforeLaunch: stubBusyDay,
+    async steps(phone) {
+      await phone.mouse.move(200, 400);
+      await phone.mouse.wheel(700, 0);
+    },
   },
-  {name: 'busy-day', role: 'admin', beforeLaunch: stubBusyDay},
   {name: 'loading', role: 'admin', beforeLaunch: ({network}) => network.hold('GET /schedule')},
   {name: 'error', role: 'admin', beforeLaunch: ({network}) => network.fail('GET /schedule')},
   {name: 'offline', role: 'admin', steps: (phone) => phone.network.goOffline()},

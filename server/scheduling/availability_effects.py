@@ -44,16 +44,18 @@ class SlotPreview:
 def find_affected_visits(optometrist: Optometrist, zone: ZoneInfo) -> list[AffectedVisit]:
     """Return the booked future visits that are not wholly inside working time, earliest first."""
     appointments = optometrist.appointments.filter(status=AppointmentStatus.BOOKED, start_at__gt=timezone.now())
-    visits = [AffectedVisit(*row) for row in appointments.order_by("start_at").values_list(*AffectedVisit._fields)]
-    if not visits:
+    last_end_at = appointments.order_by("-start_at").values_list("end_at", flat=True).first()
+    if last_end_at is None:
         return []
-    intervals = [(int(visit.start_at.timestamp()), int(visit.end_at.timestamp())) for visit in visits]
-    [calendar] = load_calendars([optometrist.id], (intervals[0][0], intervals[-1][1]), zone)
-    return [
-        visit
-        for visit, interval in zip(visits, intervals, strict=True)
+    # The calendar's timestamps load much faster than rows, and most visits are not affected.
+    [calendar] = load_calendars([optometrist.id], (int(timezone.now().timestamp()), int(last_end_at.timestamp())), zone)
+    affected_starts = [
+        datetime.fromtimestamp(interval[0], UTC)
+        for interval in calendar.booked
         if not _contains_interval(calendar.working, interval)
     ]
+    rows = appointments.filter(start_at__in=affected_starts).order_by("start_at").values_list(*AffectedVisit._fields)
+    return [AffectedVisit(*row) for row in rows]
 
 
 def get_slot_preview(actor: Member, optometrist: Optometrist, first_date: date) -> SlotPreview | None:

@@ -88,8 +88,13 @@ export const TimelineColumn = memo(function Column({column, axis, width, date, t
   );
 });
 
-const useStyles = createStyles(({colors, radius}) => ({
-  column: {backgroundColor: colors.background, borderLeftWidth: 1, borderLeftColor: colors.divider},
+const useStyles = createStyles(({colors, isDark, radius}) => ({
+  // Closed hours, which are darker than working time in both themes.
+  column: {
+    backgroundColor: isDark ? colors.background : colors.neutralTint,
+    borderLeftWidth: 1,
+    borderLeftColor: colors.divider,
+  },
   items: {flex: 1, marginLeft: 2, marginRight: spacing.xs},
   layer: {position: 'absolute', left: 0, right: 0},
   working: {backgroundColor: colors.surface},
