@@ -9,20 +9,20 @@ const hasEyeValue =
 // Each line says what a value is, never what it implies about the patient's eyes.
 const EXPLANATIONS = [
   {term: 'OD and OS', text: 'OD is your right eye, OS your left.'},
-  {term: 'Sphere', text: 'The main lens power, as a plus or minus number.'},
+  {term: 'Sphere', text: 'The main power of the lens.'},
   {term: 'Plano', text: 'No sphere power.', appliesTo: hasEyeValue(({sphere}) => sphere === 0)},
   {term: 'Cylinder', text: 'Extra power in one direction of the lens.'},
   {term: 'DS', text: 'No cylinder power.', appliesTo: hasEyeValue(({cylinder}) => cylinder === 0)},
-  {term: 'Axis', text: 'The angle of the cylinder, from 1 to 180 degrees.'},
+  {term: 'Axis', text: 'The angle of that direction, in degrees.'},
   {term: 'Add', text: 'Extra power for reading and close work.', appliesTo: hasEyeValue(({add}) => isMeasured(add))},
   {
     term: 'Prism',
-    text: 'How far the lens shifts the image, and the side on which it is thickest.',
+    text: 'How far the lens shifts the image.',
     appliesTo: hasEyeValue(({prism}) => isMeasured(prism)),
   },
   {
     term: 'Pupillary distance',
-    text: 'The distance between your pupils, for centering the lenses.',
+    text: 'The distance between your pupils.',
     appliesTo: ({pupillaryDistance}) => isMeasured(pupillaryDistance),
   },
 ];
