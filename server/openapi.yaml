@@ -160,6 +160,56 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
+  /appointments/{appointmentId}/confirmation:
+    put:
+      operationId: confirmAttendance
+      description: 'Refusals are 409: `invalid_status`, `appointment_moved`, `confirmation_unavailable`.'
+      parameters:
+      - in: path
+        name: appointmentId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - appointments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ConfirmationRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Appointment'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: clearConfirmation
+      description: A route that needs a session. `access` holds the role check of
+        each HTTP method; an unlisted one is refused.
+      parameters:
+      - in: path
+        name: appointmentId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - appointments
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
   /auth/code:
     post:
       operationId: requestCode
@@ -2372,6 +2422,130 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
+  /waitlist:
+    get:
+      operationId: listWaitlistEntries
+      description: Who is waiting, longest first.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 1000
+      - in: query
+        name: patientId
+        schema:
+          type: string
+          format: uuid
+        description: For a patient, their own by default.
+      tags:
+      - waitlist
+      - appointments
+      - patients
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WaitlistEntryPage'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: joinWaitlist
+      description: |-
+        A repeat for the same appointment, or the same service without one, updates that entry.
+
+        Refusals are 409: `cutoff_passed`, `invalid_status`, `patient_archived`, `limit_reached`.
+      tags:
+      - waitlist
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewWaitlistEntryRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WaitlistEntry'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /waitlist/{entryId}:
+    delete:
+      operationId: leaveWaitlist
+      description: A route that needs a session. `access` holds the role check of
+        each HTTP method; an unlisted one is refused.
+      parameters:
+      - in: path
+        name: entryId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - waitlist
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+  /waitlist/offers/{offerId}:
+    delete:
+      operationId: declineOffer
+      description: The patient stays on the waitlist.
+      parameters:
+      - in: path
+        name: offerId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - waitlist
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+  /waitlist/offers/{offerId}/acceptance:
+    post:
+      operationId: acceptOffer
+      description: 'Moves the entry''s appointment, or books one. Refusals are 409:
+        those of a move, and `offer_expired`.'
+      parameters:
+      - in: path
+        name: offerId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - waitlist
+      - appointments
+      - slots
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Appointment'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
 components:
   schemas:
     Account:
@@ -2400,6 +2574,9 @@ components:
           format: uuid
         patientName:
           type: string
+        patientPhone:
+          type: string
+          description: Left out for patients.
         optometristId:
           type: string
           format: uuid
@@ -2437,6 +2614,11 @@ components:
           type: string
           format: date-time
           nullable: true
+        confirmedAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: When the patient said that they will attend.
         revision:
           type: integer
           description: Incremented by each move, reassignment and cancellation.
@@ -2457,6 +2639,8 @@ components:
           type: string
           format: date-time
         canCancel:
+          type: boolean
+        canConfirm:
           type: boolean
         canReschedule:
           type: boolean
@@ -2480,7 +2664,9 @@ components:
           description: The statuses that the caller may set now.
       required:
       - canCancel
+      - canConfirm
       - canReschedule
+      - confirmedAt
       - endAt
       - id
       - nextStatuses
@@ -2668,6 +2854,17 @@ components:
           maxLength: 254
       required:
       - email
+    ConfirmationRequest:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        startAt:
+          type: string
+          format: date-time
+          description: The start that the caller saw.
+      required:
+      - startAt
     CountedAppointmentPage:
       type: object
       description: Describes one request or response shape. Serializers validate and
@@ -4008,6 +4205,32 @@ components:
       required:
       - endAt
       - startAt
+    NewWaitlistEntryRequest:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        appointmentId:
+          type: string
+          format: uuid
+          description: The visit for which an earlier time is sought.
+        serviceId:
+          type: string
+          format: uuid
+          description: The service, for a patient without a booking.
+        patientId:
+          type: string
+          format: uuid
+          description: With `serviceId`. The caller's own by default.
+        fromDate:
+          type: string
+          format: date
+          description: With `serviceId`. The first date that suits.
+        optometristId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null means any optometrist.
     NextOpenings:
       type: object
       description: Describes one request or response shape. Serializers validate and
@@ -5506,6 +5729,102 @@ components:
           format: binary
       required:
       - file
+    WaitlistEntry:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        id:
+          type: string
+          format: uuid
+        patientId:
+          type: string
+          format: uuid
+        patientName:
+          type: string
+        patientPhone:
+          type: string
+          description: Left out for patients.
+        serviceId:
+          type: string
+          format: uuid
+        serviceName:
+          type: string
+        optometristName:
+          type: string
+          nullable: true
+          description: Null means any optometrist.
+        appointmentId:
+          type: string
+          format: uuid
+          nullable: true
+        appointmentStartAt:
+          type: string
+          format: date-time
+          nullable: true
+        fromDate:
+          type: string
+          format: date
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+        offers:
+          type: array
+          items:
+            $ref: '#/components/schemas/WaitlistOffer'
+      required:
+      - appointmentId
+      - appointmentStartAt
+      - createdAt
+      - fromDate
+      - id
+      - offers
+      - optometristName
+      - patientId
+      - patientName
+      - serviceId
+      - serviceName
+    WaitlistEntryPage:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/WaitlistEntry'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    WaitlistOffer:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        id:
+          type: string
+          format: uuid
+        startAt:
+          type: string
+          format: date-time
+        optometristName:
+          type: string
+        isOpen:
+          type: boolean
+          description: False once the time is taken.
+        isInsideCutoff:
+          type: boolean
+          description: Whether the patient could not cancel or move it.
+      required:
+      - id
+      - isInsideCutoff
+      - isOpen
+      - optometristName
+      - startAt
     WeeklyHoursRequest:
       type: object
       description: Describes one request or response shape. Serializers validate and

@@ -68,6 +68,8 @@ export function createBookingRoutes(data) {
       serviceName: findById(data.services, body.serviceId).name,
       reason: body.reason ?? '',
       reminderSentAt: null,
+      confirmedAt: null,
+      canConfirm: false,
       noticeStatus: null,
       revision: 0,
       updatedAt: getNow(),

@@ -11,7 +11,7 @@ from api.common.serializers import BaseSerializer
 from members.models import Member
 from scheduling.models import Appointment, AppointmentStatus
 from scheduling.notices import NOTICE_STATUS
-from scheduling.policy import can_move, get_next_statuses
+from scheduling.policy import can_confirm, can_move, get_next_statuses
 
 
 class AppointmentSerializer(BaseSerializer):
@@ -20,6 +20,7 @@ class AppointmentSerializer(BaseSerializer):
     id = serializers.UUIDField()
     patient_id = serializers.UUIDField()
     patient_name = serializers.CharField()
+    patient_phone = serializers.CharField(required=False, help_text="Left out for patients.")
     optometrist_id = serializers.UUIDField()
     optometrist_name = serializers.CharField()
     service_id = serializers.UUIDField()
@@ -29,6 +30,7 @@ class AppointmentSerializer(BaseSerializer):
     status = serializers.ChoiceField(AppointmentStatus.values)
     reason = serializers.CharField()
     reminder_sent_at = serializers.DateTimeField(allow_null=True)
+    confirmed_at = serializers.DateTimeField(allow_null=True, help_text="When the patient said that they will attend.")
     revision = serializers.IntegerField(help_text="Incremented by each move, reassignment and cancellation.")
     notice_status = serializers.ChoiceField(
         ["unread", "read"],
@@ -37,6 +39,7 @@ class AppointmentSerializer(BaseSerializer):
     )
     updated_at = serializers.DateTimeField()
     can_cancel = serializers.BooleanField()
+    can_confirm = serializers.BooleanField()
     can_reschedule = serializers.BooleanField()
     next_statuses = serializers.ListField(
         child=serializers.ChoiceField(AppointmentStatus.values), help_text="The statuses that the caller may set now."
@@ -47,6 +50,7 @@ def select_appointment_rows(appointments: QuerySet[Appointment]) -> QuerySet[App
     """Select named tuples: for a whole day, model instances and a serializer cost several times the query."""
     return appointments.annotate(
         patient_name=F("patient__full_name"),
+        patient_phone=F("patient__phone"),
         optometrist_name=F("optometrist__display_name"),
         service_name=F("service__name"),
         notice_status=NOTICE_STATUS,
@@ -54,6 +58,7 @@ def select_appointment_rows(appointments: QuerySet[Appointment]) -> QuerySet[App
         "pk",
         "patient_id",
         "patient_name",
+        "patient_phone",
         "optometrist_id",
         "optometrist_name",
         "service_id",
@@ -63,6 +68,7 @@ def select_appointment_rows(appointments: QuerySet[Appointment]) -> QuerySet[App
         "status",
         "reason",
         "reminder_sent_at",
+        "confirmed_at",
         "revision",
         "notice_status",
         "updated_at",
@@ -80,5 +86,9 @@ def format_appointments(rows: Iterable[Any], member: Member) -> list[dict[str, A
         appointment["next_statuses"] = get_next_statuses(member, row.status, row.start_at, now)
         appointment["can_cancel"] = AppointmentStatus.CANCELLED in appointment["next_statuses"]
         appointment["can_reschedule"] = can_move(member, row.status, row.start_at, now)
+        appointment["can_confirm"] = can_confirm(member, row, now)
+        if not member.is_staff:
+            # A guardian may book for a dependant without being allowed to read their details.
+            del appointment["patient_phone"]
         appointments.append(appointment)
     return appointments

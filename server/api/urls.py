@@ -1,5 +1,6 @@
 from api import (
     appointments,
+    attendance,
     auth,
     availability,
     exams,
@@ -24,11 +25,13 @@ from api import (
     slots,
     staff,
     unsubscribe,
+    waitlist,
 )
 from api.common import errors
 
 urlpatterns = [
     *appointments.urlpatterns,
+    *attendance.urlpatterns,
     *auth.urlpatterns,
     *availability.urlpatterns,
     *exams.urlpatterns,
@@ -53,6 +56,7 @@ urlpatterns = [
     *slots.urlpatterns,
     *staff.urlpatterns,
     *unsubscribe.urlpatterns,
+    *waitlist.urlpatterns,
 ]
 
 handler400 = errors.handle_bad_request

@@ -12,6 +12,8 @@ from members.dependants import get_dependants
 from members.guardianships import publish_guardian_change
 from members.models import Member
 from patients.audit import AuditAction, AuditSubject, record_audit_entry
+from scheduling.openings import get_interval, record_opening
+from scheduling.selectors import filter_upcoming
 
 
 @transaction.atomic
@@ -28,6 +30,8 @@ def delete_patient(*, actor: Member, patient_id: UUID, confirmed_name: str) -> N
     if member and is_guardian:
         save_changes(member, {"patient": None, "guardian_name": patient.full_name})
     publish_guardian_change(patient.id)
+    for appointment in filter_upcoming(patient.appointments.all()):
+        record_opening(appointment.optometrist_id, [get_interval(appointment)])
     patient.delete()
     if member:
         publish_access_change(member.account_id)

@@ -45,6 +45,7 @@ INSTALLED_APPS = [
     "members",
     "messaging",
     "scheduling",
+    "waitlist",
     "clinical",
     "reports",
 ]
@@ -150,6 +151,12 @@ CELERY_TASK_PUBLISH_RETRY = False
 CELERY_BEAT_SCHEDULE = {
     "sweep-outbox": {"task": "core.tasks.sweep_outbox", "schedule": timedelta(seconds=15), "options": {"expires": 15}},
     "send-reminders": {"task": "scheduling.tasks.send_reminders", "schedule": crontab(minute="*/15")},
+    "offer-openings": {
+        "task": "waitlist.tasks.offer_openings",
+        "schedule": timedelta(seconds=10),
+        "options": {"expires": 10},
+    },
+    "purge-waitlist": {"task": "waitlist.tasks.purge_waitlist", "schedule": crontab(minute="20")},
     "purge-outbox": {"task": "core.tasks.purge_outbox", "schedule": crontab(minute="5")},
     "purge-pushes": {"task": "messaging.tasks.purge_pushes", "schedule": crontab(minute="10")},
 }
@@ -191,4 +198,5 @@ OUTBOX_HANDLERS = {
     "notification": "messaging.notifications.NotificationHandler",
     "appointment_notice": "scheduling.notices.AppointmentNoticeHandler",
     "reminder": "scheduling.reminders.ReminderHandler",
+    "waitlist_offer": "waitlist.notices.OfferHandler",
 }

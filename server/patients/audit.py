@@ -52,6 +52,7 @@ class AuditSubject(models.TextChoices):
     PRESCRIPTION = "prescription", "a prescription"
     APPOINTMENTS = "appointments", "the visits"
     APPOINTMENT = "appointment", "a visit"
+    WAITLIST_ENTRY = "waitlist_entry", "a waitlist entry"
     GUARDIAN = "guardian", "a guardian"
     GUARDIAN_ACCESS = "guardian_access", "a guardian’s access"
     GUARDIAN_CARE_ACCESS = "guardian_care_access", "a guardian’s access to care"

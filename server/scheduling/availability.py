@@ -15,8 +15,10 @@ from core.events import get_practice_group, get_staff_group, publish_change
 from members.access import get_accessible_optometrists
 from members.models import Member
 from practices.models import Optometrist
+from scheduling.intervals import subtract_intervals
 from scheduling.locks import lock_optometrists
 from scheduling.models import TimeOff, WeeklyHours
+from scheduling.openings import get_interval, record_added_hours, record_opening
 
 # Upcoming time off is returned in one page.
 MAX_UPCOMING_TIME_OFF_COUNT = 200
@@ -44,6 +46,8 @@ def get_upcoming_time_off(optometrist: Optometrist) -> QuerySet[TimeOff]:
 def replace_weekly_hours(*, optometrist: Optometrist, ranges: Sequence[HoursRange]) -> None:
     _check_no_overlap(ranges)
     _lock_optometrist(optometrist)
+    old_ranges = optometrist.weekly_hours.values_list(*HoursRange._fields)
+    record_added_hours(optometrist, old_hours=old_ranges, new_hours=ranges)
     optometrist.weekly_hours.all().delete()
     WeeklyHours.objects.bulk_create(WeeklyHours(optometrist=optometrist, **hours._asdict()) for hours in ranges)
     _publish_availability_change(optometrist)
@@ -66,10 +70,12 @@ def create_time_off(*, optometrist: Optometrist, values: Mapping[str, Any]) -> T
 def update_time_off(*, optometrist: Optometrist, time_off_id: UUID, changes: Mapping[str, Any]) -> TimeOff:
     _lock_optometrist(optometrist)
     time_off = get_or_raise_not_found(optometrist.time_off.all(), id=time_off_id)
+    old_interval = get_interval(time_off)
     for field_name, value in changes.items():
         setattr(time_off, field_name, value)
     _check_time_off(time_off)
     time_off.save()
+    record_opening(optometrist.id, subtract_intervals([old_interval], [get_interval(time_off)]))
     _publish_availability_change(optometrist)
     return time_off
 
@@ -79,6 +85,7 @@ def delete_time_off(*, optometrist: Optometrist, time_off_id: UUID) -> TimeOff:
     _lock_optometrist(optometrist)
     time_off = get_or_raise_not_found(optometrist.time_off.all(), id=time_off_id)
     time_off.delete()
+    record_opening(optometrist.id, [get_interval(time_off)])
     _publish_availability_change(optometrist)
     return time_off
 

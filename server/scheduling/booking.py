@@ -25,6 +25,7 @@ from scheduling.errors import (
 from scheduling.limits import check_upcoming_count, count_patient_change
 from scheduling.locks import lock_patient
 from scheduling.models import Appointment, AppointmentStatus
+from scheduling.openings import record_vacated_time
 from scheduling.policy import can_move, get_next_statuses
 from scheduling.selectors import get_accessible_appointments, get_practice_service
 from scheduling.slots import Visit
@@ -86,7 +87,7 @@ def move_appointment(
     allow_outside_hours: bool = False,
 ) -> Appointment:
     """Change the time, the optometrist or both. An omitted one is kept, and `optometrist_id=None` means any."""
-    appointment = _load_with_patient_lock(actor, appointment_id)
+    appointment = load_with_patient_lock(actor, appointment_id)
     start_at = start_at or appointment.start_at
     target_id = appointment.optometrist_id if optometrist_id == "current" else optometrist_id
     is_unchanged = (start_at, target_id) == (appointment.start_at, appointment.optometrist_id)
@@ -94,7 +95,7 @@ def move_appointment(
         # A retry of a move that succeeded, possibly into the cutoff.
         return appointment
     if not can_move(actor, appointment.status, appointment.start_at, timezone.now()):
-        raise _build_refusal(actor, appointment)
+        raise build_move_refusal(actor, appointment)
     visit = Visit(actor, appointment.service, appointment)
     optometrist = lock_free_optometrist(
         visit, optometrist_id=target_id, start_at=start_at, allow_outside_hours=allow_outside_hours
@@ -108,26 +109,26 @@ def move_appointment(
         "revision": appointment.revision + 1,
     }
     if start_at != appointment.start_at:
-        changes["reminder_sent_at"] = None
+        changes |= {"reminder_sent_at": None, "confirmed_at": None}
     _save_change(actor, appointment, Change.MOVED, changes)
     return appointment
 
 
 @transaction.atomic
 def change_status(*, actor: Member, appointment_id: UUID, status: str) -> Appointment:
-    appointment = _load_with_patient_lock(actor, appointment_id)
+    appointment = load_with_patient_lock(actor, appointment_id)
     if not actor.is_staff and status != AppointmentStatus.CANCELLED:
         raise NotAllowedError
     if status not in get_next_statuses(actor, appointment.status, appointment.start_at, timezone.now()):
         if (appointment.status, status) == (AppointmentStatus.BOOKED, AppointmentStatus.NO_SHOW):
             raise InvalidStatusError("A visit can be marked as a no-show only after its start time.")
-        raise _build_refusal(actor, appointment)
+        raise build_move_refusal(actor, appointment)
     revision = appointment.revision + 1 if status == AppointmentStatus.CANCELLED else appointment.revision
     _save_change(actor, appointment, Change(status), {"status": status, "revision": revision})
     return appointment
 
 
-def _load_with_patient_lock(actor: Member, appointment_id: UUID) -> Appointment:
+def load_with_patient_lock(actor: Member, appointment_id: UUID) -> Appointment:
     """Every change locks the patient first, so the time, optometrist and status read here stay as they are."""
     appointments = get_accessible_appointments(actor)
     patient_id = get_or_raise_not_found(appointments.only("patient_id"), id=appointment_id).patient_id
@@ -137,7 +138,7 @@ def _load_with_patient_lock(actor: Member, appointment_id: UUID) -> Appointment:
     return appointment
 
 
-def _build_refusal(actor: Member, appointment: Appointment) -> ConflictError:
+def build_move_refusal(actor: Member, appointment: Appointment) -> ConflictError:
     if not actor.is_staff and appointment.status == AppointmentStatus.BOOKED:
         return CutoffPassedError()
     return InvalidStatusError(STATUS_MESSAGES[appointment.status])
@@ -146,6 +147,8 @@ def _build_refusal(actor: Member, appointment: Appointment) -> ConflictError:
 def _save_change(actor: Member, appointment: Appointment, change: Change, changes: dict[str, object]) -> None:
     if not actor.is_staff:
         count_patient_change(actor)
+    if change in (Change.MOVED, Change.CANCELLED):
+        record_vacated_time(appointment)
     # The update takes the appointment's row lock, which is last in the lock order.
     with _convert_overlap_errors():
         save_changes(appointment, {**changes, "updated_at": timezone.now()})

@@ -18,6 +18,8 @@ class Change(StrEnum):
     CHECKED_IN = "checked_in"
     COMPLETED = "completed"
     NO_SHOW = "no_show"
+    # The patient's confirmation was recorded or cleared.
+    CONFIRMATION = "confirmation"
 
 
 def record_change(*, actor: Member, appointment: Appointment, change: Change) -> None:
@@ -27,5 +29,5 @@ def record_change(*, actor: Member, appointment: Appointment, change: Change) ->
     record_audit_entry(actor=actor, patient_id=appointment.patient_id, action=action, subject=AuditSubject.APPOINTMENT)
     readers = [get_staff_group(appointment.practice_id), get_patient_group(appointment.patient_id)]
     publish_change(readers, ["appointments"])
-    if change != Change.CHECKED_IN:
+    if change not in (Change.CHECKED_IN, Change.CONFIRMATION):
         publish_change([get_practice_group(appointment.practice_id)], ["slots"])

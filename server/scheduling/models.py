@@ -1,7 +1,7 @@
 from datetime import timedelta
 
 from django.contrib.postgres.constraints import ExclusionConstraint
-from django.contrib.postgres.fields import DateTimeRangeField, IntegerRangeField, RangeOperators
+from django.contrib.postgres.fields import ArrayField, DateTimeRangeField, IntegerRangeField, RangeOperators
 from django.db import models
 from django.db.models import F, Func, Q
 from django.utils import timezone
@@ -84,6 +84,8 @@ class Appointment(UuidModel):
     status = models.CharField(max_length=20, choices=AppointmentStatus, default=AppointmentStatus.BOOKED)
     reason = models.CharField(max_length=500, blank=True)
     reminder_sent_at = models.DateTimeField(null=True)
+    # When the patient said that they will attend at `start_at`.
+    confirmed_at = models.DateTimeField(null=True)
     # Incremented by each move, reassignment and cancellation: the changes that the patient is told about.
     revision = models.PositiveIntegerField(default=0)
     created_by = models.ForeignKey(Member, null=True, on_delete=models.SET_NULL, related_name="created_appointments")
@@ -120,3 +122,15 @@ class Appointment(UuidModel):
                 name="appointment_reminder_due",
             ),
         ]
+
+
+class Opening(models.Model):
+    """Time that a change has freed. It is stored with that change, and deleted once the waitlist has no use for it."""
+
+    optometrist = models.ForeignKey(Optometrist, on_delete=models.CASCADE, related_name="openings")
+    # Sorted [start, end] pairs of Unix time. Other bookings or the working hours may still cover parts of them.
+    intervals = ArrayField(ArrayField(models.BigIntegerField(), size=2))
+    # The appointment whose move or cancellation freed the time.
+    appointment = models.ForeignKey(Appointment, null=True, on_delete=models.CASCADE, related_name="openings")
+    created_at = models.DateTimeField(default=timezone.now)
+    due_at = models.DateTimeField(default=timezone.now, db_index=True)

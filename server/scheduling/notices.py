@@ -1,5 +1,6 @@
 """What a patient is told when an appointment is booked, moved or cancelled. No text names the service."""
 
+from datetime import datetime
 from typing import ClassVar
 
 from django.db import connection
@@ -18,6 +19,7 @@ from messaging.notifications import (
     build_message_id,
     notify_patients,
 )
+from practices.models import Practice
 from scheduling.models import Appointment, AppointmentStatus
 
 SUBJECTS = {
@@ -52,11 +54,15 @@ REVISION_STATUS_SQL = """
 """
 
 
-def format_start(appointment: Appointment) -> str:
-    """Return the start in the practice time zone, as in "Friday 17 December, 09:00", with the year if it differs."""
-    start_at = appointment.start_at.astimezone(appointment.practice.zone)
-    year = "" if start_at.year == appointment.practice.get_local_date().year else f" {start_at.year}"
+def format_local_time(practice: Practice, instant: datetime) -> str:
+    """Return `instant` in the practice time zone, as in "Friday 17 December, 09:00", with the year if it differs."""
+    start_at = instant.astimezone(practice.zone)
+    year = "" if start_at.year == practice.get_local_date().year else f" {start_at.year}"
     return f"{start_at:%A} {start_at.day} {start_at:%B}{year}, {start_at:%H:%M}"
+
+
+def format_start(appointment: Appointment) -> str:
+    return format_local_time(appointment.practice, appointment.start_at)
 
 
 def describe_appointment(appointment: Appointment) -> str:
@@ -68,8 +74,8 @@ def summarize_change(appointment: Appointment, kind: MessageKind) -> str:
     return f"{describe_appointment(appointment)} {OUTCOMES[kind].format(time=format_start(appointment))}."
 
 
-def build_contact_hint(appointment: Appointment, purpose: str) -> str:
-    phone = appointment.practice.phone
+def build_contact_hint(practice: Practice, purpose: str) -> str:
+    phone = practice.phone
     return f"To {purpose}, open the Fovea app or {f'call us on {phone}' if phone else 'contact us'}."
 
 
@@ -106,7 +112,7 @@ def send_notice(appointment: Appointment, kind: MessageKind, *, actor: Member) -
         email=EmailContent(
             subject=message.subject,
             highlight="" if kind == MessageKind.CANCELLED else start_text,
-            paragraphs=[summary, build_contact_hint(appointment, purpose)],
+            paragraphs=[summary, build_contact_hint(appointment.practice, purpose)],
             calendar_event=_build_calendar_event(appointment),
         ),
         handler="appointment_notice",

@@ -102,7 +102,7 @@ def _build_reminder(appointment: Appointment) -> Notification:
             highlight=start_text,
             paragraphs=[
                 f"{describe_appointment(appointment)} is coming up.",
-                build_contact_hint(appointment, "change or cancel it"),
+                build_contact_hint(appointment.practice, "confirm, change or cancel it"),
             ],
         ),
         handler="reminder",

@@ -1,0 +1,51 @@
+"""What a patient is told about an offer. No text names the service."""
+
+from core.database import save_changes
+from messaging.notifications import EmailContent, Notification, NotificationHandler, PushContent
+from practices.models import Practice
+from scheduling.notices import build_contact_hint, format_local_time
+from waitlist.daytime import get_night_end
+from waitlist.matching import find_open_offers
+from waitlist.models import WaitlistEntry, WaitlistOffer
+from waitlist.selectors import filter_waiting
+
+
+def build_offer_notification(practice: Practice, offer: WaitlistOffer) -> Notification:
+    entry = offer.entry
+    title = "An earlier time has opened" if entry.appointment else "A time has opened"
+    start_text = format_local_time(practice, offer.start_at)
+    paragraphs = [
+        f"{entry.patient.full_name} is on our waitlist, and {offer.optometrist.display_name} is now free at this time."
+        " It goes to whoever takes it first.",
+        build_contact_hint(practice, "take it"),
+    ]
+    if entry.appointment:
+        paragraphs.append("If you do nothing, the current appointment stays as it is.")
+    return Notification(
+        practice=practice,
+        patient_id=entry.patient_id,
+        key=f"offer:{offer.id}",
+        expires_at=offer.start_at,
+        push=PushContent(title=title, body=f"{practice.name} · {start_text}", target={"offerId": str(offer.id)}),
+        email=EmailContent(subject=title, highlight=start_text, paragraphs=paragraphs),
+        handler="waitlist_offer",
+        context={"offer_id": str(offer.id)},
+    )
+
+
+class OfferHandler(NotificationHandler):
+    """A delayed delivery is dropped once the time is taken, and otherwise waits for the morning."""
+
+    def is_current(self) -> bool:
+        entries = filter_waiting(WaitlistEntry.objects.filter(practice=self.practice))
+        offers = WaitlistOffer.objects.filter(id=self.context["offer_id"], is_declined=False, entry__in=entries)
+        open_offers = find_open_offers(
+            self.practice, list(offers.select_related("entry__service", "entry__appointment"))
+        )
+        return bool(open_offers) and super().is_current()
+
+    def postpone_if_needed(self) -> bool:
+        night_end = get_night_end(self.practice)
+        if night_end:
+            save_changes(self.entry, {"next_attempt_at": night_end})
+        return night_end is not None
