@@ -47,6 +47,7 @@ INSTALLED_APPS = [
     "scheduling",
     "waitlist",
     "clinical",
+    "recalls",
     "reports",
 ]
 
