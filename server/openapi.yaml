@@ -345,6 +345,31 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
+  /duplicates:
+    get:
+      operationId: listDuplicates
+      description: The records that repeat the name and date of birth of an older
+        one, by name.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 1000
+      tags:
+      - patients
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DuplicatePage'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
   /exams:
     get:
       operationId: listExams
@@ -678,10 +703,240 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
+  /imports:
+    get:
+      operationId: listImports
+      description: The confirmed imports, latest first.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 1000
+      tags:
+      - imports
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PatientImportPage'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createImport
+      description: Takes a CSV or XLSX file of up to 100,000 rows and 20 MB, uncompressed.
+        No patient is written yet.
+      tags:
+      - imports
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/UploadRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportPreview'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /imports/{importId}:
+    get:
+      operationId: getImport
+      description: A route that needs a session. `access` holds the role check of
+        each HTTP method; an unlisted one is refused.
+      parameters:
+      - in: path
+        name: importId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - imports
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PatientImport'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: discardImport
+      description: Deletes an upload that has not been confirmed.
+      parameters:
+      - in: path
+        name: importId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - imports
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+  /imports/{importId}/confirmation:
+    post:
+      operationId: confirmImport
+      description: Imports the new rows in the background. Duplicate and invalid rows
+        are left out.
+      parameters:
+      - in: path
+        name: importId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - imports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ImportOptionsRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '202':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PatientImport'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /imports/{importId}/errors:
+    get:
+      operationId: listImportErrors
+      description: Every error under the latest options, in the order of the file.
+        Only until the import is confirmed.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          pattern: ^[0-9]{1,9}$
+      - in: path
+        name: importId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - imports
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RowErrorPage'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /imports/{importId}/options:
+    put:
+      operationId: setImportOptions
+      description: A route that needs a session. `access` holds the role check of
+        each HTTP method; an unlisted one is refused.
+      parameters:
+      - in: path
+        name: importId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - imports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ImportOptionsRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportPreview'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /invitations:
+    get:
+      operationId: getInvitationSummary
+      description: A route that needs a session. `access` holds the role check of
+        each HTTP method; an unlisted one is refused.
+      tags:
+      - invitations
+      - patients
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InvitationSummary'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: sendInvitations
+      description: Emails an invite to each patient who has an address and no account,
+        and has not been sent one this way.
+      tags:
+      - invitations
+      security:
+      - tokenAuth: []
+      responses:
+        '202':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: cancelInvitations
+      description: Stops the waiting emails and revokes every emailed code that is
+        unused.
+      tags:
+      - invitations
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
   /invites:
     get:
       operationId: listInvites
-      description: Pending invites, newest first. Only admins get staff invites.
+      description: Pending invites, newest first, except those emailed in bulk. Only
+        admins get staff invites.
       parameters:
       - in: query
         name: cursor
@@ -1597,7 +1852,8 @@ paths:
   /patients/{patientId}/audit:
     get:
       operationId: listAuditEntries
-      description: Latest first. It also answers for a patient who has been deleted.
+      description: Latest first, with the entries of merged duplicates. It also answers
+        for a patient who has been deleted.
       parameters:
       - in: query
         name: cursor
@@ -1646,6 +1902,105 @@ paths:
           application/json:
             schema:
               $ref: '#/components/schemas/PatientDeletionRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+  /patients/{patientId}/duplicates/{duplicateId}:
+    get:
+      operationId: compareDuplicates
+      description: A route that needs a session. `access` holds the role check of
+        each HTTP method; an unlisted one is refused.
+      parameters:
+      - in: path
+        name: duplicateId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: patientId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - patients
+      - appointments
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Comparison'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: dismissDuplicate
+      description: Marks the two as different people. Neither record changes.
+      parameters:
+      - in: path
+        name: duplicateId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: patientId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - patients
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+  /patients/{patientId}/duplicates/{duplicateId}/merge:
+    post:
+      operationId: mergePatients
+      description: Moves everything to `patientId` and deletes `duplicateId`. Overlapping
+        visits give 409 `patient_overlap`.
+      parameters:
+      - in: path
+        name: duplicateId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: patientId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - patients
+      - appointments
+      - history
+      - exams
+      - plans
+      - prescriptions
+      - messages
+      - invites
+      - recalls
+      - waitlist
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MergeRequest'
         required: true
       security:
       - tokenAuth: []
@@ -2854,6 +3209,120 @@ components:
           maxLength: 254
       required:
       - email
+    ColumnMapping:
+      type: object
+      description: The zero-based column index of each field. With `fullName`, the
+        three name parts are not read.
+      properties:
+        fullName:
+          type: integer
+          minimum: 0
+          nullable: true
+        firstName:
+          type: integer
+          minimum: 0
+          nullable: true
+        middleName:
+          type: integer
+          minimum: 0
+          nullable: true
+        lastName:
+          type: integer
+          minimum: 0
+          nullable: true
+        dateOfBirth:
+          type: integer
+          minimum: 0
+          nullable: true
+        email:
+          type: integer
+          minimum: 0
+          nullable: true
+        phone:
+          type: integer
+          minimum: 0
+          nullable: true
+        deathDate:
+          type: integer
+          minimum: 0
+          nullable: true
+        archived:
+          type: integer
+          minimum: 0
+          nullable: true
+      required:
+      - archived
+      - dateOfBirth
+      - deathDate
+      - email
+      - firstName
+      - fullName
+      - lastName
+      - middleName
+      - phone
+    ColumnMappingRequest:
+      type: object
+      description: The zero-based column index of each field. With `fullName`, the
+        three name parts are not read.
+      properties:
+        fullName:
+          type: integer
+          minimum: 0
+          nullable: true
+        firstName:
+          type: integer
+          minimum: 0
+          nullable: true
+        middleName:
+          type: integer
+          minimum: 0
+          nullable: true
+        lastName:
+          type: integer
+          minimum: 0
+          nullable: true
+        dateOfBirth:
+          type: integer
+          minimum: 0
+          nullable: true
+        email:
+          type: integer
+          minimum: 0
+          nullable: true
+        phone:
+          type: integer
+          minimum: 0
+          nullable: true
+        deathDate:
+          type: integer
+          minimum: 0
+          nullable: true
+        archived:
+          type: integer
+          minimum: 0
+          nullable: true
+      required:
+      - archived
+      - dateOfBirth
+      - deathDate
+      - email
+      - firstName
+      - fullName
+      - lastName
+      - middleName
+      - phone
+    Comparison:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        record:
+          $ref: '#/components/schemas/RecordSummary'
+        duplicate:
+          $ref: '#/components/schemas/RecordSummary'
+      required:
+      - duplicate
+      - record
     ConfirmationRequest:
       type: object
       description: Describes one request or response shape. Serializers validate and
@@ -2884,6 +3353,27 @@ components:
       - count
       - next
       - results
+    DateExample:
+      type: object
+      description: A two-digit year is given as 20YY.
+      properties:
+        rowNumber:
+          type: integer
+        text:
+          type: string
+        dayFirst:
+          type: string
+          format: date
+          nullable: true
+        monthFirst:
+          type: string
+          format: date
+          nullable: true
+      required:
+      - dayFirst
+      - monthFirst
+      - rowNumber
+      - text
     Dependant:
       type: object
       description: Describes one request or response shape. Serializers validate and
@@ -2914,6 +3404,52 @@ components:
       - fullName
       - guardianshipId
       - patientId
+    Duplicate:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        id:
+          type: string
+          format: uuid
+        fullName:
+          type: string
+        dateOfBirth:
+          type: string
+          format: date
+        email:
+          type: string
+        phone:
+          type: string
+        archived:
+          type: boolean
+        originalId:
+          type: string
+          format: uuid
+          description: The oldest record with this name and date of birth.
+      required:
+      - archived
+      - dateOfBirth
+      - email
+      - fullName
+      - id
+      - originalId
+      - phone
+    DuplicatePage:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Duplicate'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     EmailQuota:
       type: object
       description: Describes one request or response shape. Serializers validate and
@@ -3567,6 +4103,230 @@ components:
       - end
       - start
       - weekday
+    ImportColumn:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        index:
+          type: integer
+        letter:
+          type: string
+        header:
+          type: string
+        example:
+          type: string
+      required:
+      - example
+      - header
+      - index
+      - letter
+    ImportOptions:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        columns:
+          $ref: '#/components/schemas/ColumnMapping'
+        dateOrder:
+          enum:
+          - day_first
+          - month_first
+          - null
+          type: string
+          description: |-
+            * `day_first` - day_first
+            * `month_first` - month_first
+          x-spec-enum-id: 9ea3c6229542c1c6
+          nullable: true
+        century:
+          enum:
+          - 1900
+          - 2000
+          - null
+          type: integer
+          description: |-
+            * `1900` - 1900
+            * `2000` - 2000
+          x-spec-enum-id: f3ddc81facca1382
+          nullable: true
+      required:
+      - century
+      - columns
+      - dateOrder
+    ImportOptionsRequest:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        columns:
+          $ref: '#/components/schemas/ColumnMappingRequest'
+        dateOrder:
+          enum:
+          - day_first
+          - month_first
+          - null
+          type: string
+          description: |-
+            * `day_first` - day_first
+            * `month_first` - month_first
+          x-spec-enum-id: 9ea3c6229542c1c6
+          nullable: true
+        century:
+          enum:
+          - 1900
+          - 2000
+          - null
+          type: integer
+          description: |-
+            * `1900` - 1900
+            * `2000` - 2000
+          x-spec-enum-id: f3ddc81facca1382
+          nullable: true
+      required:
+      - century
+      - columns
+      - dateOrder
+    ImportPreview:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        newCount:
+          type: integer
+        duplicateCount:
+          type: integer
+        invalidCount:
+          type: integer
+        id:
+          type: string
+          format: uuid
+        fileName:
+          type: string
+        rowCount:
+          type: integer
+        columns:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportColumn'
+        options:
+          $ref: '#/components/schemas/ImportOptions'
+        missingFields:
+          type: array
+          items:
+            enum:
+            - name
+            - date_of_birth
+            type: string
+            description: |-
+              * `name` - name
+              * `date_of_birth` - date_of_birth
+            x-spec-enum-id: 0b6bbd6be60b77b3
+        dateOrder:
+          type: string
+          nullable: true
+          description: The chosen order, or the only possible one.
+        orderExample:
+          allOf:
+          - $ref: '#/components/schemas/DateExample'
+          nullable: true
+          description: A date that both orders can read.
+        centuryExample:
+          allOf:
+          - $ref: '#/components/schemas/DateExample'
+          nullable: true
+          description: A date that fits both centuries.
+        isComplete:
+          type: boolean
+          description: False while a column or a date choice is missing.
+        firstRows:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportRow'
+        firstErrors:
+          type: array
+          items:
+            $ref: '#/components/schemas/RowError'
+        errorCount:
+          type: integer
+      required:
+      - centuryExample
+      - columns
+      - dateOrder
+      - duplicateCount
+      - errorCount
+      - fileName
+      - firstErrors
+      - firstRows
+      - id
+      - invalidCount
+      - isComplete
+      - missingFields
+      - newCount
+      - options
+      - orderExample
+      - rowCount
+    ImportRow:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        rowNumber:
+          type: integer
+        fullName:
+          type: string
+        dateOfBirth:
+          type: string
+          format: date
+        email:
+          type: string
+        phone:
+          type: string
+        archived:
+          type: boolean
+        outcome:
+          enum:
+          - new
+          - duplicate
+          type: string
+          description: |-
+            * `new` - new
+            * `duplicate` - duplicate
+          x-spec-enum-id: 475e5a25ec72b206
+      required:
+      - archived
+      - dateOfBirth
+      - email
+      - fullName
+      - outcome
+      - phone
+      - rowNumber
+    InvitationSummary:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        uninvitedCount:
+          type: integer
+          description: Current patients with an address and no account.
+        waitingCount:
+          type: integer
+        sentCount:
+          type: integer
+        openCodeCount:
+          type: integer
+          description: Emailed codes that can still be used.
+        dailyLimit:
+          type: integer
+        remainingTodayCount:
+          type: integer
+      required:
+      - dailyLimit
+      - openCodeCount
+      - remainingTodayCount
+      - sentCount
+      - uninvitedCount
+      - waitingCount
     Invite:
       type: object
       description: Describes one request or response shape. Serializers validate and
@@ -3724,6 +4484,30 @@ components:
       - patientId
       - pushEnabled
       - role
+    MergeRequest:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        fieldsFromDuplicate:
+          type: array
+          items:
+            enum:
+            - fullName
+            - email
+            - phone
+            - archived
+            type: string
+            description: |-
+              * `fullName` - fullName
+              * `email` - email
+              * `phone` - phone
+              * `archived` - archived
+            x-spec-enum-id: aceb5b9637fa8187
+          description: The details to take from the duplicate. The others stay as
+            they are.
+      required:
+      - fieldsFromDuplicate
     Message:
       type: object
       description: Describes one request or response shape. Serializers validate and
@@ -4638,6 +5422,66 @@ components:
           maxLength: 150
       required:
       - confirmedName
+    PatientImport:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        newCount:
+          type: integer
+        duplicateCount:
+          type: integer
+        invalidCount:
+          type: integer
+        id:
+          type: string
+          format: uuid
+        fileName:
+          type: string
+        status:
+          enum:
+          - draft
+          - running
+          - completed
+          - failed
+          type: string
+          description: |-
+            * `draft` - draft
+            * `running` - running
+            * `completed` - completed
+            * `failed` - failed
+          x-spec-enum-id: f049fe5ac3b93e2b
+        progress:
+          type: number
+          format: double
+          description: From 0 to 1.
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - duplicateCount
+      - fileName
+      - id
+      - invalidCount
+      - newCount
+      - progress
+      - status
+    PatientImportPage:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/PatientImport'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     PatientRecord:
       type: object
       description: Describes one request or response shape. Serializers validate and
@@ -4645,6 +5489,11 @@ components:
       properties:
         patient:
           $ref: '#/components/schemas/Patient'
+        duplicateId:
+          type: string
+          format: uuid
+          nullable: true
+          description: A record with the same name and date of birth.
         highlights:
           type: array
           items:
@@ -4668,6 +5517,7 @@ components:
           items:
             $ref: '#/components/schemas/TrendPoint'
       required:
+      - duplicateId
       - guardianships
       - highlights
       - latestRefraction
@@ -5278,6 +6128,47 @@ components:
       required:
       - hasMore
       - reassignedCount
+    RecordSummary:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        patient:
+          $ref: '#/components/schemas/Patient'
+        accountEmail:
+          type: string
+          nullable: true
+        guardianEmails:
+          type: array
+          items:
+            type: string
+        visitCount:
+          type: integer
+        upcomingVisitCount:
+          type: integer
+        lastVisitAt:
+          type: string
+          format: date-time
+          nullable: true
+        examCount:
+          type: integer
+        historyCount:
+          type: integer
+        planCount:
+          type: integer
+        prescriptionCount:
+          type: integer
+      required:
+      - accountEmail
+      - examCount
+      - guardianEmails
+      - historyCount
+      - lastVisitAt
+      - patient
+      - planCount
+      - prescriptionCount
+      - upcomingVisitCount
+      - visitCount
     RedemptionRequest:
       type: object
       description: Describes one request or response shape. Serializers validate and
@@ -5303,6 +6194,39 @@ components:
           maxLength: 100
       required:
       - code
+    RowError:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        rowNumber:
+          type: integer
+        columnLetter:
+          type: string
+        header:
+          type: string
+        message:
+          type: string
+      required:
+      - columnLetter
+      - header
+      - message
+      - rowNumber
+    RowErrorPage:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/RowError'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     SavedTimeOff:
       type: object
       description: Describes one request or response shape. Serializers validate and

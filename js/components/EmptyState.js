@@ -4,8 +4,16 @@ import {Avatar} from './Avatar';
 import {Button} from './Button';
 import {Text} from './Text';
 
-/** `action` holds the props of a Button. `compact` omits the rings, for use inside a card or a sheet. */
-export function EmptyState({icon = 'eye-outline', tone = 'primary', title, message, action, compact = false}) {
+/** `action` and `secondaryAction` hold the props of a Button. `compact` omits the rings, for use inside a card or a sheet. */
+export function EmptyState({
+  icon = 'eye-outline',
+  tone = 'primary',
+  title,
+  message,
+  action,
+  secondaryAction,
+  compact = false,
+}) {
   const styles = useStyles();
   return (
     <View style={[styles.container, !compact && styles.fullHeight]}>
@@ -26,6 +34,7 @@ export function EmptyState({icon = 'eye-outline', tone = 'primary', title, messa
         </Text>
       ) : null}
       {action ? <Button style={styles.action} {...action} /> : null}
+      {secondaryAction ? <Button variant="text" {...secondaryAction} /> : null}
     </View>
   );
 }

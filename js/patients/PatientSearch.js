@@ -38,7 +38,7 @@ export function formatBirthDetails({dateOfBirth}, today) {
   return joinDetails(formatDate(dateOfBirth), formatAge(dateOfBirth, today));
 }
 
-function NoPatients({searchText, archived, addAction}) {
+function NoPatients({searchText, archived, addAction, onImport}) {
   if (searchText) {
     return (
       <EmptyState
@@ -62,6 +62,7 @@ function NoPatients({searchText, archived, addAction}) {
       title="Add your first patient"
       message="A name and a date of birth are all you need."
       action={addAction}
+      secondaryAction={onImport && {label: 'Import a patient list', onPress: onImport}}
     />
   );
 }
@@ -69,8 +70,17 @@ function NoPatients({searchText, archived, addAction}) {
 /**
  * A search field above the matching patients, for a Screen or Sheet with `scroll={false}`. `onSelect(patient)` gets
  * the tapped or newly added patient. `filter` is drawn under the field, and `header` scrolls above the rows.
+ * With `onImport`, a practice without patients is also offered the import.
  */
-export function PatientSearch({onSelect, archived = false, canAdd = !archived, autoFocus = false, filter, header}) {
+export function PatientSearch({
+  onSelect,
+  archived = false,
+  canAdd = !archived,
+  autoFocus = false,
+  filter,
+  header,
+  onImport,
+}) {
   const styles = useStyles();
   const today = getToday(useSession().timeZone);
   const [text, setText] = useState('');
@@ -100,7 +110,7 @@ export function PatientSearch({onSelect, archived = false, canAdd = !archived, a
         items={patients}
         header={header}
         skeleton={<SkeletonList rowCount={6} hasAvatar />}
-        empty={<NoPatients searchText={searchText} archived={archived} addAction={addAction} />}
+        empty={<NoPatients searchText={searchText} archived={archived} addAction={addAction} onImport={onImport} />}
         footer={addAction && searchText && patients?.length > 0 ? <Button variant="text" {...addAction} /> : null}
         renderItem={(patient) => (
           <ListRow

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {IconButton, Screen, Tabs} from '../components';
+import {useSession} from '../utilities/SessionContext';
 import {AddPatientSheet} from './AddPatientSheet';
 import {PatientSearch} from './PatientSearch';
 
@@ -9,6 +10,7 @@ const FILTERS = [
 ];
 
 export function PatientsScreen({navigation}) {
+  const {isAdmin} = useSession();
   const [filter, setFilter] = useState('current');
   const [isAdding, setIsAdding] = useState(false);
   const openRecord = (patient) => navigation.navigate('PatientRecord', {patientId: patient.id});
@@ -32,6 +34,7 @@ export function PatientsScreen({navigation}) {
         archived={filter === 'archived'}
         filter={<Tabs options={FILTERS} value={filter} onChange={setFilter} />}
         onSelect={openRecord}
+        onImport={isAdmin ? () => navigation.navigate('ImportPatients') : undefined}
       />
       {isAdding && <AddPatientSheet onAdd={openRecord} onClose={() => setIsAdding(false)} />}
     </Screen>

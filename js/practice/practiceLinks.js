@@ -8,6 +8,26 @@ export const PRACTICE_LINK_GROUPS = [
   ],
   [
     {
+      route: 'ImportPatients',
+      icon: 'account-arrow-down-outline',
+      title: 'Import patients',
+      subtitle: 'From a CSV or Excel file',
+    },
+    {
+      route: 'InvitePatients',
+      icon: 'email-multiple-outline',
+      title: 'Email all patients a code',
+      subtitle: 'For those without an account',
+    },
+    {
+      route: 'Duplicates',
+      icon: 'account-multiple-check-outline',
+      title: 'Duplicate records',
+      subtitle: 'Compare and merge',
+    },
+  ],
+  [
+    {
       route: 'PracticeSettings',
       icon: 'store-outline',
       title: 'Practice details',

@@ -61,9 +61,10 @@ class InviteListView(ApiView):
         operation_id="listInvites", tags=["invites"], parameters=[PageQuerySerializer], responses=InvitePageSerializer
     )
     def get(self, request: Request) -> Response:
-        """Pending invites, newest first. Only admins get staff invites."""
+        """Pending invites, newest first, except those emailed in bulk. Only admins get staff invites."""
         cursor = self.validate_query(PageQuerySerializer).get("cursor")
-        page = get_page(filter_pending(get_accessible_invites(self.member)), order_by="-expires_at", cursor=cursor)
+        invites = filter_pending(get_accessible_invites(self.member)).filter(invitation__isnull=True)
+        page = get_page(invites, order_by="-expires_at", cursor=cursor)
         return Response(InvitePageSerializer(page).data)
 
     @extend_schema(

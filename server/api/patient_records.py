@@ -21,6 +21,7 @@ from clinical.deletion import delete_patient
 from clinical.exams import get_exam_overview
 from clinical.history import get_highlighted_history
 from core.database import get_or_raise_not_found
+from duplicates.selectors import find_duplicate_id, get_audited_ids
 from members.access import get_accessible_patient
 from members.guardianships import get_record_guardianships
 from patients.audit import AuditAction, AuditSubject, describe_audit_entry, record_audit_entry
@@ -35,6 +36,7 @@ class TrendPointSerializer(BaseSerializer):
 
 class PatientRecordSerializer(BaseSerializer):
     patient = PatientSerializer()
+    duplicate_id = serializers.UUIDField(allow_null=True, help_text="A record with the same name and date of birth.")
     highlights = HistoryHighlightSerializer(many=True, help_text="Every allergy, then the family history.")
     guardianships = GuardianshipSerializer(many=True, help_text="Links to guardians and to dependants.")
     latest_refraction = ExamSerializer(allow_null=True)
@@ -73,6 +75,7 @@ class PatientRecordView(ApiView):
         today = self.member.practice.get_local_date()
         record = {
             "patient": patient,
+            "duplicate_id": find_duplicate_id(patient),
             "highlights": get_highlighted_history(patient),
             "guardianships": [
                 format_guardianship(link, today) for link in get_record_guardianships(self.member, patient)
@@ -92,8 +95,10 @@ class AuditLogView(ApiView):
         operation_id="listAuditEntries", tags=["audit"], parameters=[PageQuerySerializer], responses=AuditPageSerializer
     )
     def get(self, request: Request, patient_id: UUID) -> Response:
-        """Latest first. It also answers for a patient who has been deleted."""
-        entries = AuditEntry.objects.filter(practice_id=self.member.practice_id, patient_id=patient_id)
+        """Latest first, with the entries of merged duplicates. It also answers for a patient who has been deleted."""
+        entries = AuditEntry.objects.filter(
+            practice_id=self.member.practice_id, patient_id__in=get_audited_ids(patient_id)
+        )
         page = get_page(entries, order_by="-created_at", cursor=self.validate_query(PageQuerySerializer).get("cursor"))
         if not page.results:
             get_accessible_patient(self.member, patient_id)

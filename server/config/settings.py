@@ -49,6 +49,8 @@ INSTALLED_APPS = [
     "clinical",
     "recalls",
     "reports",
+    "imports",
+    "duplicates",
 ]
 
 MIDDLEWARE = [
@@ -95,6 +97,7 @@ RATE_LIMITS = {
     "password_attempt_per_address": (100, timedelta(minutes=15)),
     "password_check_per_account": (10, timedelta(minutes=15)),
     "dependant_per_account": (20, timedelta(days=1)),
+    "import_upload_per_account": (60, timedelta(hours=1)),
     "redemption_per_account": (20, timedelta(hours=1)),
     "redemption_per_address": (60, timedelta(hours=1)),
 }
@@ -151,6 +154,12 @@ CELERY_TASK_IGNORE_RESULT = True
 CELERY_TASK_PUBLISH_RETRY = False
 CELERY_BEAT_SCHEDULE = {
     "sweep-outbox": {"task": "core.tasks.sweep_outbox", "schedule": timedelta(seconds=15), "options": {"expires": 15}},
+    "sweep-imports": {
+        "task": "imports.tasks.sweep_imports",
+        "schedule": timedelta(seconds=15),
+        "options": {"expires": 15},
+    },
+    "purge-imports": {"task": "imports.tasks.purge_imports", "schedule": crontab(minute="*/15")},
     "send-reminders": {"task": "scheduling.tasks.send_reminders", "schedule": crontab(minute="*/15")},
     "offer-openings": {
         "task": "waitlist.tasks.offer_openings",
@@ -191,11 +200,13 @@ PUSH_SENDER = env.str("PUSH_SENDER", default="messaging.pushes.StoredPushSender"
 
 OUTBOX_SENDERS = {
     "broadcast": "messaging.broadcasts.BroadcastSender",
+    "invitation": "imports.invitations.InvitationBatchSender",
     "push": "messaging.pushes.PushChannelSender",
     "email": "core.emails.EmailSender",
 }
 OUTBOX_HANDLERS = {
     "default": "core.delivery.EntryHandler",
+    "invitation": "imports.invitations.InvitationHandler",
     "notification": "messaging.notifications.NotificationHandler",
     "appointment_notice": "scheduling.notices.AppointmentNoticeHandler",
     "reminder": "scheduling.reminders.ReminderHandler",

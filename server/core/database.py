@@ -1,9 +1,9 @@
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
 from typing import Any, TypeVar
 
 import psycopg
 from django.core.exceptions import ObjectDoesNotExist
-from django.db import IntegrityError
+from django.db import IntegrityError, connection
 from django.db.models import Model, QuerySet
 
 from core.errors import NotFoundError
@@ -23,6 +23,23 @@ def save_changes(instance: Model, changes: Mapping[str, Any]) -> None:
     for field_name, value in changes.items():
         setattr(instance, field_name, value)
     instance.save(update_fields=changes.keys())
+
+
+def copy_instances(instances: Sequence[Model]) -> None:
+    """Insert `instances` of one model with COPY, which is several times faster than `bulk_create`.
+
+    Their values must be plain ones that psycopg adapts, and a database-generated id is not read back.
+    """
+    if not instances:
+        return
+    options = instances[0]._meta
+    fields = [field for field in options.concrete_fields if field is not options.auto_field]
+    columns = ", ".join(f'"{field.column}"' for field in fields)
+    statement = f'COPY "{options.db_table}" ({columns}) FROM STDIN'
+    with connection.cursor() as cursor, connection.wrap_database_errors, cursor.copy(statement) as copy:
+        for instance in instances:
+            copy.write_row([getattr(instance, field.attname) for field in fields])
+            instance._state.adding = False
 
 
 def get_violated_constraint(error: IntegrityError) -> str:

@@ -33,6 +33,7 @@ class AuditAction(models.TextChoices):
     IMPORT = "import", "Imported"
     EXPORT = "export", "Exported"
     MERGE = "merge", "Merged"
+    DISMISS = "dismiss", "Ruled out"
     INVITE = "invite", "Invited"
     GRANT = "grant", "Granted"
     RENEW = "renew", "Renewed"
@@ -41,6 +42,7 @@ class AuditAction(models.TextChoices):
 
 class AuditSubject(models.TextChoices):
     RECORD = "record", "the record"
+    DUPLICATE = "duplicate", "a duplicate record"
     DETAILS = "details", "the patient’s details"
     HISTORY = "history", "the history"
     HISTORY_ENTRY = "history_entry", "a history entry"

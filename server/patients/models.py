@@ -28,7 +28,7 @@ class Patient(UuidModel):
     class Meta:
         indexes = [
             models.Index(fields=["practice", "archived", "normalized_name", "id"], name="patient_by_name"),
-            models.Index(fields=["practice", "date_of_birth"], name="patient_by_date_of_birth"),
+            models.Index(fields=["practice", "date_of_birth", "normalized_name"], name="patient_by_date_of_birth"),
         ]
 
     def save(self, **options: Any) -> None:  # noqa: ANN401

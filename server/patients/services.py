@@ -6,15 +6,14 @@ from uuid import UUID
 from django.db import transaction
 from django.db.models import QuerySet
 
-from core.database import get_or_raise_not_found, save_changes
+from core.database import copy_instances, get_or_raise_not_found, save_changes
 from core.errors import ConflictError, NotAllowedError
 from core.events import get_care_group, get_staff_group, publish_change
 from patients.audit import Actor, AuditAction, AuditSubject, record_audit_entry
-from patients.models import Patient, SearchWord, derive_search_data, get_normalized_name
+from patients.models import Patient, derive_search_data, get_normalized_name
 from practices.models import Practice
 
 CONTACT_FIELDS = {"email", "phone"}
-BULK_BATCH_SIZE = 2000
 
 
 def find_duplicates(*, practice_id: UUID, full_name: str, date_of_birth: date) -> QuerySet[Patient]:
@@ -39,8 +38,8 @@ def create_patient(*, practice: Practice, values: Mapping[str, Any]) -> Patient:
 def bulk_create_patients(patients: Sequence[Patient]) -> None:
     """Insert `patients` with their search data, which `QuerySet.bulk_create` alone would leave out."""
     search_words = [search_word for patient in patients for search_word in derive_search_data(patient)]
-    Patient.objects.bulk_create(patients, batch_size=BULK_BATCH_SIZE)
-    SearchWord.objects.bulk_create(search_words, batch_size=BULK_BATCH_SIZE)
+    copy_instances(patients)
+    copy_instances(search_words)
 
 
 @transaction.atomic

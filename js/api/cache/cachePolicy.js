@@ -2,7 +2,16 @@
 const VOLATILE_TAGS = ['slots'];
 
 /** Resources that are secret or of no use offline. They stay in memory only. */
-const TRANSIENT_TAGS = [...VOLATILE_TAGS, 'audit', 'exports', 'imports', 'invites', 'notifications', 'pushes'];
+const TRANSIENT_TAGS = [
+  ...VOLATILE_TAGS,
+  'audit',
+  'exports',
+  'imports',
+  'invitations',
+  'invites',
+  'notifications',
+  'pushes',
+];
 
 export function isVolatile(tagTypes) {
   return tagTypes.some((tagType) => VOLATILE_TAGS.includes(tagType));

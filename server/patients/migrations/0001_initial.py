@@ -76,7 +76,9 @@ class Migration(migrations.Migration):
         ),
         migrations.AddIndex(
             model_name="patient",
-            index=models.Index(fields=["practice", "date_of_birth"], name="patient_by_date_of_birth"),
+            index=models.Index(
+                fields=["practice", "date_of_birth", "normalized_name"], name="patient_by_date_of_birth"
+            ),
         ),
         migrations.AddIndex(
             model_name="searchword",

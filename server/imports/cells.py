@@ -1,0 +1,156 @@
+"""Converts one cell to the value that is stored. The limits are those of the patient form."""
+
+import re
+import unicodedata
+from datetime import date
+
+from django.core.exceptions import ValidationError
+from django.core.validators import validate_email
+
+from core.csv_escaping import unescape_cell
+from core.phones import normalize_phone
+from core.text import collapse_whitespace
+from imports.dates import DateReadings, parse_date_readings
+from imports.tables import shorten_text
+
+MAX_NAME_LENGTH = 150
+MAX_EMAIL_LENGTH = 254
+MIN_BIRTH_YEAR = 1900
+
+# What other systems write for "no value". Names are exempt: "Na" and "Null" are surnames.
+PLACEHOLDERS = {
+    "",
+    "-",
+    "--",
+    "—",
+    "–",
+    "?",
+    "n/a",
+    "na",
+    "#n/a",
+    "nan",
+    "none",
+    "null",
+    "\\n",
+    "unknown",
+    "0000-00-00",
+}
+TRUE_WORDS = {"true", "yes", "y", "1", "x", "t"}
+FALSE_WORDS = {"false", "no", "n", "0", "f"}
+NAME_SUFFIXES = {"jr", "sr", "ii", "iii", "iv", "md", "phd", "esq"}
+INVISIBLE_PATTERN = re.compile("[\u200b\u200e\u200f\u2060\ufeff]")
+
+
+class CellError(Exception):
+    """Its text is shown to the user."""
+
+
+def clean_cell(text: str) -> str:
+    text = unescape_cell(text)
+    if not text.isascii():
+        text = unicodedata.normalize("NFC", INVISIBLE_PATTERN.sub("", text))
+    return collapse_whitespace(text)
+
+
+def is_placeholder(text: str) -> bool:
+    return text.lower() in PLACEHOLDERS
+
+
+def reorder_name(name: str) -> str:
+    """Turn "King, Martin, Jr." into "Martin King Jr.". The comma of "Martin King, Jr." reverses nothing."""
+    if "," not in name:
+        return name
+    parts = [part.strip() for part in name.split(",") if part.strip()]
+    suffixes = [part for part in parts[1:] if part.replace(".", "").lower() in NAME_SUFFIXES]
+    names = [part for part in parts if part not in suffixes]
+    return " ".join([*names[1:], *names[:1], *suffixes])
+
+
+def check_name(name: str) -> str:
+    if not name:
+        raise CellError("The name is missing.")
+    if len(name) > MAX_NAME_LENGTH:
+        raise CellError(f"The name is longer than {MAX_NAME_LENGTH} characters.")
+    if "\ufffd" in name:
+        raise CellError(f"{quote_cell(name)} has a damaged letter. Type the name again.")
+    return name
+
+
+def parse_email(text: str) -> str:
+    if is_placeholder(text):
+        return ""
+    address = text.lower().removeprefix("mailto:")
+    try:
+        validate_email(address)
+    except ValidationError:
+        raise CellError(f"{quote_cell(text)} isn’t one email address.") from None
+    if len(address) > MAX_EMAIL_LENGTH:
+        raise CellError(f"The email address is longer than {MAX_EMAIL_LENGTH} characters.")
+    return address
+
+
+def parse_phone(text: str) -> str:
+    if is_placeholder(text):
+        return ""
+    # The trunk prefix of "+44 (0)20" is not dialled, and "2075550100.0" went through a numeric column.
+    digits = re.sub(r"^(\+\d{1,3}) ?\(0\)|^(\d{5,})[.,]00?$", r"\1\2", text.removeprefix("'"))
+    phone = normalize_phone(digits.replace("/", ""))
+    if phone is None:
+        raise CellError(f"{quote_cell(text)} isn’t a phone number of 5 to 15 digits.")
+    return phone
+
+
+def parse_flag(text: str) -> bool:
+    if text.lower() in TRUE_WORDS:
+        return True
+    if is_placeholder(text) or text.lower() in FALSE_WORDS:
+        return False
+    raise CellError(f"{quote_cell(text)} isn’t yes or no.")
+
+
+def parse_death(text: str, *, today: date) -> bool:
+    """Return whether the patient has died. The date is not stored, so its order makes no difference."""
+    if is_placeholder(text) or text.lower() in TRUE_WORDS | FALSE_WORDS:
+        return parse_flag(text)
+    readings = parse_date_readings(text)
+    death_date = readings.any_date
+    # Some systems write 1900-01-01 or 9999-12-31 for a living patient.
+    if death_date is None or (readings.has_century and not MIN_BIRTH_YEAR < death_date.year <= today.year):
+        raise CellError(f"{quote_cell(text)} isn’t a possible date of death.")
+    return True
+
+
+def resolve_date_of_birth(
+    text: str, readings: DateReadings, *, order: str | None, century: int | None, today: date
+) -> date | None:
+    """Return None when the date depends on an `order` or a `century` that is None."""
+    if not text:
+        raise CellError("The date of birth is missing.")
+    if readings.any_date is None:
+        raise CellError(f"{quote_cell(text)} isn’t a date that exists. Write it like 1984-03-27.")
+    if order is None and readings.is_ambiguous:
+        return None
+    date_of_birth = readings.get_date(order) if order else readings.any_date
+    if date_of_birth is None:
+        raise CellError(f"{quote_cell(text)} has its day and month the other way round.")
+    if not readings.has_century:
+        if date_of_birth <= today and century is None:
+            return None
+        if date_of_birth > today or century == MIN_BIRTH_YEAR:
+            date_of_birth = _subtract_century(text, date_of_birth)
+    if date_of_birth > today:
+        raise CellError(f"{quote_cell(text)} is in the future.")
+    if date_of_birth.year < MIN_BIRTH_YEAR:
+        raise CellError(f"{quote_cell(text)} is before {MIN_BIRTH_YEAR}.")
+    return date_of_birth
+
+
+def _subtract_century(text: str, value: date) -> date:
+    try:
+        return value.replace(year=value.year - 100)
+    except ValueError:
+        raise CellError(f"{quote_cell(text)} doesn’t exist in 1900, which was no leap year.") from None
+
+
+def quote_cell(text: str) -> str:
+    return f"“{shorten_text(text)}”"
