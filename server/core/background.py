@@ -4,6 +4,7 @@ import logging
 import time
 from collections.abc import Callable
 from concurrent.futures import ThreadPoolExecutor
+from contextvars import copy_context
 
 from django.db import transaction
 
@@ -17,7 +18,8 @@ _executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="after-commit")
 
 def run_after_commit(callback: Callable[[], object]) -> None:
     """Run `callback` in the background once the current transaction commits. It must not use the database."""
-    transaction.on_commit(lambda: _executor.submit(_run_callback, callback, time.monotonic()))
+    # The copied context carries the request id into logs and tasks.
+    transaction.on_commit(lambda: _executor.submit(copy_context().run, _run_callback, callback, time.monotonic()))
 
 
 def _run_callback(callback: Callable[[], object], queued_at: float) -> None:
