@@ -1,4 +1,5 @@
 import re
+from functools import lru_cache
 
 from anyascii import anyascii
 
@@ -16,3 +17,8 @@ def normalize_name(name: str) -> str:
 
 def collapse_whitespace(text: str) -> str:
     return " ".join(text.split())
+
+
+@lru_cache(maxsize=1024)
+def to_camel_case(name: str) -> str:
+    return re.sub(r"_([a-z0-9])", lambda match: match[1].upper(), name)

@@ -3,7 +3,6 @@
 import re
 from collections.abc import Callable, Mapping
 from decimal import Decimal
-from functools import lru_cache
 from typing import IO, Any
 
 import orjson
@@ -12,11 +11,7 @@ from rest_framework.parsers import BaseParser
 from rest_framework.renderers import BaseRenderer
 
 from core.errors import InvalidInputError, TooLargeError
-
-
-@lru_cache(maxsize=1024)
-def to_camel_case(name: str) -> str:
-    return re.sub(r"_([a-z0-9])", lambda match: match[1].upper(), name)
+from core.text import to_camel_case
 
 
 def to_snake_case(name: str) -> str:

@@ -4,7 +4,7 @@ import re
 from collections.abc import Iterator
 from typing import Any
 
-from api.common.camel_case import to_camel_case
+from core.text import to_camel_case
 
 Schema = dict[str, Any]
 

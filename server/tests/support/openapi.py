@@ -7,7 +7,7 @@ import yaml
 from django.conf import settings
 from jsonschema import Draft202012Validator
 
-from api.common.camel_case import to_camel_case
+from core.text import to_camel_case
 
 
 @cache
