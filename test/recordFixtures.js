@@ -39,6 +39,7 @@ export function buildRecord({patient, ...fields} = {}) {
   return {
     patient: buildPatient(patient),
     highlights: [],
+    guardianships: [],
     latestRefraction: null,
     pressureTrend: [],
     sphericalEquivalentTrend: [],

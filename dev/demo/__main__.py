@@ -17,6 +17,7 @@ SUBJECT_MODULES = [
     "demo.records",
     "demo.care",
     "demo.messages",
+    "demo.family",
 ]
 
 

@@ -44,6 +44,7 @@ PATIENTS = [
     ("Camille Laurent", 39, 3, 9, "camille.laurent@example.com"),
     ("Elijah Brooks", 12, 6, 26, "brooks.family@example.com"),
     ("Nora Sullivan", 60, 9, 30, "nora.sullivan@example.com"),
+    ("Leo Chen", 8, 5, 12, ""),
     ("Frank Delaney", 79, 2, 14, ""),
 ]
 ARCHIVED_NAMES = {"Frank Delaney"}

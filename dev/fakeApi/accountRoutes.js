@@ -44,7 +44,7 @@ export function createAccountRoutes(data) {
   function createInvite({body: {id = createId(), role, targetId = null}}) {
     const code = createId().slice(0, 8).toUpperCase();
     const expiresAt = new Date(Date.now() + INVITE_LIFETIME_MS).toISOString();
-    data.invites.unshift({id, code, role, targetId, targetName: null, expiresAt});
+    data.invites.unshift({id, code, role, targetId, targetName: null, forGuardian: false, expiresAt});
     return data.invites[0];
   }
 

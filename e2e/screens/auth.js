@@ -38,7 +38,7 @@ module.exports = [
       const {code} = await admin.api.post('/invites', {role: 'patient'});
       await fillField(phone, 'Invite code', code);
       await tapButton(phone, 'Join practice');
-      await phone.getByRole('heading', {name: 'Tell us about you'}).waitFor();
+      await phone.getByRole('heading', {name: 'Who is the patient?'}).waitFor();
     },
   },
   {name: 'account-error', role: 'patient', beforeLaunch: ({network}) => network.fail('GET /me')},

@@ -8,6 +8,8 @@ import {useGetMeQuery} from './generatedApi';
 import {LiveUpdates} from './live/LiveUpdates';
 import {createSessionManager} from './sessionManager';
 
+const NO_DEPENDANTS = [];
+
 function getAccessKey({account, member, practice}) {
   return [account.id, practice?.id, member?.id, member?.role].join(':');
 }
@@ -48,13 +50,17 @@ function useMe(session, manager) {
 
 function SessionScope({session, manager, children}) {
   const me = useMe(session, manager);
+  const [chosenPatientId, choosePatient] = useState(null);
   const value = useMemo(() => {
     const role = getRole(session.token, me);
     return {
       account: null,
       member: null,
       practice: null,
+      dependants: NO_DEPENDANTS,
       ...me,
+      chosenPatientId,
+      choosePatient,
       role,
       timeZone: me?.practice?.timeZone,
       isStaff: STAFF_ROLES.includes(role),
@@ -64,7 +70,7 @@ function SessionScope({session, manager, children}) {
       signOut: manager.signOut,
       getAuthenticatedSource: session.httpClient.getSource,
     };
-  }, [session, manager, me]);
+  }, [session, manager, me, chosenPatientId]);
 
   return (
     <SessionContext value={value}>

@@ -7,16 +7,17 @@ import {
   EmptyState,
   ListRow,
   PagedList,
-  Screen,
   Skeleton,
   SkeletonList,
   StatusBadge,
 } from '../components';
+import {PatientScreen} from '../family/PatientScreen';
 import {radius} from '../theme';
 import {formatTime, getDateInZone} from '../utilities/DateTime';
 import {joinDetails} from '../utilities/Formatting';
 import {formatDateAs} from '../utilities/PlainDate';
 import {useSession} from '../utilities/SessionContext';
+import {useDependant, usePatientId} from '../utilities/usePatientId';
 import {NextVisitCard} from './NextVisitCard';
 import {useAppointmentLists} from './queries';
 
@@ -63,6 +64,7 @@ function ListSkeleton({hasNextVisit}) {
 
 export function MyAppointmentsScreen({navigation}) {
   const {practice} = useSession();
+  const dependant = useDependant(usePatientId());
   const {upcomingQuery, pastQuery} = useAppointmentLists();
   useRefetchOnFocus(upcomingQuery);
 
@@ -100,10 +102,9 @@ export function MyAppointmentsScreen({navigation}) {
   }
 
   return (
-    <Screen
-      large
+    <PatientScreen
       eyebrow={practice.name}
-      title="My appointments"
+      title={dependant ? 'Appointments' : 'My appointments'}
       scroll={false}
       footer={!isEmpty && <Button {...bookAction} />}
     >
@@ -120,12 +121,12 @@ export function MyAppointmentsScreen({navigation}) {
           isEmpty && (
             <EmptyState
               icon="calendar-outline"
-              title="No appointments yet — book your first exam"
+              title={`No appointments yet — book ${dependant ? 'their' : 'your'} first exam`}
               action={bookAction}
             />
           )
         }
       />
-    </Screen>
+    </PatientScreen>
   );
 }

@@ -5,7 +5,7 @@ import {usePatientId} from '../utilities/usePatientId';
 const useAppointmentPages = createPagedQuery('listAppointments');
 
 export function useAppointmentLists(options) {
-  const patientId = usePatientId();
+  const patientId = usePatientId() ?? undefined;
   return {
     upcomingQuery: useAppointmentPages({patientId, period: 'upcoming'}, options),
     pastQuery: useAppointmentPages({patientId, period: 'past'}, options),

@@ -1,29 +1,125 @@
-import {useRedeemInviteMutation} from '../api/generatedApi';
-import {DateOfBirthField, FormScreen, TextField, useSchemaForm, useSubmit} from '../components';
+import {useState} from 'react';
+import {usePreviewInviteMutation, useRedeemInviteMutation} from '../api/generatedApi';
+import {
+  DateOfBirthField,
+  FormScreen,
+  Notice,
+  TextField,
+  Tile,
+  TileGrid,
+  useConfirm,
+  useSchemaForm,
+  useSubmit,
+} from '../components';
+import {getDeviceTimeZone, getToday} from '../utilities/DateTime';
+import {getAge} from '../utilities/PlainDate';
+import {useSession} from '../utilities/SessionContext';
 import {inviteDetailsSchema} from './schemas';
 import {StepHeading} from './StepHeading';
 
+const ADULT_AGE = 18;
+const DEFAULT_VALUES = {guardianName: '', fullName: '', dateOfBirth: ''};
+
+function buildQuestion({targetName, forGuardian}) {
+  if (forGuardian) {
+    return {
+      title: `Look after ${targetName}?`,
+      message: 'You’ll book their visits and get their reminders as their parent or carer. The record stays theirs.',
+      confirmLabel: 'Add to my family',
+    };
+  }
+  return {
+    title: `Are you ${targetName}?`,
+    message: `This makes ${targetName}’s record your own. Don’t continue if you’re their parent or carer.`,
+    confirmLabel: 'Yes, that’s me',
+    cancelLabel: 'No',
+  };
+}
+
+function PatientChoice({forChild, onChange}) {
+  return (
+    <TileGrid columns={2} role="radiogroup" aria-label="Who is the patient?">
+      <Tile label="Me" selected={!forChild} onPress={() => onChange(false)} />
+      <Tile label="My child" selected={forChild} onPress={() => onChange(true)} />
+    </TileGrid>
+  );
+}
+
 /** Asks for `fieldNames`, the details that the server needs before it accepts the invite `code`. */
-export function InviteDetailsScreen({route}) {
+export function InviteDetailsScreen({navigation, route}) {
   const {code, message, fieldNames} = route.params;
-  const buildFields = (value) => Object.fromEntries(fieldNames.map((name) => [name, value]));
+  const {member} = useSession();
+  const confirm = useConfirm();
+  const [previewInvite] = usePreviewInviteMutation();
   const [redeemInvite, {isSuccess}] = useRedeemInviteMutation();
-  const form = useSchemaForm(inviteDetailsSchema.pick(buildFields(true)), buildFields(''));
-  const submit = useSubmit(form, (values) => redeemInvite({redemptionRequest: {code, ...values}}));
+  const [forChild, setForChild] = useState(false);
+  const [isRecordDeclined, setIsRecordDeclined] = useState(false);
+
   const needsName = fieldNames.includes('fullName');
+  const isForPatient = fieldNames.includes('dateOfBirth');
+  const hasRecord = isForPatient && !needsName;
+  const createsRecord = isForPatient && needsName;
+  const needsGuardianName = fieldNames.includes('guardianName') || (forChild && !member);
+  const mask = Object.fromEntries(
+    [...fieldNames, ...(needsGuardianName ? ['guardianName'] : [])].map((name) => [name, true]),
+  );
+  const form = useSchemaForm(inviteDetailsSchema.pick(mask), DEFAULT_VALUES);
+
+  async function confirmAndRedeem(values) {
+    const redemptionRequest = {code, ...values, ...(forChild && {forChild})};
+    if (hasRecord) {
+      const preview = await previewInvite({redemptionRequest});
+      if (preview.error) {
+        return preview;
+      }
+      if (!(await confirm(buildQuestion(preview.data)))) {
+        setIsRecordDeclined(!preview.data.forGuardian);
+        return undefined;
+      }
+    } else if (createsRecord && !forChild && getAge(values.dateOfBirth, getToday(getDeviceTimeZone())) < ADULT_AGE) {
+      if (!(await confirm(buildQuestion({targetName: values.fullName})))) {
+        setForChild(true);
+        return undefined;
+      }
+    }
+    return redeemInvite({redemptionRequest});
+  }
+
+  // For a new member, success changes `GET /me`, which replaces these screens with the member's.
+  const submit = useSubmit(form, confirmAndRedeem, {onSuccess: () => member && navigation.popTo('Family')});
+  const heading = hasRecord ? 'Confirm the patient' : createsRecord ? 'Who is the patient?' : 'Tell us about you';
 
   return (
     <FormScreen
       form={form}
-      title="Join practice"
-      submitLabel="Join practice"
+      title={member ? 'Family' : 'Join practice'}
+      submitLabel={member ? 'Continue' : 'Join practice'}
       submitProps={{disabled: isSuccess}}
       onSubmit={submit}
     >
-      <StepHeading title={needsName ? 'Tell us about you' : 'Confirm it’s you'} message={message} />
-      {needsName && <TextField control={form.control} name="fullName" label="Full name" kind="name" />}
-      {fieldNames.includes('dateOfBirth') && (
-        <DateOfBirthField control={form.control} name="dateOfBirth" label="Date of birth" />
+      <StepHeading title={heading} message={member ? 'Your code is valid.' : message} />
+      {isRecordDeclined && (
+        <Notice
+          tone="warning"
+          message="This code is for the patient themself. As their parent or carer, ask the practice for a guardian invite."
+        />
+      )}
+      {createsRecord && <PatientChoice forChild={forChild} onChange={setForChild} />}
+      {needsName && <TextField name="fullName" label={forChild ? 'Child’s full name' : 'Full name'} kind="name" />}
+      {isForPatient && (
+        <DateOfBirthField
+          name="dateOfBirth"
+          label={forChild ? 'Child’s date of birth' : 'Date of birth'}
+          hint={hasRecord ? 'Of the patient that this invite is about.' : undefined}
+        />
+      )}
+      {needsGuardianName && (
+        <TextField
+          name="guardianName"
+          label="Your full name"
+          kind="name"
+          hint="So the practice knows who books for them."
+        />
       )}
     </FormScreen>
   );

@@ -1,39 +1,17 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useRedeemInviteMutation} from '../api/generatedApi';
-import {
-  Button,
-  Column,
-  Divider,
-  FormError,
-  Row,
-  SubmitButton,
-  Text,
-  TextField,
-  useSchemaForm,
-  useSubmit,
-} from '../components';
+import {Button, Column, Divider, FormError, Row, SubmitButton, Text, useSchemaForm} from '../components';
 import {useSession} from '../utilities/SessionContext';
 import {BrandScreen} from './BrandScreen';
+import {InviteCodeField, useInviteCodeSubmit} from './inviteCode';
 import {inviteCodeSchema} from './schemas';
 
 export function WelcomeScreen({navigation}) {
   const {account, signOut} = useSession();
   const isFocused = useIsFocused();
-  const [redeemInvite, {isSuccess}] = useRedeemInviteMutation();
   const form = useSchemaForm(inviteCodeSchema, {code: ''});
 
-  function openDetailsIfRequired(error, {code}) {
-    const areDetailsRequired = error.code === 'details_required';
-    if (areDetailsRequired) {
-      navigation.navigate('InviteDetails', {code, message: error.message, fieldNames: Object.keys(error.fields)});
-    }
-    return areDetailsRequired;
-  }
-
   // Success changes `GET /me`, which replaces these screens with the member's.
-  const submit = useSubmit(form, (values) => redeemInvite({redemptionRequest: values}), {
-    onError: openDetailsIfRequired,
-  });
+  const {submit, isSuccess} = useInviteCodeSubmit(form);
 
   return (
     <BrandScreen
@@ -47,17 +25,7 @@ export function WelcomeScreen({navigation}) {
         </Row>
       }
     >
-      <TextField
-        control={form.control}
-        name="code"
-        label="Invite code"
-        hint="No code yet? Ask your practice for one."
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
-        returnKeyType="go"
-        onSubmitEditing={submit}
-      />
+      <InviteCodeField control={form.control} onSubmitEditing={submit} />
       <FormError control={form.control} />
       <SubmitButton control={form.control} label="Join practice" disabled={isSuccess} onPress={submit} />
       <Divider />

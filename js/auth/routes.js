@@ -9,5 +9,5 @@ export const screens = [
   {name: 'RequestCode', component: RequestCodeScreen, title: 'Your email', roles: ['signedOut']},
   {name: 'SetPassword', component: SetPasswordScreen, title: 'Your password', roles: ['signedOut']},
   {name: 'Welcome', component: WelcomeScreen, title: 'Welcome', roles: ['noPractice'], isInitial: true},
-  {name: 'InviteDetails', component: InviteDetailsScreen, title: 'Join practice', roles: ['noPractice']},
+  {name: 'InviteDetails', component: InviteDetailsScreen, title: 'Join practice', roles: ['noPractice', 'patient']},
 ];

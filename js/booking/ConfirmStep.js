@@ -1,6 +1,7 @@
 import {useEffect} from 'react';
 import {useCreateAppointmentMutation} from '../api/generatedApi';
 import {FormScreen, MultilineField, useSubmit} from '../components';
+import {PatientSwitch} from '../family/PatientSwitch';
 import {usePatientId} from '../utilities/usePatientId';
 import {BookingStep, STEPS} from './BookingStep';
 import {MAX_REASON_LENGTH} from './schemas';
@@ -57,6 +58,7 @@ export function ConfirmStep({appointmentId, form, service, optometrist, picker, 
       onSubmit={isSlotTaken ? onPickAnotherTime : submit}
       footer={isSlotTaken && <SlotTakenNotice />}
     >
+      <PatientSwitch />
       {picker.isInsideCutoff && <CutoffNotice />}
       <VisitSummary
         visit={{

@@ -1,4 +1,5 @@
 import {EmptyState, Icon, ListRow, QueryState, RowGroup} from '../components';
+import {PatientSwitch} from '../family/PatientSwitch';
 import {formatDuration} from '../utilities/Formatting';
 import {BookingStep, STEPS} from './BookingStep';
 import {useCallPractice} from './useCallPractice';
@@ -7,6 +8,7 @@ export function ServiceStep({servicesQuery, value, onSelect}) {
   const callAction = useCallPractice();
   return (
     <BookingStep step={STEPS.service} heading="Choose a service" subheading="What would you like to come in for?">
+      <PatientSwitch />
       <QueryState
         query={servicesQuery}
         empty={

@@ -4,6 +4,7 @@ import {countMinutesBetween, formatTimeRange, getDateInZone} from '../utilities/
 import {formatDuration} from '../utilities/Formatting';
 import {formatLongDate} from '../utilities/PlainDate';
 import {useSession} from '../utilities/SessionContext';
+import {useDependant} from '../utilities/usePatientId';
 
 const AVATAR_SIZE = 40;
 
@@ -12,10 +13,18 @@ function RowIcon({name}) {
 }
 
 /** When, what, with whom and where. `visit` is an appointment, or the same fields of one that is not booked yet. */
-export function VisitSummary({visit: {startAt, endAt, serviceName, optometristId, optometristName}}) {
+export function VisitSummary({visit: {patientId, startAt, endAt, serviceName, optometristId, optometristName}}) {
   const {practice, timeZone} = useSession();
+  const dependant = useDependant(patientId);
   return (
     <RowGroup>
+      {dependant && (
+        <ListRow
+          leading={<Avatar name={dependant.fullName} size={AVATAR_SIZE} />}
+          title={dependant.fullName}
+          subtitle="Patient"
+        />
+      )}
       <ListRow
         leading={<RowIcon name="calendar-outline" />}
         title={formatLongDate(getDateInZone(startAt, timeZone))}

@@ -1,7 +1,8 @@
 import {useState} from 'react';
-import {Screen, Tabs} from '../components';
+import {Tabs} from '../components';
+import {PatientScreen} from '../family/PatientScreen';
 import {PrescriptionList} from '../prescriptions/PrescriptionList';
-import {usePatientId} from '../utilities/usePatientId';
+import {useDependant, usePatientId} from '../utilities/usePatientId';
 import {CareHistory} from './CareHistory';
 import {CarePlans} from './CarePlans';
 
@@ -14,17 +15,18 @@ const NO_PRESCRIPTIONS = {message: 'After an eye exam, your prescription appears
 
 export function CareScreen() {
   const patientId = usePatientId();
+  const dependant = useDependant(patientId);
   const [section, setSection] = useState(SECTIONS[0].value);
   return (
-    <Screen
-      title="My care"
-      large
+    <PatientScreen
+      title={dependant ? 'Care' : 'My care'}
+      requiresCareAccess
       scroll={false}
       header={<Tabs options={SECTIONS} value={section} onChange={setSection} />}
     >
       {section === 'plans' && <CarePlans patientId={patientId} />}
       {section === 'prescriptions' && <PrescriptionList patientId={patientId} emptyState={NO_PRESCRIPTIONS} />}
       {section === 'history' && <CareHistory patientId={patientId} />}
-    </Screen>
+    </PatientScreen>
   );
 }

@@ -1,16 +1,27 @@
-import {EmptyState, PagedList, Screen, SkeletonList} from '../components';
+import {EmptyState, Notice, PagedList, SkeletonList} from '../components';
+import {PatientScreen} from '../family/PatientScreen';
 import {useSession} from '../utilities/SessionContext';
-import {usePatientId} from '../utilities/usePatientId';
+import {useDependant, usePatientId} from '../utilities/usePatientId';
 import {MessageRow} from './MessageRow';
 import {useMessagePages} from './useMessagePages';
 
 export function InboxScreen() {
   const {practice} = useSession();
-  const query = useMessagePages({patientId: usePatientId()});
+  const patientId = usePatientId();
+  const dependant = useDependant(patientId);
+  const query = useMessagePages({patientId}, {skip: !patientId});
   return (
-    <Screen large title="Messages" eyebrow={practice.name} scroll={false}>
+    <PatientScreen showsUnreadCounts title="Messages" eyebrow={practice.name} scroll={false}>
       <PagedList
         query={query}
+        header={
+          dependant?.canReadCare === false && (
+            <Notice
+              icon="lock-outline"
+              message={`Messages written just for ${dependant.fullName} aren’t shared with you.`}
+            />
+          )
+        }
         renderItem={(message) => <MessageRow message={message} />}
         skeleton={<SkeletonList hasAvatar />}
         empty={
@@ -21,6 +32,6 @@ export function InboxScreen() {
           />
         }
       />
-    </Screen>
+    </PatientScreen>
   );
 }

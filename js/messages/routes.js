@@ -6,7 +6,8 @@ import {MessageScreen} from './MessageScreen';
 import {SentMessagesScreen} from './SentMessagesScreen';
 
 function useUnreadCount() {
-  return useGetUnreadCountQuery({patientId: usePatientId()}).currentData?.unreadCount;
+  const patientId = usePatientId();
+  return useGetUnreadCountQuery({patientId}, {skip: !patientId}).currentData?.unreadCount;
 }
 
 export const tabs = [

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {useGetNotificationStateQuery} from '../api/generatedApi';
 import {useDevice} from '../utilities/DeviceContext';
+import {useSession} from '../utilities/SessionContext';
 import {synchronizeNotifications} from './synchronization';
 
 function openTarget(navigation, {messageId, appointmentId}) {
@@ -15,16 +16,26 @@ function openTarget(navigation, {messageId, appointmentId}) {
 export function NotificationSynchronizer() {
   const device = useDevice();
   const navigation = useNavigation();
+  const {dependants, choosePatient} = useSession();
   const {currentData: state, fulfilledTimeStamp} = useGetNotificationStateQuery();
 
   // An unchanged response still counts, since the system may have dropped a scheduled notification.
   useEffect(() => {
     if (state && fulfilledTimeStamp) {
-      synchronizeNotifications(device, state);
+      synchronizeNotifications(device, state, dependants);
     }
-  }, [device, state, fulfilledTimeStamp]);
+  }, [device, state, dependants, fulfilledTimeStamp]);
 
-  useEffect(() => device.notifications.subscribeToTaps(({data}) => openTarget(navigation, data)), [device, navigation]);
+  useEffect(
+    () =>
+      device.notifications.subscribeToTaps(({data}) => {
+        if (data.patientId) {
+          choosePatient(data.patientId);
+        }
+        openTarget(navigation, data);
+      }),
+    [device, navigation, choosePatient],
+  );
 
   return null;
 }

@@ -6,10 +6,17 @@ import {NotificationSettings} from './NotificationSettings';
 
 const ROLE_NAMES = {admin: 'Admin', optometrist: 'Optometrist', patient: 'Patient'};
 
+function getRoleName({role, isOwner, patientId}) {
+  if (role === 'patient' && !patientId) {
+    return 'Parent or carer';
+  }
+  return isOwner ? 'Owner' : ROLE_NAMES[role];
+}
+
 function AccountSettings({navigation}) {
-  const {account, member} = useSession();
+  const {account, member, isStaff} = useSession();
   const {currentData: patient} = useGetPatientQuery({patientId: member.patientId}, {skip: !member.patientId});
-  const roleName = member.isOwner ? 'Owner' : ROLE_NAMES[member.role];
+  const roleName = getRoleName(member);
   return (
     <RowGroup>
       <ListRow
@@ -24,6 +31,9 @@ function AccountSettings({navigation}) {
           onPress={() => navigation.navigate('ContactDetails')}
         />
       ) : null}
+      {!isStaff && (
+        <ListRow icon="account-multiple-outline" title="Family" onPress={() => navigation.navigate('Family')} />
+      )}
       <ListRow icon="lock-outline" title="Change password" onPress={() => navigation.navigate('ChangePassword')} />
     </RowGroup>
   );
@@ -51,7 +61,7 @@ function PracticeContact() {
 }
 
 function DeleteAccountButton() {
-  const {member, practice, isStaff, signOut} = useSession();
+  const {member, practice, dependants, isStaff, signOut} = useSession();
   const [deleteAccount] = useDeleteAccountMutation();
   const confirm = useConfirm();
   const runMutation = useMutationFeedback();
@@ -66,9 +76,11 @@ function DeleteAccountButton() {
       });
       return;
     }
+    const keptData =
+      dependants.length > 0 ? 'your family’s records, and all appointments' : 'your record, and your appointments';
     const consequence = isStaff
       ? `You’ll lose access to ${practice.name}. The records you wrote stay with the practice.`
-      : `${practice.name} keeps your record, and your appointments stay booked. To use Fovea again, you’ll need a new invite.`;
+      : `${practice.name} keeps ${keptData} stay booked. To use Fovea again, you’ll need a new invite.`;
     const isConfirmed = await confirm({
       title: 'Delete your account?',
       message: consequence,

@@ -71,16 +71,19 @@ def add_child(*, guardian: Member, values: Mapping[str, Any]) -> Patient:
 
 @transaction.atomic
 def link_guardian(*, guardian: Member, patient: Patient, approved_on: date | None) -> None:
-    """Put the link into effect, without care access unless it is in effect already."""
+    """Put the link into effect without care access. One that is in effect already can only be extended."""
     dependant_ids = _lock_dependant_ids(guardian)
-    changes: dict[str, object] = {"approved_on": approved_on}
-    if patient.id not in dependant_ids:
+    if patient.id in dependant_ids:
+        if get_end_date(patient.date_of_birth, approved_on) is None:
+            guardian.guardianships.filter(patient=patient).update(approved_on=approved_on)
+    else:
         if len(dependant_ids) >= MAX_DEPENDANT_COUNT:
             raise ConflictError(
                 f"One account can look after up to {MAX_DEPENDANT_COUNT} people.", code="dependant_limit"
             )
-        changes["can_read_care"] = False
-    guardian.guardianships.update_or_create(patient=patient, defaults=changes)
+        guardian.guardianships.update_or_create(
+            patient=patient, defaults={"approved_on": approved_on, "can_read_care": False}
+        )
     _publish_link_change(guardian)
 
 

@@ -29,7 +29,7 @@ class Member(UuidModel):
     push_enabled = models.BooleanField(default=True)
     email_enabled = models.BooleanField(default=True)
     # The name of a guardian who has no patient record.
-    guardian_name = models.CharField(max_length=150, blank=True, db_default="")
+    guardian_name = models.CharField(max_length=150, blank=True)
 
     # The value of members.dependants.GUARDIANSHIP_ROWS, if it was selected with this member.
     guardianship_rows: list[list[Any]] | None = None

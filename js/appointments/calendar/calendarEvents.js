@@ -3,10 +3,10 @@ import {updateCalendarState} from './calendarStore';
 const ACTIVE_STATUSES = ['booked', 'checked_in'];
 
 /** Calendars are shared and synchronised, so an event names neither the service nor the reason for the visit. */
-async function saveEvent(device, {appointment, practice, eventId}) {
+async function saveEvent(device, {appointment, practice, dependant, eventId}) {
   const savedEventId = await device.calendar.saveEvent({
     id: eventId,
-    title: `Appointment at ${practice.name}`,
+    title: `${dependant ? `${dependant.fullName}’s appointment` : 'Appointment'} at ${practice.name}`,
     startAt: appointment.startAt,
     endAt: appointment.endAt,
     location: practice.address,
@@ -24,15 +24,15 @@ export async function hasCalendarAccess(device) {
 }
 
 /** Creates the appointment's event, or updates the one that it already has. */
-export function addEvent(device, {appointment, practice}) {
+export function addEvent(device, {appointment, practice, dependant}) {
   return updateCalendarState(device, async ({links}) => {
-    const link = await saveEvent(device, {appointment, practice, eventId: links[appointment.id]?.eventId});
+    const link = await saveEvent(device, {appointment, practice, dependant, eventId: links[appointment.id]?.eventId});
     return {links: {...links, [appointment.id]: link}};
   });
 }
 
 /** Makes a linked event match `appointment`, which is null if the server no longer has it. */
-export function synchronizeEvent(device, {appointmentId, appointment, practice}) {
+export function synchronizeEvent(device, {appointmentId, appointment, practice, dependant}) {
   return updateCalendarState(device, async ({links}) => {
     const link = links[appointmentId];
     if (!link || !(await hasCalendarAccess(device))) {
@@ -52,7 +52,10 @@ export function synchronizeEvent(device, {appointmentId, appointment, practice})
       return null;
     }
     return {
-      links: {...links, [appointmentId]: await saveEvent(device, {appointment, practice, eventId: link.eventId})},
+      links: {
+        ...links,
+        [appointmentId]: await saveEvent(device, {appointment, practice, dependant, eventId: link.eventId}),
+      },
     };
   });
 }

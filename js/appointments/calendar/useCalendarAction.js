@@ -3,6 +3,7 @@ import {useConfirm, useSnackbar} from '../../components';
 import {useDevice} from '../../utilities/DeviceContext';
 import {useSession} from '../../utilities/SessionContext';
 import {useIsAppActive} from '../../utilities/useIsAppActive';
+import {useDependant} from '../../utilities/usePatientId';
 import {addEvent, hasCalendarAccess} from './calendarEvents';
 import {updateCalendarState, useCalendarState} from './calendarStore';
 
@@ -18,6 +19,7 @@ const DENIAL_EXPLANATION = {
 export function useCalendarAction(appointment) {
   const device = useDevice();
   const {practice} = useSession();
+  const dependant = useDependant(appointment.patientId);
   const confirm = useConfirm();
   const showSnackbar = useSnackbar();
   const isAppActive = useIsAppActive();
@@ -35,7 +37,7 @@ export function useCalendarAction(appointment) {
   async function addToCalendar() {
     try {
       if ((await device.calendar.requestPermission()) === 'granted') {
-        await addEvent(device, {appointment, practice});
+        await addEvent(device, {appointment, practice, dependant});
         showSnackbar(isAdded ? 'This visit is in your calendar' : 'Added to your calendar');
       } else {
         await updateCalendarState(device, () => ({isDenialExplained: true}));

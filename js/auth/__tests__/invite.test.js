@@ -65,7 +65,7 @@ test('a code for an existing record asks only for the date of birth', async () =
 
 test('a code that is revoked during the details step says so', async () => {
   const {api} = await enterCode('ABCD2345', {redeemInvite: requireDetails({dateOfBirth: 'Date'})});
-  api.stub({redeemInvite: INVALID_INVITE});
+  api.stub({previewInvite: INVALID_INVITE});
   await submitDateOfBirth();
   expect(screen.getByText('Invite no longer valid')).toBeOnTheScreen();
 });

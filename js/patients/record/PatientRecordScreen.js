@@ -3,6 +3,7 @@ import {useWindowDimensions} from 'react-native';
 import {useGetPatientRecordQuery} from '../../api/generatedApi';
 import {Column, IconButton, Row, Screen, Skeleton, Tabs} from '../../components';
 import {useExamPages} from '../../exams/ExamsTab';
+import {GuardianSummary} from '../../family/GuardianSummary';
 import {radius} from '../../theme';
 import {useSession} from '../../utilities/SessionContext';
 import {PendingScreen} from '../PendingScreen';
@@ -38,7 +39,10 @@ function PatientRecord({record}) {
   const {component: TabContent, footer: TabFooter, hasFooter} = RECORD_TABS.find(({value}) => value === tabValue);
   const isIdentityFixed = height / fontScale >= MIN_HEIGHT_FOR_FIXED_IDENTITY;
   const identity = (
-    <PatientIdentity patient={patient} compact={!isIdentityFixed} onPress={() => setShowsDemographics(true)} />
+    <Column gap="none">
+      <PatientIdentity patient={patient} compact={!isIdentityFixed} onPress={() => setShowsDemographics(true)} />
+      <GuardianSummary record={record} />
+    </Column>
   );
 
   return (

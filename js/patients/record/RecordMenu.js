@@ -49,6 +49,7 @@ export function RecordMenu({patient, visible, onClose, onShowDemographics}) {
     isCurrent && createAction('Book a visit', 'calendar-plus', navigateTo('StaffBooking')),
     isCurrent && isAdmin && createAction('Send a message', 'email-outline', navigateTo('ComposeMessage')),
     isCurrent && !patient.hasAccount && createAction('Invite to Fovea', 'account-plus-outline', invitePatient),
+    {label: 'Family access', icon: 'account-multiple-outline', onPress: navigateTo('Guardians')},
     isAdmin && createAction('Audit log', 'history', navigateTo('AuditLog')),
     isCurrent && createAction('Archive patient', 'archive-outline', archivePatient),
     !isCurrent && createAction('Restore patient', 'archive-arrow-up-outline', restorePatient),

@@ -8,8 +8,8 @@ import {
   formatInviteCode,
   formatInviteExpiry,
   getInviteInstructions,
+  getInviteLabel,
   getInviteMessage,
-  INVITE_ROLES,
 } from './inviteText';
 
 /** Shows an `invite` of the API with its code, and shares or revokes it. */
@@ -42,7 +42,7 @@ export function InviteSheet({invite, onClose}) {
 
   return (
     <Sheet
-      title={`${INVITE_ROLES[invite.role].label} invite`}
+      title={`${getInviteLabel(invite)} invite`}
       onClose={onClose}
       footer={
         <>
@@ -51,7 +51,9 @@ export function InviteSheet({invite, onClose}) {
         </>
       }
     >
-      {invite.targetName && <Text>{`For ${invite.targetName}`}</Text>}
+      {invite.targetName && (
+        <Text>{`For ${invite.forGuardian ? 'a parent or carer of ' : ''}${invite.targetName}`}</Text>
+      )}
       <View style={styles.codePanel}>
         <Text
           variant="title"

@@ -7,18 +7,18 @@ import {joinDetails} from '../../utilities/Formatting';
 import {formatDayDistance} from '../../utilities/PlainDate';
 import {useSession} from '../../utilities/SessionContext';
 import {usePendingCallback} from '../../utilities/usePendingCallback';
-import {formatInviteCode, INVITE_ROLES} from './inviteText';
+import {formatInviteCode, getInviteLabel, INVITE_ROLES} from './inviteText';
 import {useInviteSheet} from './useInviteSheet';
 
 const useInvitePages = createPagedQuery('listInvites');
 
 function InviteRow({invite, onPress}) {
   const {timeZone} = useSession();
-  const {label, icon} = INVITE_ROLES[invite.role];
+  const {icon} = INVITE_ROLES[invite.role];
   const expiry = formatDayDistance(getDateInZone(invite.expiresAt, timeZone), getToday(timeZone));
   return (
     <ListRow leading={<Avatar icon={icon} tone="primary" />} title={formatInviteCode(invite.code)} onPress={onPress}>
-      <Text variant="secondary">{joinDetails(label, invite.targetName)}</Text>
+      <Text variant="secondary">{joinDetails(getInviteLabel(invite), invite.targetName)}</Text>
       <Text variant="secondary">{`Expires ${expiry}`}</Text>
     </ListRow>
   );

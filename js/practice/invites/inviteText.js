@@ -9,6 +9,10 @@ export const INVITE_ROLES = {
 
 const needsDateOfBirth = ({role, targetId}) => role === 'patient' && Boolean(targetId);
 
+export function getInviteLabel({role, forGuardian}) {
+  return forGuardian ? 'Guardian' : INVITE_ROLES[role].label;
+}
+
 export function formatInviteCode(code) {
   return `${code.slice(0, 4)}-${code.slice(4)}`;
 }
@@ -22,8 +26,11 @@ export function getInviteInstructions(invite) {
   if (invite.role !== 'patient') {
     return `${steps}. It gives access to patient records, so send it only to them.`;
   }
+  if (invite.forGuardian) {
+    return `${steps}, then the patient’s date of birth. If they already use Fovea, they enter it under Settings, Family.`;
+  }
   return needsDateOfBirth(invite)
-    ? `${steps}, then the date of birth on their record.`
+    ? `${steps}, then the date of birth on their record. A parent or carer needs a guardian invite instead.`
     : `${steps}. Their record is created when they join.`;
 }
 
@@ -32,7 +39,9 @@ export function getInviteMessage(invite, practice) {
   return [
     `${practice.name} has invited you to Fovea.`,
     `Install the app, create an account and enter this code: ${formatInviteCode(invite.code)}`,
-    needsDateOfBirth(invite) && 'You’ll also be asked for your date of birth.',
+    invite.forGuardian && 'If you already use Fovea, enter it under Settings, Family.',
+    needsDateOfBirth(invite) &&
+      `You’ll also be asked for ${invite.forGuardian ? 'the patient’s' : 'your'} date of birth.`,
     `The code works once, until ${formatInviteExpiry(invite, practice.timeZone)}.`,
   ]
     .filter(Boolean)

@@ -5,8 +5,8 @@ import {useMutationFeedback} from '../../components';
 import {InviteSheet} from './InviteSheet';
 
 /**
- * Render `inviteSheet` in the screen. `createInvite({role, targetId?})` creates a code and shows it, or shows the
- * failure; `showInvite(invite)` shows an existing one.
+ * Render `inviteSheet` in the screen. `createInvite({role, targetId?, forGuardian?})` creates a code and shows it,
+ * or shows the failure; `showInvite(invite)` shows an existing one.
  */
 export function useInviteSheet() {
   const [invite, showInvite] = useState(null);
@@ -15,11 +15,11 @@ export function useInviteSheet() {
   // A retry reuses the client id of the failed request with the same role and target.
   const pendingClientIds = useRef({});
 
-  async function createInvite({role, targetId}) {
-    const requestKey = `${role}:${targetId}`;
+  async function createInvite({role, targetId, forGuardian}) {
+    const requestKey = `${role}:${targetId}:${forGuardian}`;
     pendingClientIds.current[requestKey] ??= uuid.v4();
     const id = pendingClientIds.current[requestKey];
-    const {data} = await runMutation(sendInvite({newInviteRequest: {id, role, targetId}}));
+    const {data} = await runMutation(sendInvite({newInviteRequest: {id, role, targetId, forGuardian}}));
     if (data) {
       delete pendingClientIds.current[requestKey];
       showInvite(data);

@@ -32,7 +32,7 @@ class Migration(migrations.Migration):
         migrations.AddField(
             model_name="member",
             name="guardian_name",
-            field=models.CharField(blank=True, db_default="", max_length=150),
+            field=models.CharField(blank=True, max_length=150),
         ),
         migrations.AddConstraint(
             model_name="invite",

@@ -1,0 +1,38 @@
+import {useAddDependantMutation, useGetPatientQuery} from '../api/generatedApi';
+import {DateOfBirthField, FormScreen, Notice, TextField, useSchemaForm, useSubmit} from '../components';
+import {useSession} from '../utilities/SessionContext';
+import {useClientId} from '../utilities/useClientId';
+import {childSchema} from './schemas';
+
+export function AddChildScreen({navigation}) {
+  const {member, practice, choosePatient} = useSession();
+  const [id] = useClientId();
+  const [addDependant] = useAddDependantMutation();
+  const {currentData: ownRecord} = useGetPatientQuery({patientId: member.patientId}, {skip: !member.patientId});
+  const values = {fullName: '', dateOfBirth: '', phone: ownRecord?.phone ?? ''};
+  const form = useSchemaForm(childSchema, values, {values});
+  const submit = useSubmit(form, (child) => addDependant({newDependantRequest: {id, ...child}}), {
+    successMessage: 'Child added',
+    onSuccess({patientId}) {
+      choosePatient(patientId);
+      navigation.goBack();
+    },
+  });
+
+  return (
+    <FormScreen title="Add a child" form={form} onSubmit={submit} submitLabel="Add child">
+      <Notice
+        message={`This starts a new record. If your child has been to ${practice.name} before, ask for a guardian invite instead.`}
+      />
+      <TextField name="fullName" label="Child’s full name" kind="name" autoComplete="off" />
+      <DateOfBirthField name="dateOfBirth" label="Date of birth" />
+      <TextField
+        name="phone"
+        label="Your phone"
+        kind="phone"
+        hint="The practice calls it about their visits."
+        optional
+      />
+    </FormScreen>
+  );
+}

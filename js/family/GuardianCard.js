@@ -1,0 +1,82 @@
+import {
+  useRenewGuardianshipMutation,
+  useRevokeGuardianshipMutation,
+  useSetCareAccessMutation,
+} from '../api/generatedApi';
+import {Button, Card, Divider, Notice, SwitchRow, useConfirm, useMutationFeedback} from '../components';
+import {AccessLine, describeEnd, PersonHeading} from './GuardianshipParts';
+
+function useGuardianshipActions({id: guardianshipId, guardianName, patientName, sharesEmail}) {
+  const confirm = useConfirm();
+  const runMutation = useMutationFeedback();
+  const [setCareAccess, {isLoading: isSavingCareAccess}] = useSetCareAccessMutation();
+  const [renewGuardianship] = useRenewGuardianshipMutation();
+  const [revokeGuardianship] = useRevokeGuardianshipMutation();
+
+  async function changeCareAccess(canReadCare) {
+    const question = {
+      title: `Share ${patientName}’s care?`,
+      message: `${guardianName} will be able to read their history, plans, prescriptions and messages.`,
+      confirmLabel: 'Share care',
+    };
+    if (!canReadCare || (await confirm(question))) {
+      const mutation = setCareAccess({guardianshipId, careAccessRequest: {canReadCare}});
+      await runMutation(mutation, canReadCare ? 'Care shared' : 'Care no longer shared');
+    }
+  }
+
+  async function renewAccess() {
+    const isConfirmed = await confirm({
+      title: `Renew ${guardianName}’s access?`,
+      message: `They will act for ${patientName} as an adult, until you revoke it. Check that you have consent first.`,
+      confirmLabel: 'Renew',
+    });
+    if (isConfirmed) {
+      await runMutation(renewGuardianship({guardianshipId}), 'Access renewed');
+    }
+  }
+
+  async function revokeAccess() {
+    const emailOutcome = sharesEmail ? ' The email address on this record is theirs, so it will be removed.' : '';
+    const isConfirmed = await confirm({
+      title: `Revoke ${guardianName}’s access?`,
+      message: `They will no longer see, book for or hear about ${patientName}. Visits stay booked.${emailOutcome}`,
+      confirmLabel: 'Revoke',
+      destructive: true,
+    });
+    if (isConfirmed) {
+      await runMutation(revokeGuardianship({guardianshipId}), 'Access revoked');
+    }
+  }
+
+  return {changeCareAccess, isSavingCareAccess, renewAccess, revokeAccess};
+}
+
+export function GuardianCard({guardianship}) {
+  const {guardianName, guardianEmail, canReadCare, hasEnded, canRenew} = guardianship;
+  const {changeCareAccess, isSavingCareAccess, renewAccess, revokeAccess} = useGuardianshipActions(guardianship);
+  return (
+    <Card>
+      <PersonHeading name={guardianName} detail={guardianEmail} />
+      {hasEnded ? (
+        <Notice tone="warning" icon="clock-outline" message={describeEnd(guardianship)} />
+      ) : (
+        <>
+          <AccessLine icon="calendar-check-outline" text="Books visits and gets reminders" />
+          <AccessLine icon="clock-outline" text={describeEnd(guardianship)} />
+          <Divider bold />
+          <SwitchRow
+            label="Can read care"
+            hint="History, plans, prescriptions and messages"
+            value={canReadCare}
+            disabled={isSavingCareAccess}
+            requiresConnection
+            onValueChange={changeCareAccess}
+          />
+        </>
+      )}
+      {canRenew && <Button variant="tonal" compact label="Renew access" requiresConnection onPress={renewAccess} />}
+      <Button variant="destructive" compact label="Revoke access" requiresConnection onPress={revokeAccess} />
+    </Card>
+  );
+}
