@@ -38,6 +38,7 @@ PLACEHOLDERS = {
 TRUE_WORDS = {"true", "yes", "y", "1", "x", "t"}
 FALSE_WORDS = {"false", "no", "n", "0", "f"}
 NAME_SUFFIXES = {"jr", "sr", "ii", "iii", "iv", "md", "phd", "esq"}
+SERIAL_NUMBER_PATTERN = re.compile(r"[0-9]{5}(?:[.,][0-9]+)?")
 INVISIBLE_PATTERN = re.compile("[\u200b\u200e\u200f\u2060\ufeff]")
 
 
@@ -126,6 +127,9 @@ def resolve_date_of_birth(
     """Return None when the date depends on an `order` or a `century` that is None."""
     if not text:
         raise CellError("The date of birth is missing.")
+    # Excel has two day-zero conventions, and "30784" may also be 3/07/84, so a serial number is not converted.
+    if SERIAL_NUMBER_PATTERN.fullmatch(text):
+        raise CellError(f"{quote_cell(text)} is a number. Format the column as dates and save the file again.")
     if readings.any_date is None:
         raise CellError(f"{quote_cell(text)} isn’t a date that exists. Write it like 1984-03-27.")
     if order is None and readings.is_ambiguous:

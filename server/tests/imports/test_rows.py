@@ -72,6 +72,12 @@ def test_impossible_date_names_its_spreadsheet_row_and_column(owner_client):
     assert "31/02/1990" in error["message"]
 
 
+def test_date_saved_as_a_serial_number_names_the_cause(owner_client):
+    [error] = upload_file(owner_client, "Name,DOB\nAnn Lee,30768\n").json()["firstErrors"]
+
+    assert "Format the column as dates" in error["message"]
+
+
 def test_every_error_is_listed_across_pages(owner_client):
     preview = upload_file(owner_client, "Name,DOB,Email\n" + ",2999-01-01,ann@\n" * 200).json()
 
