@@ -1816,7 +1816,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/Patient'
+                $ref: '#/components/schemas/PatientDetails'
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
@@ -5422,6 +5422,43 @@ components:
           maxLength: 150
       required:
       - confirmedName
+    PatientDetails:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        id:
+          type: string
+          format: uuid
+        fullName:
+          type: string
+        dateOfBirth:
+          type: string
+          format: date
+        email:
+          type: string
+        phone:
+          type: string
+        archived:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+        hasAccount:
+          type: boolean
+          readOnly: true
+        hasCareGuardian:
+          type: boolean
+          description: Only for staff.
+      required:
+      - archived
+      - createdAt
+      - dateOfBirth
+      - email
+      - fullName
+      - hasAccount
+      - id
+      - phone
     PatientImport:
       type: object
       description: Describes one request or response shape. Serializers validate and

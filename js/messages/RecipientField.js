@@ -4,11 +4,11 @@ import {useGetPatientQuery} from '../api/generatedApi';
 import {Notice, PickerButton, Sheet} from '../components';
 import {PatientSearch} from '../patients/PatientSearch';
 
-function getWarning({fullName, archived, hasAccount, email}) {
+function getWarning({fullName, archived, hasAccount, hasCareGuardian, email}) {
   if (archived) {
     return `${fullName} is archived, so they can’t be contacted.`;
   }
-  if (hasAccount) {
+  if (hasAccount || hasCareGuardian) {
     return null;
   }
   const emailOutcome = email ? 'The email says only that a message is waiting.' : 'There’s no email on their record.';

@@ -14,7 +14,7 @@ from api.common.serializers import BaseSerializer, ClientIdSerializer
 from api.common.views import ApiView
 from core.database import get_or_raise_not_found
 from members.access import get_accessible_patients, get_care_patients
-from members.guardianships import publish_guardian_change
+from members.guardianships import has_care_guardian, publish_guardian_change
 from members.models import Member
 from patients.audit import AuditAction, AuditSubject, record_audit_entry
 from patients.models import Patient
@@ -40,6 +40,10 @@ class PatientSerializer(PatientSummarySerializer):
 
     def get_has_account(self, patient: Patient) -> bool:
         return hasattr(patient, "member")
+
+
+class PatientDetailsSerializer(PatientSerializer):
+    has_care_guardian = serializers.BooleanField(required=False, help_text="Only for staff.")
 
 
 class PatientQuerySerializer(PageQuerySerializer):
@@ -115,13 +119,16 @@ class PatientListView(ApiView):
 class PatientView(ApiView):
     access = {"GET": is_member, "PATCH": is_member}
 
-    @extend_schema(operation_id="getPatient", tags=["patients"], responses=PatientSerializer)
+    @extend_schema(operation_id="getPatient", tags=["patients"], responses=PatientDetailsSerializer)
     def get(self, request: Request, patient_id: UUID) -> Response:
         patient = get_or_raise_not_found(get_patients_with_accounts(self.member), id=patient_id)
         record_audit_entry(
             actor=self.member, patient_id=patient.id, action=AuditAction.READ, subject=AuditSubject.DETAILS
         )
-        return Response(PatientSerializer(patient).data)
+        details = dict(PatientSerializer(patient).data)
+        if self.member.is_staff:
+            details["has_care_guardian"] = has_care_guardian(patient, self.member.practice.get_local_date())
+        return Response(details)
 
     @extend_schema(
         operation_id="updatePatient",

@@ -41,6 +41,11 @@ def get_guardianship_end(guardianship: Guardianship) -> date | None:
     return get_end_date(guardianship.patient.date_of_birth, guardianship.approved_on)
 
 
+def has_care_guardian(patient: Patient, today: date) -> bool:
+    approval_dates = patient.guardianships.filter(can_read_care=True).values_list("approved_on", flat=True)
+    return any(not has_ended(get_end_date(patient.date_of_birth, approved_on), today) for approved_on in approval_dates)
+
+
 def can_renew(ends_on: date | None, today: date) -> bool:
     return has_ended(ends_on, today + RENEWAL_WINDOW)
 

@@ -106,6 +106,13 @@ def test_care_access_cannot_be_granted_on_an_ended_link(owner_client, ended_guar
     assert set_care_access(owner_client, ended_guardianship, can_read_care=True).json()["code"] == "guardianship_ended"
 
 
+@pytest.mark.parametrize("can_read_care", [False, True])
+def test_staff_learn_whether_a_guardian_can_read_messages(owner_client, child, guardianship, can_read_care):
+    set_care_access(owner_client, guardianship, can_read_care=can_read_care)
+
+    assert owner_client.get(f"/patients/{child.id}").json()["hasCareGuardian"] is can_read_care
+
+
 def test_every_staff_change_is_audited(owner_client, ended_guardianship):
     renew(owner_client, ended_guardianship)
     set_care_access(owner_client, ended_guardianship, can_read_care=True)
