@@ -34,6 +34,14 @@ def test_twenty_simultaneous_bookings_give_one_success(clinic):
     assert Appointment.objects.count() == 1
 
 
+def test_lock_refuses_simultaneous_bookings_before_their_inserts_can_deadlock(clinic, monkeypatch):
+    # The test above also passes without the lock unless a deadlock occurs. Here any insert that overlaps is an error.
+    monkeypatch.setattr("scheduling.booking.OVERLAP_ERRORS", {})
+    calls = [partial(clinic.book, "10:00", client=clinic.add_patient()) for _ in range(20)]
+
+    assert count_outcomes(calls) == {CREATED: 1, SLOT_TAKEN: 19}
+
+
 def test_partly_overlapping_bookings_give_one_success(clinic):
     calls = [partial(clinic.book, clock_time, client=clinic.add_patient()) for clock_time in ["10:00", "10:15"]]
 
