@@ -20,7 +20,8 @@ paths:
         schema:
           type: string
           format: date
-        description: Returns that whole date, in the practice time zone, in one page.
+        description: All that overlap that date in the practice time zone, in one
+          page.
       - in: query
         name: patientId
         schema:

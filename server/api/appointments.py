@@ -21,7 +21,8 @@ from members.models import Member
 from patients.audit import AuditAction, AuditSubject, record_audit_entry
 from scheduling.booking import book_appointment, change_status, move_appointment
 from scheduling.models import Appointment, AppointmentStatus
-from scheduling.selectors import filter_by_date, filter_past, filter_upcoming, get_accessible_appointments
+from scheduling.selectors import filter_by_overlap, filter_past, filter_upcoming, get_accessible_appointments
+from scheduling.wall_clock import get_day_bounds
 
 WRITE_TAGS = ["appointments", "slots"]
 
@@ -31,7 +32,7 @@ class AppointmentQuerySerializer(PageQuerySerializer):
     period = serializers.ChoiceField(
         ["upcoming", "past"], required=False, help_text="Upcoming is booked or checked in, and not yet over."
     )
-    date = DateField(required=False, help_text="Returns that whole date, in the practice time zone, in one page.")
+    date = DateField(required=False, help_text="All that overlap that date in the practice time zone, in one page.")
 
 
 class PlacementSerializer(BaseSerializer):
@@ -70,7 +71,7 @@ def get_appointment_page(appointments: QuerySet[Appointment], query: dict[str, A
     if period:
         appointments = filter_upcoming(appointments) if period == "upcoming" else filter_past(appointments)
     if "date" in query:
-        appointments = filter_by_date(appointments, query["date"], member.practice.zone)
+        appointments = filter_by_overlap(appointments, *get_day_bounds(query["date"], member.practice.zone))
         return Page(select_appointment_rows(appointments).order_by("start_at", "id"))
     order_by = "start_at" if period == "upcoming" else "-start_at"
     return get_page(select_appointment_rows(appointments), order_by=order_by, cursor=query.get("cursor"))
@@ -111,6 +112,8 @@ class AppointmentListView(ApiView):
         if arguments["patient_id"] is None:
             raise InvalidInputError(fields={"patient_id": "Choose a patient."})
         appointment_id = arguments.pop("id", None)
+        # The app's retry of a booking that staff confirmed outside hours first comes without that confirmation.
+        values.pop("allow_outside_hours", None)
         appointment = self.create_once(
             values,
             create=lambda: book_appointment(actor=self.member, appointment_id=appointment_id, **arguments),

@@ -7,6 +7,7 @@ from uuid import UUID
 
 from django.db import transaction
 from django.db.models import QuerySet
+from django.db.models.functions import ExtractIsoWeekDay
 from django.utils import timezone
 
 from core.database import get_or_raise_not_found
@@ -17,8 +18,9 @@ from members.models import Member
 from practices.models import Optometrist
 from scheduling.intervals import subtract_intervals
 from scheduling.locks import lock_optometrists
-from scheduling.models import TimeOff, WeeklyHours
+from scheduling.models import Appointment, TimeOff, WeeklyHours
 from scheduling.openings import get_interval, record_added_hours, record_opening
+from scheduling.selectors import filter_by_overlap
 
 # Upcoming time off is returned in one page.
 MAX_UPCOMING_TIME_OFF_COUNT = 200
@@ -48,6 +50,7 @@ def replace_weekly_hours(*, optometrist: Optometrist, ranges: Sequence[HoursRang
     _lock_optometrist(optometrist)
     old_ranges = optometrist.weekly_hours.values_list(*HoursRange._fields)
     record_added_hours(optometrist, old_hours=old_ranges, new_hours=ranges)
+    _reset_approvals_on_weekdays(optometrist, {weekday for weekday, _, _ in set(old_ranges) - set(ranges)})
     optometrist.weekly_hours.all().delete()
     WeeklyHours.objects.bulk_create(WeeklyHours(optometrist=optometrist, **hours._asdict()) for hours in ranges)
     _publish_availability_change(optometrist)
@@ -62,6 +65,7 @@ def create_time_off(*, optometrist: Optometrist, values: Mapping[str, Any]) -> T
     time_off = TimeOff(optometrist=optometrist, **values)
     _check_time_off(time_off)
     time_off.save(force_insert=True)
+    _reset_approvals_in_time_off(time_off)
     _publish_availability_change(optometrist)
     return time_off
 
@@ -75,6 +79,8 @@ def update_time_off(*, optometrist: Optometrist, time_off_id: UUID, changes: Map
         setattr(time_off, field_name, value)
     _check_time_off(time_off)
     time_off.save()
+    if subtract_intervals([get_interval(time_off)], [old_interval]):
+        _reset_approvals_in_time_off(time_off)
     record_opening(optometrist.id, subtract_intervals([old_interval], [get_interval(time_off)]))
     _publish_availability_change(optometrist)
     return time_off
@@ -92,6 +98,21 @@ def delete_time_off(*, optometrist: Optometrist, time_off_id: UUID) -> TimeOff:
 
 def _lock_optometrist(optometrist: Optometrist) -> None:
     lock_optometrists(Optometrist.objects.filter(id=optometrist.id))
+
+
+def _get_approved_visits(optometrist: Optometrist) -> QuerySet[Appointment]:
+    return optometrist.appointments.filter(outside_hours_approved=True, start_at__gt=timezone.now())
+
+
+def _reset_approvals_on_weekdays(optometrist: Optometrist, weekdays: set[int]) -> None:
+    weekday = ExtractIsoWeekDay("start_at", tzinfo=optometrist.practice.zone) - 1
+    visits = _get_approved_visits(optometrist).alias(weekday=weekday).filter(weekday__in=weekdays)
+    visits.update(outside_hours_approved=False)
+
+
+def _reset_approvals_in_time_off(time_off: TimeOff) -> None:
+    visits = filter_by_overlap(_get_approved_visits(time_off.optometrist), time_off.start_at, time_off.end_at)
+    visits.update(outside_hours_approved=False)
 
 
 def _publish_availability_change(optometrist: Optometrist) -> None:

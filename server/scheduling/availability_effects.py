@@ -42,7 +42,7 @@ class SlotPreview:
 
 
 def find_affected_visits(optometrist: Optometrist, zone: ZoneInfo) -> list[AffectedVisit]:
-    """Return the booked future visits that are not wholly inside working time, earliest first."""
+    """Return the booked future visits that are not wholly inside working time and not approved, earliest first."""
     appointments = optometrist.appointments.filter(status=AppointmentStatus.BOOKED, start_at__gt=timezone.now())
     last_end_at = appointments.order_by("-start_at").values_list("end_at", flat=True).first()
     if last_end_at is None:
@@ -54,8 +54,8 @@ def find_affected_visits(optometrist: Optometrist, zone: ZoneInfo) -> list[Affec
         for interval in calendar.booked
         if not _contains_interval(calendar.working, interval)
     ]
-    rows = appointments.filter(start_at__in=affected_starts).order_by("start_at").values_list(*AffectedVisit._fields)
-    return [AffectedVisit(*row) for row in rows]
+    affected = appointments.filter(start_at__in=affected_starts, outside_hours_approved=False).order_by("start_at")
+    return [AffectedVisit(*row) for row in affected.values_list(*AffectedVisit._fields)]
 
 
 def get_slot_preview(actor: Member, optometrist: Optometrist, first_date: date) -> SlotPreview | None:

@@ -72,6 +72,7 @@ def book_appointment(
             reason=reason,
             created_by=actor,
             booked_by_patient=not actor.is_staff,
+            outside_hours_approved=allow_outside_hours and actor.is_staff,
         )
     record_change(actor=actor, appointment=appointment, change=Change.BOOKED)
     return appointment
@@ -107,6 +108,7 @@ def move_appointment(
         "start_at": start_at,
         "end_at": start_at + visit.duration,
         "revision": appointment.revision + 1,
+        "outside_hours_approved": allow_outside_hours and actor.is_staff,
     }
     if start_at != appointment.start_at:
         changes |= {"reminder_sent_at": None, "confirmed_at": None}

@@ -91,6 +91,8 @@ class Appointment(UuidModel):
     created_by = models.ForeignKey(Member, null=True, on_delete=models.SET_NULL, related_name="created_appointments")
     # Not derived from `created_by`, which becomes null when that member is removed.
     booked_by_patient = models.BooleanField(default=False)
+    # Staff chose this time outside working time, so it needs no review until that working time changes.
+    outside_hours_approved = models.BooleanField(default=False, db_default=False)
     created_at = models.DateTimeField(default=timezone.now)
     updated_at = models.DateTimeField(auto_now=True)
 

@@ -1,4 +1,4 @@
-from datetime import date
+from datetime import date, datetime
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -36,6 +36,14 @@ def filter_past(appointments: QuerySet[Appointment]) -> QuerySet[Appointment]:
 def filter_by_date(appointments: QuerySet[Appointment], day: date, zone: ZoneInfo) -> QuerySet[Appointment]:
     start_at, end_at = get_day_bounds(day, zone)
     return appointments.filter(start_at__gte=start_at, start_at__lt=end_at)
+
+
+def filter_by_overlap(
+    appointments: QuerySet[Appointment], start_at: datetime, end_at: datetime
+) -> QuerySet[Appointment]:
+    return appointments.filter(
+        start_at__gt=start_at - MAX_APPOINTMENT_DURATION, start_at__lt=end_at, end_at__gt=start_at
+    )
 
 
 def _build_upcoming_condition() -> Q:

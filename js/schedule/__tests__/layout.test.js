@@ -37,7 +37,13 @@ describe('buildTimeAxis', () => {
   test('holds a visit that runs past midnight', () => {
     const visit = {startAt: getInstant('23:45'), endAt: getInstant('00:15', '2027-01-15')};
 
-    expect(buildAxis({visits: [visit]}).end).toBe(Date.parse(visit.endAt));
+    expect(getHours(buildAxis({visits: [visit]})).slice(-3)).toEqual([23, 0, 1]);
+  });
+
+  test('holds a visit that started before midnight', () => {
+    const visit = {startAt: getInstant('23:45', '2027-01-13'), endAt: getInstant('00:15')};
+
+    expect(getHours(buildAxis({visits: [visit]})).slice(0, 3)).toEqual([23, 0, 1]);
   });
 
   test('holds working time that starts before the date', () => {

@@ -47,7 +47,7 @@ export const TimelineColumn = memo(function Column({column, axis, width, date, t
   const styles = useStyles();
   const {optometristId, optometristName} = column;
   const placedVisits = assignLanes(column.visits);
-  const freeCells = column.active ? getFreeCells(axis, placedVisits) : [];
+  const freeCells = column.active ? getFreeCells(clampPeriod(axis, axis.day), placedVisits) : [];
   // In time order, which is the order in which a screen reader meets them.
   const items = [
     ...placedVisits,

@@ -7,6 +7,7 @@ const MINUTE_MS = 60 * 1000;
 const HOUR_MARK_SEARCH_STEP_MS = 30 * MINUTE_MS;
 const FREE_CELL_MS = 30 * MINUTE_MS;
 const DEFAULT_HOURS = ['09:00', '17:00'];
+const MAX_VISIT_MS = 180 * MINUTE_MS;
 const MIN_POINTS_PER_MINUTE = 2.1;
 const MIN_VISIT_HEIGHT = 48;
 
@@ -43,8 +44,9 @@ export function buildTimeAxis({date, timeZone, columns, fontScale = 1}) {
   const firstTime = Math.min(...periods.map(({start}) => start));
   const lastTime = Math.max(...periods.map(({end}) => end));
 
-  // A visit can run past midnight, and a response cached under another time zone can start before it.
-  const allMarks = getHourMarks(getDayPeriod(date, timeZone), timeZone);
+  // A visit can cross either midnight. A response cached under another time zone can lie even further outside the day.
+  const day = getDayPeriod(date, timeZone);
+  const allMarks = getHourMarks({start: day.start - MAX_VISIT_MS, end: day.end + MAX_VISIT_MS}, timeZone);
   const start = allMarks.filter(({time}) => time <= firstTime).pop()?.time ?? firstTime;
   const end = allMarks.find(({time}) => time >= lastTime)?.time ?? lastTime;
   const shortestMinutes = Math.min(...visits.map((visit) => (visit.end - visit.start) / MINUTE_MS));
@@ -54,6 +56,7 @@ export function buildTimeAxis({date, timeZone, columns, fontScale = 1}) {
   return {
     start,
     end,
+    day,
     height: getOffset(end),
     hourMarks: allMarks.filter(({time}) => time >= start && time <= end),
     getOffset,

@@ -219,3 +219,12 @@ def test_staff_reads_and_changes_are_audited_and_those_of_a_patient_are_not(clin
         ("read", "appointments"),
         ("update", "appointment"),
     ]
+
+
+def test_retry_of_a_booking_outside_hours_needs_no_second_confirmation(clinic):
+    client_id = uuid4()
+    clinic.book_as_staff("19:00", id=client_id, allowOutsideHours=True)
+
+    response = clinic.book_as_staff("19:00", id=client_id)
+
+    assert (response.status_code, response.json().get("id")) == (201, str(client_id))

@@ -62,6 +62,14 @@ def test_date_is_that_of_the_practice_time_zone():
     assert list_ids(clinic.staff, date=MONDAY) == get_ids(first, last)
 
 
+def test_visit_that_crosses_midnight_is_listed_on_both_dates(clinic):
+    visit = clinic.add_appointment("23:45")
+    clinic.add_appointment("23:30", optometrist=clinic.add_optometrist())
+
+    assert str(visit.id) in list_ids(clinic.staff, date=MONDAY)
+    assert list_ids(clinic.staff, date=TUESDAY) == get_ids(visit)
+
+
 def count_queries(send_request):
     with CaptureQueriesContext(connection) as queries:
         assert send_request().status_code < 300
