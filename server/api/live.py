@@ -1,14 +1,22 @@
 """The WebSocket at /live. The client's first message is `{"token": ...}`; the server then reports what changed."""
 
 import asyncio
+import logging
+import uuid
 from typing import Any
 
 import orjson
 from channels.db import database_sync_to_async
 from channels.generic.websocket import AsyncJsonWebsocketConsumer
+from django.db import OperationalError
 from django.urls import path
+from redis import RedisError
 
+from api.live_recovery import CLOSE_TRY_AGAIN_LATER, redis_monitor
+from config.logs import current_request_id
 from members.live_groups import find_live_groups
+
+logger = logging.getLogger(__name__)
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
 # Covers a token or a guardianship that expires, and a revocation that was published while Redis was down.
@@ -21,11 +29,15 @@ class LiveConsumer(AsyncJsonWebsocketConsumer):
     bearer_token = ""
 
     async def connect(self) -> None:
+        current_request_id.set(uuid.uuid4().hex)
+        redis_monitor.add_consumer(self)
         self.joined_groups: set[str] = set()
         self.timer = asyncio.create_task(self.close_after_timeout())
         await self.accept()
 
     async def disconnect(self, code: int) -> None:
+        logger.info("WebSocket closed", extra={"fields": {"closeCode": code}})
+        redis_monitor.consumers.discard(self)
         self.timer.cancel()
         await self.set_groups(set())
 
@@ -46,9 +58,14 @@ class LiveConsumer(AsyncJsonWebsocketConsumer):
             await self.send_json({"type": "changed", "resources": ["me"]})
 
     async def apply_access(self) -> bool:
-        """Join exactly the groups that the token allows now. Close and return False if it is not valid."""
-        groups = await database_sync_to_async(find_live_groups)(self.bearer_token)
-        await self.set_groups(groups or set())
+        """Join exactly the groups that the token allows now. Close and return False if that is not possible."""
+        try:
+            groups = await database_sync_to_async(find_live_groups)(self.bearer_token)
+            await self.set_groups(groups or set())
+        except (OperationalError, RedisError) as error:
+            logger.warning("WebSocket access check failed with %s", type(error).__name__)
+            await self.close(CLOSE_TRY_AGAIN_LATER)
+            return False
         if groups is None:
             await self.close(CLOSE_NOT_AUTHENTICATED)
         return groups is not None

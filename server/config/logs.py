@@ -31,6 +31,7 @@ def build_logging_config(*, is_debug: bool) -> dict[str, Any]:
         "gunicorn.access": "CRITICAL",
         "uvicorn.access": "CRITICAL",
         "celery.app.trace": "CRITICAL",
+        "api": "WARNING" if is_debug else "INFO",
         "config": "WARNING" if is_debug else "INFO",
         "django": "WARNING",
         "gunicorn.error": "INFO",

@@ -1,11 +1,16 @@
 """Settings. Every default is the production one; a setting without a default is required."""
 
+import logging
 from datetime import timedelta
 from pathlib import Path
 
 import django_stubs_ext
 import environ
 from celery.schedules import crontab
+from redis.asyncio.retry import Retry
+from redis.backoff import NoBackoff
+
+from config.logs import build_logging_config
 
 # Makes Django's and DRF's generic classes subscriptable at run time, as type annotations require.
 django_stubs_ext.monkeypatch()
@@ -21,6 +26,9 @@ SECRET_KEY = env.str("SECRET_KEY")
 ALLOWED_HOSTS = env.list("ALLOWED_HOSTS")
 PUBLIC_URL = env.str("PUBLIC_URL", default=f"https://{ALLOWED_HOSTS[0]}")
 
+# The number of proxies in front of the server. With none, forwarded headers come from the client and are ignored.
+PROXY_COUNT = env.int("PROXY_COUNT", default=0)
+SECURE_PROXY_SSL_HEADER = ("HTTP_X_FORWARDED_PROTO", "https") if PROXY_COUNT else None
 SECURE_SSL_REDIRECT = env.bool("REQUIRE_HTTPS", default=True)
 SECURE_REDIRECT_EXEMPT = [r"^health$"]
 SECURE_HSTS_SECONDS = int(timedelta(days=365).total_seconds())
@@ -54,8 +62,9 @@ INSTALLED_APPS = [
 ]
 
 MIDDLEWARE = [
+    "config.middleware.RequestLogMiddleware",
     "django.middleware.security.SecurityMiddleware",
-    "django.middleware.common.CommonMiddleware",
+    "config.middleware.HostCheckMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
 ]
 
@@ -65,12 +74,17 @@ TEMPLATES = [{"BACKEND": "django.template.backends.django.DjangoTemplates", "APP
 TIME_ZONE = "UTC"
 USE_I18N = False
 
+LOGGING = build_logging_config(is_debug=DEBUG)
+logging.captureWarnings(True)
+
 # PostgreSQL
 
 DATABASES = {"default": env.db_url("DATABASE_URL")}
 DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
 DATABASES["default"].setdefault("OPTIONS", {}).update(
-    pool={"min_size": 1, "max_size": env.int("DATABASE_POOL_SIZE", default=10), "timeout": 10},
+    # The pool doubles its delay between attempts for `reconnect_timeout` seconds, which would prolong an outage.
+    pool={"min_size": 1, "max_size": env.int("DATABASE_POOL_SIZE", default=10), "timeout": 10, "reconnect_timeout": 3},
+    connect_timeout=5,
     options="-c lock_timeout=10s",
 )
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
@@ -113,7 +127,7 @@ REST_FRAMEWORK = {
     "DEFAULT_CONTENT_NEGOTIATION_CLASS": "api.common.negotiation.FirstRendererNegotiation",
     "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
     "EXCEPTION_HANDLER": "api.common.errors.handle_exception",
-    "NUM_PROXIES": env.int("PROXY_COUNT", default=0),
+    "NUM_PROXIES": PROXY_COUNT,
     "UNAUTHENTICATED_USER": None,
     # The renderer formats these values.
     "COERCE_DECIMAL_TO_STRING": False,
@@ -138,7 +152,14 @@ CHANNEL_LAYERS = {
     "default": {
         "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",
         "CONFIG": {
-            "hosts": [{"address": REDIS_URL, "socket_connect_timeout": REDIS_TIMEOUT_SECONDS}],
+            "hosts": [
+                {
+                    "address": REDIS_URL,
+                    "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+                    # An idle connection learns of a Redis restart only by failing, which would lose that event.
+                    "retry": Retry(NoBackoff(), 1),
+                }
+            ],
             "prefix": REDIS_KEY_PREFIX,
         },
     }
@@ -168,6 +189,7 @@ CELERY_BEAT_SCHEDULE = {
     },
     "purge-waitlist": {"task": "waitlist.tasks.purge_waitlist", "schedule": crontab(minute="20")},
     "purge-outbox": {"task": "core.tasks.purge_outbox", "schedule": crontab(minute="5")},
+    "purge-rows": {"task": "members.tasks.purge_rows", "schedule": crontab(minute="20")},
     "purge-pushes": {"task": "messaging.tasks.purge_pushes", "schedule": crontab(minute="10")},
 }
 

@@ -1,4 +1,6 @@
 from collections.abc import Callable, Mapping
+from contextlib import suppress
+from ipaddress import IPv6Address, IPv6Network
 from typing import Any, ClassVar, cast
 
 from django.db import transaction
@@ -39,7 +41,12 @@ class BaseView(APIView):
         return _validate_data(serializer_class, query, partial=False)
 
     def get_client_address(self) -> str:
-        return BaseThrottle().get_ident(self.request) or ""
+        """Return the subject of per-address rate limits. For IPv6 it is the /64, all of which one client can use."""
+        address = BaseThrottle().get_ident(self.request) or ""
+        with suppress(ValueError):
+            ipv6_address = IPv6Address(address)
+            return str(ipv6_address.ipv4_mapped or IPv6Network((ipv6_address, 64), strict=False))
+        return address
 
 
 class PublicView(BaseView):
