@@ -6,9 +6,12 @@ import {getDateInZone, getToday} from '../utilities/DateTime';
 import {capitalizeText} from '../utilities/Formatting';
 import {formatDayDistance} from '../utilities/PlainDate';
 import {useSession} from '../utilities/SessionContext';
+import {useWaitlistEntries} from '../waitlist/useWaitlist';
+import {EarlierTimePrompt, WaitlistOffers, WaitlistStatus} from '../waitlist/WaitlistCards';
 import {useCalendarAction} from './calendar/useCalendarAction';
 import {useAppointmentQuery} from './queries';
 import {useAppointmentActions} from './useAppointmentActions';
+import {useAttendanceAction} from './useAttendanceAction';
 
 function isAhead({status, endAt}) {
   return status === 'booked' && Date.parse(endAt) > Date.now();
@@ -18,7 +21,10 @@ function Details({appointment}) {
   const {timeZone} = useSession();
   const calendarProps = useCalendarAction(appointment);
   const callProps = useCallPractice();
-  const {startAt, status, reason, canCancel} = appointment;
+  const entries = useWaitlistEntries(appointment.patientId)?.filter(
+    ({appointmentId}) => appointmentId === appointment.id,
+  );
+  const {startAt, status, reason, confirmedAt, canCancel} = appointment;
   return (
     <>
       <Row wrap justify="space-between">
@@ -30,7 +36,11 @@ function Details({appointment}) {
       {isAhead(appointment) && !canCancel && (
         <Notice message="It’s too close to this visit to change it in the app. Contact the practice to move or cancel it." />
       )}
+      {isAhead(appointment) && confirmedAt && <Notice tone="success" message="Confirmed. See you then." />}
+      <WaitlistOffers entries={entries} />
       <VisitSummary visit={appointment} />
+      <WaitlistStatus entries={entries} />
+      <EarlierTimePrompt appointment={appointment} entries={entries} />
       {reason ? (
         <Card>
           <Detail label="Reason for the visit">{reason}</Detail>
@@ -44,9 +54,11 @@ function Details({appointment}) {
 
 function ChangeButtons({appointment}) {
   const {rescheduleProps, cancelProps} = useAppointmentActions(appointment);
+  const attendanceProps = useAttendanceAction(appointment);
   return (
     <>
-      <Button {...rescheduleProps} />
+      {attendanceProps && <Button {...attendanceProps} />}
+      <Button variant={attendanceProps ? 'tonal' : 'primary'} {...rescheduleProps} />
       <Button variant="destructive" {...cancelProps} label="Cancel appointment" />
     </>
   );

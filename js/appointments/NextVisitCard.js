@@ -8,6 +8,7 @@ import {formatDayDistance} from '../utilities/PlainDate';
 import {useSession} from '../utilities/SessionContext';
 import {useCalendarAction} from './calendar/useCalendarAction';
 import {useAppointmentActions} from './useAppointmentActions';
+import {useAttendanceAction} from './useAttendanceAction';
 
 // With less room than this, times the font scale, a button moves to the next line.
 const MIN_BUTTON_WIDTH = 120;
@@ -17,10 +18,17 @@ function Actions({appointment}) {
   const {fontScale} = useWindowDimensions();
   const {rescheduleProps, cancelProps} = useAppointmentActions(appointment);
   const calendarProps = useCalendarAction(appointment);
+  const attendanceProps = useAttendanceAction(appointment);
   const buttonStyle = [styles.button, {flexBasis: MIN_BUTTON_WIDTH * fontScale}];
   return (
     <Row wrap>
-      <Button compact variant="onPrimary" style={buttonStyle} {...rescheduleProps} />
+      {attendanceProps && <Button compact variant="onPrimary" style={styles.fullWidth} {...attendanceProps} />}
+      <Button
+        compact
+        variant={attendanceProps ? 'onPrimaryTonal' : 'onPrimary'}
+        style={buttonStyle}
+        {...rescheduleProps}
+      />
       <Row style={[styles.button, {flexBasis: (MIN_BUTTON_WIDTH + 56) * fontScale}]}>
         <Button compact variant="onPrimaryTonal" style={buttonStyle} {...cancelProps} />
         {calendarProps && <IconButton variant="onPrimaryTonal" {...calendarProps} />}
@@ -32,7 +40,7 @@ function Actions({appointment}) {
 export function NextVisitCard({appointment, onPress}) {
   const styles = useStyles();
   const {timeZone} = useSession();
-  const {startAt, endAt, status, serviceName, optometristId, optometristName} = appointment;
+  const {startAt, endAt, status, confirmedAt, serviceName, optometristId, optometristName} = appointment;
   const isBooked = status === 'booked';
   const distance = formatDayDistance(getDateInZone(startAt, timeZone), getToday(timeZone));
   return (
@@ -40,7 +48,7 @@ export function NextVisitCard({appointment, onPress}) {
       <Touchable onPress={onPress} style={styles.summary}>
         <Column gap="xs">
           <Text variant="label" color="onPrimary">
-            {joinDetails(isBooked ? 'Next visit' : 'Checked in', distance)}
+            {joinDetails(isBooked ? 'Next visit' : 'Checked in', distance, isBooked && confirmedAt && 'Confirmed')}
           </Text>
           <Text variant="headline" color="onPrimary">
             {formatDateTime(startAt, timeZone)}
@@ -63,5 +71,6 @@ export function NextVisitCard({appointment, onPress}) {
 const useStyles = createStyles(({spacing}) => ({
   summary: {gap: spacing.md},
   name: {flex: 1},
+  fullWidth: {width: '100%'},
   button: {flexGrow: 1, flexShrink: 1},
 }));

@@ -4,6 +4,7 @@ import {useListNextOpeningsQuery, useListOptometristsQuery, useListServicesQuery
 import {Button, Card, Detail, EmptyState, UnsavedChangesGuard, useSchemaForm} from '../components';
 import {formatDate} from '../utilities/PlainDate';
 import {useClientId} from '../utilities/useClientId';
+import {JoinWaitlistRow} from '../waitlist/JoinWaitlistRow';
 import {BookingStep, STEPS} from './BookingStep';
 import {ConfirmStep} from './ConfirmStep';
 import {OptometristStep} from './OptometristStep';
@@ -23,7 +24,7 @@ function StepBackHandler({navigation, onBack}) {
   return null;
 }
 
-function TimeStep({optometrist, picker, onContinue}) {
+function TimeStep({optometrist, picker, fromDate, onContinue, onJoinWaitlist}) {
   return (
     <BookingStep
       step={STEPS.time}
@@ -37,6 +38,17 @@ function TimeStep({optometrist, picker, onContinue}) {
       }
     >
       <SlotPicker picker={picker} />
+      <JoinWaitlistRow
+        title="No time that suits?"
+        subtitle="We can tell you when one opens"
+        visit={{
+          serviceId: picker.visit.serviceId,
+          optometristId: optometrist?.id,
+          optometristName: optometrist?.displayName,
+          fromDate,
+        }}
+        onJoin={onJoinWaitlist}
+      />
       {optometrist?.bio ? (
         <Card>
           <Detail label={`About ${optometrist.displayName}`}>{optometrist.bio}</Detail>
@@ -102,6 +114,10 @@ export function BookScreen({navigation, route: {params = {}}}) {
     setStep(STEPS.time);
   }
 
+  function showAppointments(tabParams) {
+    navigation.popTo('Tabs', {screen: 'AppointmentsTab', params: tabParams});
+  }
+
   function renderStep() {
     if (step === STEPS.service) {
       return <ServiceStep servicesQuery={servicesQuery} value={serviceId} onSelect={selectService} />;
@@ -119,13 +135,19 @@ export function BookScreen({navigation, route: {params = {}}}) {
       );
     }
     if (step === STEPS.time) {
-      return <TimeStep optometrist={optometrist} picker={picker} onContinue={() => setStep(STEPS.confirm)} />;
+      return (
+        <TimeStep
+          {...{optometrist, picker, fromDate}}
+          onContinue={() => setStep(STEPS.confirm)}
+          onJoinWaitlist={() => showAppointments()}
+        />
+      );
     }
     return (
       <ConfirmStep
         {...{appointmentId, form, service, optometrist, picker}}
         onPickAnotherTime={() => setStep(STEPS.time)}
-        onBooked={() => navigation.popTo('Tabs', {screen: 'AppointmentsTab'})}
+        onBooked={() => showAppointments({bookedAppointmentId: appointmentId})}
       />
     );
   }

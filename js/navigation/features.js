@@ -16,3 +16,4 @@ export * as practice from '../practice/routes';
 export * as prescriptions from '../prescriptions/routes';
 export * as schedule from '../schedule/routes';
 export * as settings from '../settings/routes';
+export * as waitlist from '../waitlist/routes';

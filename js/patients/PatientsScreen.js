@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {IconButton, Screen, Tabs} from '../components';
+import {IconButton, Row, Screen, Tabs} from '../components';
 import {useSession} from '../utilities/SessionContext';
 import {AddPatientSheet} from './AddPatientSheet';
 import {PatientSearch} from './PatientSearch';
@@ -21,13 +21,16 @@ export function PatientsScreen({navigation}) {
       title="Patients"
       scroll={false}
       action={
-        <IconButton
-          variant="primary"
-          icon="plus"
-          label="Add patient"
-          requiresConnection
-          onPress={() => setIsAdding(true)}
-        />
+        <Row gap="none">
+          <IconButton icon="bell-outline" label="Waitlist" onPress={() => navigation.navigate('Waitlist')} />
+          <IconButton
+            variant="primary"
+            icon="plus"
+            label="Add patient"
+            requiresConnection
+            onPress={() => setIsAdding(true)}
+          />
+        </Row>
       }
     >
       <PatientSearch

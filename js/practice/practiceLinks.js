@@ -1,6 +1,9 @@
 /** The rows of the Practice tab, one array per card. A row is `{route, icon, title, subtitle, isOwnerOnly?}`. */
 export const PRACTICE_LINK_GROUPS = [
-  [{route: 'Overview', icon: 'chart-bar', title: 'Overview', subtitle: 'Visits, no-shows and booked hours'}],
+  [
+    {route: 'Overview', icon: 'chart-bar', title: 'Overview', subtitle: 'Visits, no-shows and booked hours'},
+    {route: 'Waitlist', icon: 'bell-outline', title: 'Waitlist', subtitle: 'Who wants an earlier time'},
+  ],
   [
     {route: 'Services', icon: 'glasses', title: 'Services', subtitle: 'What patients can book'},
     {route: 'Optometrists', icon: 'doctor', title: 'Optometrists', subtitle: 'Profiles and weekly hours'},

@@ -5,6 +5,8 @@ import {getDateInZone, getToday} from '../utilities/DateTime';
 import {joinDetails} from '../utilities/Formatting';
 import {formatDate} from '../utilities/PlainDate';
 import {useSession} from '../utilities/SessionContext';
+import {getAttendance} from './attendance';
+import {AttendanceRow} from './AttendanceRow';
 import {ReassignSheet} from './ReassignSheet';
 import {useStatusChange} from './useAppointmentChanges';
 import {formatVisitTime} from './visitText';
@@ -17,6 +19,7 @@ const NOTICE_STATES = {
 function VisitSummary({appointment}) {
   const {timeZone} = useSession();
   const {patientName, optometristName, serviceName, reason, status, noticeStatus} = appointment;
+  const attendance = getAttendance(appointment);
   const date = getDateInZone(appointment.startAt, timeZone);
   return (
     <>
@@ -31,6 +34,7 @@ function VisitSummary({appointment}) {
         <Text color="textSecondary">with {optometristName}</Text>
         {reason ? <Text color="textSecondary">“{reason}”</Text> : null}
       </Column>
+      {attendance && <AttendanceRow visit={appointment} title={attendance.label} />}
       {noticeStatus ? <Notice {...NOTICE_STATES[noticeStatus]} /> : null}
     </>
   );

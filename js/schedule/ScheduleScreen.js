@@ -7,12 +7,12 @@ import {capitalizeText, formatCount, joinDetails} from '../utilities/Formatting'
 import {countDaysBetween, formatDateAs, formatRelativeDay, formatWeekdayDate} from '../utilities/PlainDate';
 import {useSession} from '../utilities/SessionContext';
 import {AppointmentSheet} from './AppointmentSheet';
-import {CancelledVisits} from './CancelledVisits';
 import {DayList} from './DayList';
 import {CalendarButton, SwipeableWeek} from './DaySelector';
 import {Timeline} from './timeline/Timeline';
 import {useDaySchedule} from './useDaySchedule';
 import {useNow} from './useNow';
+import {VisitListBar} from './VisitListBar';
 
 const MAX_TIMELINE_FONT_SCALE = 1.35;
 const SKELETON_COLUMNS = [
@@ -121,7 +121,7 @@ export function ScheduleScreen({navigation}) {
         empty={emptyState}
         isEmpty={({columns}) => columns.length === 0}
       >
-        {({columns, cancelledVisits}) => (
+        {({columns, visits, cancelledVisits}) => (
           <>
             <Day
               key={date}
@@ -131,7 +131,7 @@ export function ScheduleScreen({navigation}) {
               onOpenAvailability={openAvailability}
               onRefresh={query.refetch}
             />
-            {cancelledVisits.length > 0 && <CancelledVisits visits={cancelledVisits} onOpenVisit={showVisit} />}
+            <VisitListBar visits={visits} cancelledVisits={cancelledVisits} onOpenVisit={showVisit} />
           </>
         )}
       </QueryState>

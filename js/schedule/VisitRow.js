@@ -1,6 +1,7 @@
 import {ListRow, StatusBadge} from '../components';
 import {joinDetails} from '../utilities/Formatting';
 import {useSession} from '../utilities/SessionContext';
+import {getAttendance} from './attendance';
 import {describeVisit, formatVisitTime} from './visitText';
 
 export function VisitRow({visit, detail = visit.serviceName, onPress}) {
@@ -9,7 +10,7 @@ export function VisitRow({visit, detail = visit.serviceName, onPress}) {
     <ListRow
       aria-label={describeVisit(visit, timeZone)}
       title={visit.patientName}
-      subtitle={joinDetails(formatVisitTime(visit, timeZone), detail)}
+      subtitle={joinDetails(formatVisitTime(visit, timeZone), detail, getAttendance(visit)?.label)}
       trailing={<StatusBadge status={visit.status} />}
       onPress={() => onPress(visit)}
     />

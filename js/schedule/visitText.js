@@ -1,5 +1,6 @@
 import {APPOINTMENT_STATUSES} from '../components';
 import {formatTimeRange} from '../utilities/DateTime';
+import {getAttendance} from './attendance';
 import {clampPeriod, getDayPeriod, toPeriod} from './timeline/layout';
 
 export function formatVisitTime({startAt, endAt}, timeZone) {
@@ -9,7 +10,8 @@ export function formatVisitTime({startAt, endAt}, timeZone) {
 /** The label of a visit for screen readers. */
 export function describeVisit(visit, timeZone) {
   const {patientName, serviceName, status} = visit;
-  return [patientName, formatVisitTime(visit, timeZone), serviceName, APPOINTMENT_STATUSES[status].label].join(', ');
+  const states = [getAttendance(visit)?.label, APPOINTMENT_STATUSES[status].label].filter(Boolean);
+  return [patientName, formatVisitTime(visit, timeZone), serviceName, ...states].join(', ');
 }
 
 /** 'Time off, 11:30 AM – 1:00 PM, Training', with only the part of `timeOff` that falls on `date`. */

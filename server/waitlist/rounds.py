@@ -47,10 +47,11 @@ def _process_opening(practice: Practice, opening: Opening) -> None:
 
 def _build_candidate_offers(practice: Practice, opening: Opening) -> list[WaitlistOffer]:
     """Return an unsaved offer for each patient whom `opening` suits and is news to, longest-waiting first."""
-    waiting = filter_waiting(practice.waitlist_entries.all()).order_by("created_at", "id")
+    # Whoever joined after the time opened could already see it when they asked for another.
+    waiting = filter_waiting(practice.waitlist_entries.filter(created_at__lte=opening.created_at))
     if opening.appointment_id:
         waiting = waiting.exclude(patient__appointments=opening.appointment_id)
-    entries = list(waiting)
+    entries = list(waiting.order_by("created_at", "id"))
     now = timezone.now()
     # A visit that is longer than the opening can start in free time before it.
     window_start = max(opening.intervals[0][0] - MAX_APPOINTMENT_DURATION.seconds, int(now.timestamp()))

@@ -1,6 +1,7 @@
 import {useWindowDimensions} from 'react-native';
 import {APPOINTMENT_STATUSES, Icon, Row, Text, Touchable} from '../../components';
 import {createStyles, useTheme} from '../../theme';
+import {getAttendance} from '../attendance';
 import {describeVisit} from '../visitText';
 
 const GAP = 2;
@@ -27,7 +28,7 @@ export function VisitBlock({visit, frame, laneIndex, laneCount, timeZone, onPres
         {visit.patientName}
       </Text>
       <Row gap="xs" align="flex-start">
-        <Icon name={icon} size={14} color={tone} style={styles.icon} />
+        <Icon name={getAttendance(visit)?.icon ?? icon} size={14} color={tone} style={styles.icon} />
         <Text
           variant="caption"
           color={tone}

@@ -159,3 +159,12 @@ def test_patient_is_not_offered_the_time_that_they_left(clinic):
     clinic.run_job()
 
     assert clinic.count_pushes(patient) == [0]
+
+
+def test_time_that_opened_before_the_patient_joined_is_not_offered(clinic):
+    clinic.cancel_visit_at("10:00")
+    patient = clinic.add_waiting_patient()
+
+    clinic.run_job()
+
+    assert clinic.count_pushes(patient) == [0]

@@ -1,0 +1,39 @@
+const pressButton = (phone, name) => phone.getByRole('button', {name}).first().click();
+
+const markReminded = (appointment) => ({...appointment, status: 'booked', canConfirm: true, confirmedAt: null});
+
+/** The demo's visits can be confirmed only at some hours of the day. */
+function stubReminders({network}) {
+  return network.editResponse('GET /appointments', ({results, next}) => ({
+    results: results.map((visit, index) =>
+      index % 4 === 0 && visit.status !== 'cancelled' ? markReminded(visit) : visit,
+    ),
+    next,
+  }));
+}
+
+module.exports = [
+  {
+    name: 'next-visit',
+    role: 'patient',
+    beforeLaunch: ({network}) =>
+      network.editResponse('GET /appointments', ({results, next}) => ({
+        results: results.map((visit) => ({...visit, canConfirm: visit.status === 'booked'})),
+        next,
+      })),
+  },
+  {
+    name: 'details',
+    role: 'patient',
+    beforeLaunch: ({network}) => network.editResponse('GET /appointments/*', markReminded),
+    steps: (phone) => pressButton(phone, /Next visit/),
+  },
+  {name: 'schedule', role: 'admin', beforeLaunch: stubReminders},
+  {
+    name: 'call-list',
+    role: 'admin',
+    beforeLaunch: stubReminders,
+    steps: (phone) => pressButton(phone, /^\d+ not confirmed/),
+  },
+  {name: 'visit', role: 'admin', beforeLaunch: stubReminders, steps: (phone) => pressButton(phone, /, Not confirmed, Booked$/)},
+];

@@ -1,0 +1,38 @@
+import {useClearConfirmationMutation, useConfirmAttendanceMutation} from '../api/generatedApi';
+import {Button, IconButton, ListRow, Row, useDialer, useMutationFeedback} from '../components';
+
+/** A row with the patient's phone number, and the buttons to call and to record or undo their confirmation. */
+export function AttendanceRow({visit, detail, ...rowProps}) {
+  const dialNumber = useDialer();
+  const runMutation = useMutationFeedback();
+  const [confirmAttendance] = useConfirmAttendanceMutation();
+  const [clearConfirmation] = useClearConfirmationMutation();
+  const {id: appointmentId, startAt, patientName, patientPhone, confirmedAt} = visit;
+
+  const saveConfirmation = () =>
+    runMutation(confirmAttendance({appointmentId, confirmationRequest: {startAt}}), `${patientName} is confirmed`);
+  const undoConfirmation = () => runMutation(clearConfirmation({appointmentId}), 'Marked as not confirmed');
+
+  const buttonProps = confirmedAt
+    ? {label: 'Undo', 'aria-label': `Mark ${patientName} as not confirmed`, onPress: undoConfirmation}
+    : {label: 'Confirm', 'aria-label': `Confirm ${patientName}`, onPress: saveConfirmation};
+  return (
+    <ListRow
+      subtitle={[detail, patientPhone || 'No phone number'].filter(Boolean).join('\n')}
+      trailing={
+        <Row gap="sm">
+          {patientPhone ? (
+            <IconButton
+              variant="tonal"
+              icon="phone-outline"
+              label={`Call ${patientName}`}
+              onPress={() => dialNumber(patientPhone)}
+            />
+          ) : null}
+          <Button compact variant="tonal" requiresConnection {...buttonProps} />
+        </Row>
+      }
+      {...rowProps}
+    />
+  );
+}

@@ -1,0 +1,86 @@
+import {useState} from 'react';
+import {View} from 'react-native';
+import {Icon, Sheet, Text, Touchable} from '../components';
+import {createStyles} from '../theme';
+import {formatTime} from '../utilities/DateTime';
+import {formatCount, joinDetails} from '../utilities/Formatting';
+import {useSession} from '../utilities/SessionContext';
+import {AttendanceRow} from './AttendanceRow';
+import {VisitRow} from './VisitRow';
+
+function BarButton({icon, label, onPress}) {
+  const styles = useStyles();
+  return (
+    <Touchable aria-label={label} onPress={onPress} style={styles.button}>
+      <Icon name={icon} size={18} />
+      <Text variant="label" color="textSecondary" maxFontSizeMultiplier={1.4} style={styles.label}>
+        {label}
+      </Text>
+      <Icon name="chevron-up" size={20} />
+    </Touchable>
+  );
+}
+
+/** Opens the day's unconfirmed visits, to call, and its cancelled ones, which would cover others on the timeline. */
+export function VisitListBar({visits, cancelledVisits, onOpenVisit}) {
+  const styles = useStyles();
+  const {timeZone} = useSession();
+  const [openList, setOpenList] = useState(null);
+  const unconfirmedVisits = visits.filter((visit) => visit.canConfirm);
+  const closeList = () => setOpenList(null);
+
+  function openVisit(visit) {
+    closeList();
+    onOpenVisit(visit);
+  }
+
+  return (
+    <View style={styles.bar}>
+      {unconfirmedVisits.length > 0 && (
+        <BarButton
+          icon="help-circle-outline"
+          label={`${unconfirmedVisits.length} not confirmed`}
+          onPress={() => setOpenList('unconfirmed')}
+        />
+      )}
+      {cancelledVisits.length > 0 && (
+        <BarButton
+          icon="cancel"
+          label={formatCount(cancelledVisits.length, 'cancelled visit')}
+          onPress={() => setOpenList('cancelled')}
+        />
+      )}
+      <Sheet visible={openList === 'unconfirmed'} title="Not confirmed yet" onClose={closeList}>
+        {unconfirmedVisits.map((visit) => (
+          <AttendanceRow
+            key={visit.id}
+            visit={visit}
+            title={visit.patientName}
+            detail={joinDetails(formatTime(visit.startAt, timeZone), !visit.reminderSentAt && 'Not reminded')}
+          />
+        ))}
+        {unconfirmedVisits.length === 0 && <Text>Everyone has confirmed.</Text>}
+      </Sheet>
+      <Sheet visible={openList === 'cancelled'} title="Cancelled visits" onClose={closeList}>
+        {cancelledVisits.map((visit) => (
+          <VisitRow key={visit.id} visit={visit} detail={visit.optometristName} onPress={openVisit} />
+        ))}
+      </Sheet>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({colors, sizes, spacing}) => ({
+  bar: {flexDirection: 'row', flexWrap: 'wrap'},
+  button: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.lg,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+  label: {flexShrink: 1},
+}));

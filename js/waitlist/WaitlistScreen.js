@@ -1,0 +1,113 @@
+import {useState} from 'react';
+import {createPagedQuery} from '../api/pagedQuery';
+import {useRefetchOnFocus} from '../api/useRefetchOnFocus';
+import {
+  ActionMenu,
+  Avatar,
+  Chip,
+  EmptyState,
+  ListRow,
+  PagedList,
+  Row,
+  Screen,
+  SkeletonList,
+  Text,
+  useDialer,
+} from '../components';
+import {formatDateTime, getDateInZone} from '../utilities/DateTime';
+import {joinDetails} from '../utilities/Formatting';
+import {formatMonthDay} from '../utilities/PlainDate';
+import {useSession} from '../utilities/SessionContext';
+import {useLeaveWaitlist} from './useWaitlist';
+import {describeTimeRange} from './WaitlistCards';
+
+const useWaitlistPages = createPagedQuery('listWaitlistEntries');
+
+function EntryRow({entry, onPress}) {
+  const {timeZone} = useSession();
+  const offer = entry.offers.find(({isOpen}) => isOpen);
+  return (
+    <ListRow
+      leading={<Avatar name={entry.patientName} />}
+      title={entry.patientName}
+      subtitle={joinDetails(entry.serviceName, entry.optometristName ?? 'Any optometrist')}
+      onPress={onPress}
+    >
+      <Text variant="secondary">{describeTimeRange(entry, timeZone)}</Text>
+      <Text variant="secondary">Waiting since {formatMonthDay(getDateInZone(entry.createdAt, timeZone))}</Text>
+      {offer && (
+        <Row wrap>
+          <Chip tone="primary" label={`Offered ${formatDateTime(offer.startAt, timeZone)}`} />
+        </Row>
+      )}
+    </ListRow>
+  );
+}
+
+function EntryMenu({entry, navigation, onClose}) {
+  const dialNumber = useDialer();
+  const leaveWaitlist = useLeaveWaitlist();
+  const {patientId, patientName, patientPhone, appointmentId} = entry;
+  const removalDialog = {
+    title: 'Remove from the waitlist?',
+    message: `${patientName} will no longer hear about openings. Their appointments stay as they are.`,
+    confirmLabel: 'Remove',
+  };
+  const actions = [
+    patientPhone && {
+      label: 'Call',
+      subtitle: patientPhone,
+      icon: 'phone-outline',
+      onPress: () => dialNumber(patientPhone),
+    },
+    {
+      label: appointmentId ? 'Move their visit' : 'Book a visit',
+      icon: 'calendar-outline',
+      requiresConnection: true,
+      onPress: () =>
+        appointmentId
+          ? navigation.navigate('MoveAppointment', {appointmentId})
+          : navigation.navigate('StaffBooking', {patientId}),
+    },
+    {label: 'Open record', icon: 'account-outline', onPress: () => navigation.navigate('PatientRecord', {patientId})},
+    {
+      label: 'Remove from the waitlist',
+      icon: 'bell-off-outline',
+      destructive: true,
+      requiresConnection: true,
+      onPress: () => leaveWaitlist(entry, removalDialog, 'Removed from the waitlist'),
+    },
+  ];
+  return <ActionMenu visible title={patientName} actions={actions} onClose={onClose} />;
+}
+
+/** Who is waiting, for staff. */
+export function WaitlistScreen({navigation}) {
+  const query = useWaitlistPages({});
+  useRefetchOnFocus(query);
+  const [selectedEntry, setSelectedEntry] = useState(null);
+  return (
+    <Screen title="Waitlist" scroll={false}>
+      <PagedList
+        query={query}
+        renderItem={(entry) => <EntryRow entry={entry} onPress={() => setSelectedEntry(entry)} />}
+        header={
+          query.currentData?.results.length > 0 && (
+            <Text variant="secondary">When a time opens, those who have waited longest are told first.</Text>
+          )
+        }
+        skeleton={<SkeletonList rowCount={5} hasAvatar />}
+        empty={
+          <EmptyState
+            icon="bell-outline"
+            title="Nobody is waiting"
+            message="Patients join from their app, and are told when a cancellation or new hours open a time."
+          />
+        }
+      />
+      {selectedEntry && (
+        <EntryMenu entry={selectedEntry} navigation={navigation} onClose={() => setSelectedEntry(null)} />
+      )}
+    </Screen>
+  );
+}
