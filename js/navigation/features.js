@@ -6,6 +6,7 @@ export * as booking from '../booking/routes';
 export * as care from '../care/routes';
 export * as duplicates from '../duplicates/routes';
 export * as exams from '../exams/routes';
+export * as family from '../family/routes';
 export * as imports from '../imports/routes';
 export * as messages from '../messages/routes';
 export * as notifications from '../notifications/routes';

@@ -1,0 +1,80 @@
+const {createAccount, createPractice} = require('../support');
+const {CHILD, fillDateOfBirth, switchPerson} = require('../support/family');
+const {fillField, tapButton} = require('../support/interactions');
+
+const openTab = (phone, name) => phone.getByRole('tab', {name}).click();
+
+async function openFamily(phone) {
+  await openTab(phone, 'Settings');
+  await tapButton(phone, 'Family');
+}
+
+async function openRecord(phone, fullName) {
+  await openTab(phone, 'Patients');
+  await phone.getByRole('searchbox').fill(fullName);
+  await phone.getByRole('button', {name: fullName}).first().click();
+}
+
+async function openFamilyAccess(phone, fullName) {
+  await openRecord(phone, fullName);
+  await phone.getByRole('button', {name: /^Guardian/}).click();
+}
+
+async function enterInviteCode(phone, record) {
+  const practice = await createPractice();
+  const targetId = record && (await practice.addPatient(record)).id;
+  const {code} = await practice.admin.api.post('/invites', {role: 'patient', targetId});
+  await fillField(phone, 'Invite code', code);
+  await tapButton(phone, 'Join practice');
+}
+
+function removeDependants(memberFields) {
+  return ({network}) =>
+    network.editResponse('GET /me', (me) => ({...me, member: {...me.member, ...memberFields}, dependants: []}));
+}
+
+module.exports = [
+  {name: 'switch', role: 'patient', steps: (phone) => phone.getByRole('button', {name: /change person/}).click()},
+  {name: 'child-appointments', role: 'patient', steps: (phone) => switchPerson(phone, 'Leo Chen')},
+  ...Object.entries({'care-not-shared': 'My care', 'child-messages': 'Messages'}).map(([name, tabName]) => ({
+    name,
+    role: 'patient',
+    async steps(phone) {
+      await switchPerson(phone, 'Leo Chen');
+      await openTab(phone, tabName);
+    },
+  })),
+  {name: 'nobody', role: 'patient', beforeLaunch: removeDependants({patientId: null})},
+  {name: 'family', role: 'patient', steps: openFamily},
+  {name: 'family-empty', role: 'patient', beforeLaunch: removeDependants(), steps: openFamily},
+  {
+    name: 'add-child',
+    role: 'patient',
+    async steps(phone) {
+      await openFamily(phone);
+      await tapButton(phone, 'Add a child');
+    },
+  },
+  {
+    name: 'join-for-child',
+    createAccount,
+    async steps(phone) {
+      await enterInviteCode(phone);
+      await phone.getByRole('radio', {name: 'My child'}).click();
+    },
+  },
+  {
+    name: 'confirm-record',
+    createAccount,
+    async steps(phone) {
+      await enterInviteCode(phone, CHILD);
+      await fillDateOfBirth(phone, CHILD.dateOfBirth);
+      await tapButton(phone, 'Join practice');
+      await phone.getByText('Are you Leo Chen?').waitFor();
+    },
+  },
+  {name: 'child-record', role: 'admin', steps: (phone) => openRecord(phone, 'Leo Chen')},
+  {name: 'guardians', role: 'admin', steps: (phone) => openFamilyAccess(phone, 'Leo Chen')},
+  {name: 'guardians-ended', role: 'admin', steps: (phone) => openFamilyAccess(phone, 'Jules Moreau')},
+  {name: 'dependants', role: 'admin', steps: (phone) => openFamilyAccess(phone, 'Maya Chen')},
+];
