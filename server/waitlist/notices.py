@@ -1,10 +1,10 @@
 """What a patient is told about an offer. No text names the service."""
 
 from core.database import save_changes
+from messaging.daytime import get_night_end
 from messaging.notifications import EmailContent, Notification, NotificationHandler, PushContent
 from practices.models import Practice
 from scheduling.notices import build_contact_hint, format_local_time
-from waitlist.daytime import get_night_end
 from waitlist.matching import find_open_offers
 from waitlist.models import WaitlistEntry, WaitlistOffer
 from waitlist.selectors import filter_waiting

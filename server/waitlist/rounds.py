@@ -8,12 +8,12 @@ from django.db import transaction
 from django.utils import timezone
 
 from core.events import get_patient_group, get_staff_group, publish_change
+from messaging.daytime import get_night_end
 from messaging.notifications import notify_patients
 from practices.models import Practice
 from scheduling.models import MAX_APPOINTMENT_DURATION, Opening
 from scheduling.slots import BOOKING_HORIZON
 from scheduling.wall_clock import get_day_bounds
-from waitlist.daytime import get_night_end
 from waitlist.matching import Matcher, build_visit, overlaps_any
 from waitlist.models import WaitlistOffer
 from waitlist.notices import build_offer_notification
