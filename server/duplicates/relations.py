@@ -9,7 +9,6 @@ from core.database import save_changes
 from core.events import publish_access_change
 from duplicates.models import DistinctPatient
 from imports.models import Invitation, InvitationStatus
-from members.dependants import get_adulthood_date
 from members.models import Guardianship, Member
 from messaging.models import Message, MessageRead
 from patients.models import Patient
@@ -50,13 +49,13 @@ def move_read_marks(rows: QuerySet[MessageRead], survivor: Patient) -> None:
 
 
 def move_login(rows: QuerySet[Member], survivor: Patient) -> None:
-    """A record has one login of its own, so a second one continues as a guardian with full and lasting access."""
+    """A record has one login of its own, so a second one continues as a guardian with access to care."""
     member = rows.first()
     if member is None:
         return
     if Member.objects.filter(patient=survivor).exists():
         save_changes(member, {"patient": None, "guardian_name": survivor.full_name})
-        approved_on = max(survivor.practice.get_local_date(), get_adulthood_date(survivor.date_of_birth))
+        approved_on = survivor.practice.get_local_date()
         member.guardianships.update_or_create(
             patient=survivor, defaults={"can_read_care": True, "approved_on": approved_on}
         )

@@ -8,6 +8,7 @@ from enum import StrEnum
 from functools import partial
 from typing import TypeVar
 
+from django.db.models.expressions import RawSQL
 from openpyxl.utils import get_column_letter
 
 from imports import cells
@@ -177,7 +178,9 @@ def _mark_duplicates(rows: list[ValidRow], practice: Practice, *, keeps_namesake
 
     With `keeps_namesakes` every row is a different person, so each existing patient accounts for one row only.
     """
-    patients = practice.patients.filter(date_of_birth__in={row.date_of_birth for row in rows})
+    # One array parameter, since the ORM is slow to prepare tens of thousands of separate ones.
+    dates_of_birth = RawSQL("SELECT unnest(%s::date[])", [list({row.date_of_birth for row in rows})])
+    patients = practice.patients.filter(date_of_birth__in=dates_of_birth)
     known_counts = Counter(patients.values_list("normalized_name", "date_of_birth"))
     for row in rows:
         key = (get_normalized_name(row.full_name), row.date_of_birth)
