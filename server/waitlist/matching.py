@@ -1,14 +1,16 @@
 """Which open times suit an entry, for making an offer and for checking one later."""
 
+from bisect import bisect_right
 from collections import defaultdict
 from collections.abc import Sequence
 from datetime import UTC, datetime, timedelta
+from operator import itemgetter
 from uuid import UUID
 
 from members.models import Member, Role
 from practices.models import Practice
 from scheduling.calendars import load_calendars
-from scheduling.intervals import Interval
+from scheduling.intervals import Interval, merge_intervals
 from scheduling.models import MAX_APPOINTMENT_DURATION, Appointment
 from scheduling.openings import get_interval
 from scheduling.selectors import filter_upcoming
@@ -17,34 +19,37 @@ from scheduling.wall_clock import get_day_bounds
 from waitlist.models import WaitlistEntry, WaitlistOffer
 
 
-def build_visit(practice: Practice, entry: WaitlistEntry) -> Visit:
-    return Visit(_build_patient_actor(practice), entry.service, entry.appointment)
-
-
 class Matcher:
-    """The open times of `optometrist_ids` that start within `window`, loaded once for all of `entries`."""
+    """The open times of `optometrist_ids` whose visit would overlap `intervals`, loaded once for all of `entries`."""
 
     def __init__(
-        self, practice: Practice, entries: Sequence[WaitlistEntry], optometrist_ids: Sequence[UUID], window: Interval
+        self,
+        practice: Practice,
+        entries: Sequence[WaitlistEntry],
+        optometrist_ids: Sequence[UUID],
+        intervals: Sequence[Sequence[int]],
     ) -> None:
-        self._practice = practice
-        bounds = (datetime.fromtimestamp(timestamp, UTC) for timestamp in window)
-        self._starts = get_offered_starts(_build_patient_actor(practice), *bounds)
-        calendars = load_calendars(
-            optometrist_ids, (window[0], window[1] + MAX_APPOINTMENT_DURATION.seconds), practice.zone
-        )
+        # An unsaved member, for whom the slot functions apply a patient's lead time and horizon.
+        self._actor = Member(practice=practice, role=Role.PATIENT)
+        self._intervals = intervals
+        margin = MAX_APPOINTMENT_DURATION.seconds
+        # A visit that is longer than an interval can start in free time before it.
+        bounds = (datetime.fromtimestamp(timestamp, UTC) for timestamp in (intervals[0][0] - margin, intervals[-1][1]))
+        self._starts = get_offered_starts(self._actor, *bounds)
+        window = (self._starts.start, self._starts.stop + margin)
+        calendars = load_calendars(optometrist_ids, window, practice.zone) if self._starts else []
         self._calendars = {calendar.optometrist_id: calendar for calendar in calendars}
         self._visits_by_patient_id: dict[UUID, list[Interval]] = defaultdict(list)
         appointments = Appointment.objects.filter(patient_id__in={entry.patient_id for entry in entries})
-        for appointment in filter_upcoming(appointments).only("patient_id", "start_at", "end_at"):
+        for appointment in filter_upcoming(appointments).order_by("start_at").only("patient_id", "start_at", "end_at"):
             self._visits_by_patient_id[appointment.patient_id].append(get_interval(appointment))
         self._qualified_ids: dict[tuple[UUID, UUID | None], set[UUID]] = {}
         self._open_starts: dict[tuple[UUID, timedelta], list[int]] = {}
 
     def find_starts(self, entry: WaitlistEntry, optometrist_id: UUID) -> list[int]:
         """Return, in order, the timestamps at which accepting would succeed and improve on `entry.appointment`."""
-        visit = build_visit(self._practice, entry)
-        if not self._is_acceptable(entry, visit, optometrist_id):
+        visit = Visit(self._actor, entry.service, entry.appointment)
+        if not self._starts or not self._is_acceptable(entry, visit, optometrist_id):
             return []
         min_start = get_day_bounds(entry.from_date, visit.zone)[0].timestamp() if entry.from_date else 0
         stop = entry.appointment.start_at.timestamp() if entry.appointment else self._starts.stop
@@ -68,7 +73,11 @@ class Matcher:
     def _get_open_starts(self, optometrist_id: UUID, duration: timedelta) -> list[int]:
         key = (optometrist_id, duration)
         if key not in self._open_starts:
-            self._open_starts[key] = list(iterate_open_starts(self._calendars[optometrist_id], self._starts, duration))
+            self._open_starts[key] = [
+                start
+                for start in iterate_open_starts(self._calendars[optometrist_id], self._starts, duration)
+                if overlaps_any((start, start + duration.seconds), self._intervals)
+            ]
         return self._open_starts[key]
 
 
@@ -78,7 +87,8 @@ def find_open_offers(practice: Practice, offers: Sequence[WaitlistOffer]) -> lis
         return []
     starts = [int(offer.start_at.timestamp()) for offer in offers]
     optometrist_ids = list({offer.optometrist_id for offer in offers})
-    matcher = Matcher(practice, [offer.entry for offer in offers], optometrist_ids, (min(starts), max(starts) + 1))
+    intervals = merge_intervals((start, start + 1) for start in starts)
+    matcher = Matcher(practice, [offer.entry for offer in offers], optometrist_ids, intervals)
     return [
         offer
         for offer, start in zip(offers, starts, strict=True)
@@ -87,9 +97,6 @@ def find_open_offers(practice: Practice, offers: Sequence[WaitlistOffer]) -> lis
 
 
 def overlaps_any(interval: Interval, others: Sequence[Sequence[int]]) -> bool:
-    return any(start < interval[1] and interval[0] < end for start, end in others)
-
-
-def _build_patient_actor(practice: Practice) -> Member:
-    """Return an unsaved member, for whom the slot functions apply a patient's lead time and horizon."""
-    return Member(practice=practice, role=Role.PATIENT)
+    """`others` is sorted and has no overlap within itself."""
+    index = bisect_right(others, interval[0], key=itemgetter(1))
+    return index < len(others) and others[index][0] < interval[1]

@@ -11,10 +11,9 @@ from core.events import get_patient_group, get_staff_group, publish_change
 from messaging.daytime import get_night_end
 from messaging.notifications import notify_patients
 from practices.models import Practice
-from scheduling.models import MAX_APPOINTMENT_DURATION, Opening
-from scheduling.slots import BOOKING_HORIZON
+from scheduling.models import Opening
 from scheduling.wall_clock import get_day_bounds
-from waitlist.matching import Matcher, build_visit, overlaps_any
+from waitlist.matching import Matcher, overlaps_any
 from waitlist.models import WaitlistOffer
 from waitlist.notices import build_offer_notification
 from waitlist.selectors import filter_waiting
@@ -52,22 +51,13 @@ def _build_candidate_offers(practice: Practice, opening: Opening) -> list[Waitli
     if opening.appointment_id:
         waiting = waiting.exclude(patient__appointments=opening.appointment_id)
     entries = list(waiting.order_by("created_at", "id"))
-    now = timezone.now()
-    # A visit that is longer than the opening can start in free time before it.
-    window_start = max(opening.intervals[0][0] - MAX_APPOINTMENT_DURATION.seconds, int(now.timestamp()))
-    window_end = min(opening.intervals[-1][1], int((now + BOOKING_HORIZON).timestamp()) + 1)
-    if not entries or window_start >= window_end:
+    if not entries:
         return []
-    matcher = Matcher(practice, entries, [opening.optometrist_id], (window_start, window_end))
+    matcher = Matcher(practice, entries, [opening.optometrist_id], opening.intervals)
     offered_starts = _get_offered_starts(opening)
     offers: dict[UUID, WaitlistOffer] = {}
     for entry in entries:
-        duration_seconds = build_visit(practice, entry).duration.seconds
-        starts = [
-            start
-            for start in matcher.find_starts(entry, opening.optometrist_id)
-            if overlaps_any((start, start + duration_seconds), opening.intervals)
-        ]
+        starts = matcher.find_starts(entry, opening.optometrist_id)
         if starts and entry.patient_id not in offers and offered_starts[entry.patient_id].isdisjoint(starts):
             start_at = datetime.fromtimestamp(_choose_start(opening, starts), UTC)
             offers[entry.patient_id] = WaitlistOffer(entry=entry, optometrist=opening.optometrist, start_at=start_at)
