@@ -31,7 +31,7 @@ function DependantCard({dependant}) {
       <AccessLine icon="calendar-check-outline" text="You book their visits and get reminders" />
       <AccessLine
         icon={canReadCare ? 'eye-outline' : 'lock-outline'}
-        text={canReadCare ? 'You can read their care' : 'Ask the practice to read their care'}
+        text={canReadCare ? 'You can read their care' : 'Their care isn’t shared with you'}
       />
       <AccessLine icon="clock-outline" text={describeEnd(dependant)} />
       <Button

@@ -20,7 +20,7 @@ function Guardianships({record: {patient, guardianships}, onOpenDependant}) {
   const dependantLinks = guardianships.filter(({patientId}) => patientId !== patient.id);
   return (
     <>
-      <SectionHeader title={`Acts for ${patient.fullName}`} />
+      <SectionHeader title={`Guardians of ${patient.fullName}`} />
       {guardianLinks.map((guardianship) => (
         <GuardianCard key={guardianship.id} guardianship={guardianship} />
       ))}
@@ -36,7 +36,7 @@ function Guardianships({record: {patient, guardianships}, onOpenDependant}) {
       )}
       {dependantLinks.length > 0 && (
         <>
-          <SectionHeader title={`${patient.fullName} acts for`} />
+          <SectionHeader title="Dependants" />
           <RowGroup>
             {dependantLinks.map((link) => (
               <ListRow

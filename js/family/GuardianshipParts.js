@@ -3,9 +3,9 @@ import {formatDate} from '../utilities/PlainDate';
 
 export function describeEnd({endsOn, hasEnded}) {
   if (!endsOn) {
-    return 'No end date';
+    return 'Access has no end date';
   }
-  return `${hasEnded ? 'Ended' : 'Ends'} on ${formatDate(endsOn)}, their 18th birthday`;
+  return `Access ${hasEnded ? 'ended' : 'ends'} on ${formatDate(endsOn)}, their 18th birthday`;
 }
 
 export function PersonHeading({name, detail}) {
