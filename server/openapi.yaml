@@ -534,6 +534,67 @@ paths:
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
+  /exports:
+    post:
+      operationId: requestExport
+      description: Starts an export of the practice, which replaces the previous one.
+        A repeat returns the one being built.
+      tags:
+      - exports
+      security:
+      - tokenAuth: []
+      responses:
+        '202':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Export'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /exports/{exportId}/file:
+    get:
+      operationId: getExportFile
+      description: 404 unless the export is ready and has not expired.
+      parameters:
+      - in: path
+        name: exportId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - exports
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/zip:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /exports/latest:
+    get:
+      operationId: getLatestExport
+      description: '`export` is null if the caller has requested none, or if it has
+        expired.'
+      tags:
+      - exports
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LatestExport'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
   /guardianships/{guardianshipId}:
     delete:
       operationId: revokeGuardianship
@@ -1898,6 +1959,7 @@ paths:
       - appointments
       - slots
       - invites
+      - exports
       requestBody:
         content:
           application/json:
@@ -2008,6 +2070,32 @@ paths:
       responses:
         '204':
           description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+  /patients/{patientId}/export:
+    get:
+      operationId: getRecordExport
+      description: A FHIR R4 bundle. Only staff get draft plans, exam notes and what
+        was entered in error.
+      parameters:
+      - in: path
+        name: patientId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - exports
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/fhir+json:
+              schema:
+                type: string
+                format: binary
+          description: ''
         4XX:
           $ref: '#/components/responses/Error'
   /patients/{patientId}/record:
@@ -3801,6 +3889,44 @@ components:
       - os
       - pupillaryDistance
       - version
+    Export:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        id:
+          type: string
+          format: uuid
+        status:
+          enum:
+          - building
+          - ready
+          - failed
+          - withdrawn
+          type: string
+          x-spec-enum-id: 80299d4118b635a0
+          description: |-
+            `withdrawn`: a patient has been deleted since.
+
+            * `building` - building
+            * `ready` - ready
+            * `failed` - failed
+            * `withdrawn` - withdrawn
+        sizeBytes:
+          type: integer
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+        expiresAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - expiresAt
+      - id
+      - sizeBytes
+      - status
     EyeRefraction:
       type: object
       description: Describes one request or response shape. Serializers validate and
@@ -4397,6 +4523,17 @@ components:
       required:
       - forGuardian
       - targetName
+    LatestExport:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        export:
+          allOf:
+          - $ref: '#/components/schemas/Export'
+          nullable: true
+      required:
+      - export
     LocalReminder:
       type: object
       description: Describes one request or response shape. Serializers validate and

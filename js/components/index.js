@@ -44,4 +44,5 @@ export {TimeSheet} from './TimeSheet';
 export {Touchable} from './Touchable';
 export {useDialer} from './useDialer';
 export {useRefreshControl} from './useRefreshControl';
+export {useShareDownload} from './useShareDownload';
 export {useMutationFeedback, useSchemaForm, useSubmit} from './useSubmit';

@@ -1,6 +1,7 @@
 import {useDeleteAccountMutation, useGetPatientQuery} from '../api/generatedApi';
 import {useCallPractice} from '../booking/useCallPractice';
 import {Avatar, Button, ListRow, RowGroup, Screen, SectionHeader, useConfirm, useMutationFeedback} from '../components';
+import {RecordExportSettings} from '../exports/RecordExportSettings';
 import {useSession} from '../utilities/SessionContext';
 import {NotificationSettings} from './NotificationSettings';
 
@@ -101,6 +102,7 @@ export function SettingsScreen({navigation}) {
     <Screen large title="Settings">
       <AccountSettings navigation={navigation} />
       {!isStaff && <NotificationSettings />}
+      {!isStaff && <RecordExportSettings />}
       <PracticeContact />
       <Button variant="tonal" icon="logout" label="Sign out" onPress={signOut} />
       <DeleteAccountButton />

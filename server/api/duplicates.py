@@ -6,12 +6,13 @@ from rest_framework import serializers
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from api.common.camel_case import to_camel_case, to_snake_case
+from api.common.camel_case import to_snake_case
 from api.common.pagination import PageQuerySerializer, build_page_serializer, get_page
 from api.common.permissions import is_admin
 from api.common.serializers import BaseSerializer
 from api.common.views import ApiView
 from api.patients import PatientSerializer, PatientSummarySerializer
+from core.text import to_camel_case
 from duplicates.selectors import get_later_duplicates, summarize_record
 from duplicates.services import CHOOSABLE_FIELDS, MERGED_RESOURCES, get_pair, mark_as_distinct, merge_patients
 from members.access import get_accessible_patients

@@ -17,11 +17,11 @@ from api.exams import ExamSerializer
 from api.family import GuardianshipSerializer, format_guardianship
 from api.history import HistoryHighlightSerializer
 from api.patients import PatientSerializer, get_patients_with_accounts
-from clinical.deletion import delete_patient
 from clinical.exams import get_exam_overview
 from clinical.history import get_highlighted_history
 from core.database import get_or_raise_not_found
 from duplicates.selectors import find_duplicate_id, get_audited_ids
+from exports.services import delete_patient_and_export
 from members.access import get_accessible_patient
 from members.guardianships import get_record_guardianships
 from patients.audit import AuditAction, AuditSubject, describe_audit_entry, record_audit_entry
@@ -110,13 +110,15 @@ class PatientDeletionView(ApiView):
 
     @extend_schema(
         operation_id="deletePatient",
-        tags=["patients", "appointments", "slots", "invites"],
+        tags=["patients", "appointments", "slots", "invites", "exports"],
         request=PatientDeletionSerializer,
         responses={204: None},
     )
     def post(self, request: Request, patient_id: UUID) -> Response:
         """`confirmedName` must be the patient's name, in any case and with or without accents."""
-        delete_patient(actor=self.member, patient_id=patient_id, **self.validate_body(PatientDeletionSerializer))
+        delete_patient_and_export(
+            actor=self.member, patient_id=patient_id, **self.validate_body(PatientDeletionSerializer)
+        )
         return Response(status=204)
 
 

@@ -56,6 +56,7 @@ INSTALLED_APPS = [
     "waitlist",
     "clinical",
     "recalls",
+    "exports",
     "reports",
     "imports",
     "duplicates",
@@ -112,6 +113,8 @@ RATE_LIMITS = {
     "password_check_per_account": (10, timedelta(minutes=15)),
     "dependant_per_account": (20, timedelta(days=1)),
     "import_upload_per_account": (60, timedelta(hours=1)),
+    "export_per_practice": (10, timedelta(days=1)),
+    "record_export_per_account": (60, timedelta(hours=1)),
     "redemption_per_account": (20, timedelta(hours=1)),
     "redemption_per_address": (60, timedelta(hours=1)),
 }
@@ -174,6 +177,12 @@ CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_TASK_PUBLISH_RETRY = False
 CELERY_BEAT_SCHEDULE = {
+    "sweep-exports": {
+        "task": "exports.tasks.sweep_exports",
+        "schedule": timedelta(seconds=30),
+        "options": {"expires": 30},
+    },
+    "purge-exports": {"task": "exports.tasks.purge_exports", "schedule": crontab(minute="35")},
     "sweep-outbox": {"task": "core.tasks.sweep_outbox", "schedule": timedelta(seconds=15), "options": {"expires": 15}},
     "sweep-imports": {
         "task": "imports.tasks.sweep_imports",

@@ -4,6 +4,7 @@ import {z} from 'zod';
 import {evictPatients} from '../../api/cache/querySynchronization';
 import {useDeletePatientMutation} from '../../api/generatedApi';
 import {Button, FormSheet, Notice, Text, TextField, useSchemaForm, useSubmit} from '../../components';
+import {useRecordExport} from '../../exports/useRecordExport';
 import {createTextSchema} from '../../utilities/Schemas';
 
 // The server compares the name, since it knows which spellings are the same.
@@ -15,6 +16,7 @@ export function DeletePatientSheet({patient, onArchive, onClose}) {
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const [deletePatient] = useDeletePatientMutation();
+  const exportRecord = useRecordExport();
   const form = useSchemaForm(deletionSchema, {confirmedName: ''});
   const submit = useSubmit(form, (values) => deletePatient({patientId: patient.id, patientDeletionRequest: values}), {
     successMessage: 'Patient deleted',
@@ -52,6 +54,13 @@ export function DeletePatientSheet({patient, onArchive, onClose}) {
           onPress={archiveInstead}
         />
       )}
+      <Button
+        variant="tonal"
+        icon="tray-arrow-down"
+        label="Export the record first"
+        requiresConnection
+        onPress={() => exportRecord(patient.id)}
+      />
       <TextField name="confirmedName" label="Type the patient’s name" kind="name" autoComplete="off" />
     </FormSheet>
   );

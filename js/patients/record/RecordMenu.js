@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useUpdatePatientMutation} from '../../api/generatedApi';
 import {ActionMenu, useConfirm, useMutationFeedback} from '../../components';
+import {useRecordExport} from '../../exports/useRecordExport';
 import {useInviteSheet} from '../../practice/invites/useInviteSheet';
 import {useSession} from '../../utilities/SessionContext';
 import {DeletePatientSheet} from './DeletePatientSheet';
@@ -37,6 +38,7 @@ export function RecordMenu({patient, visible, onClose, onShowDemographics}) {
   const {isAdmin} = useSession();
   const {createInvite, inviteSheet} = useInviteSheet();
   const {archivePatient, restorePatient} = useArchiving(patient);
+  const exportRecord = useRecordExport();
   const [isDeleting, setIsDeleting] = useState(false);
   const isCurrent = !patient.archived;
   const navigateTo = (routeName) => () => navigation.navigate(routeName, {patientId: patient.id});
@@ -50,6 +52,7 @@ export function RecordMenu({patient, visible, onClose, onShowDemographics}) {
     isCurrent && isAdmin && createAction('Send a message', 'email-outline', navigateTo('ComposeMessage')),
     isCurrent && !patient.hasAccount && createAction('Invite to Fovea', 'account-plus-outline', invitePatient),
     {label: 'Family access', icon: 'account-multiple-outline', onPress: navigateTo('Guardians')},
+    createAction('Export record', 'tray-arrow-down', () => exportRecord(patient.id)),
     isAdmin && createAction('Audit log', 'history', navigateTo('AuditLog')),
     isCurrent && createAction('Archive patient', 'archive-outline', archivePatient),
     !isCurrent && createAction('Restore patient', 'archive-arrow-up-outline', restorePatient),

@@ -1,4 +1,5 @@
-from api.common.camel_case import convert_keys, to_camel_case
+from api.common.camel_case import convert_keys
+from core.text import to_camel_case
 from imports.services import create_import
 from tests.imports.support import CLEAN_CSV
 from tests.permissions.table import ADMINS, FOREIGN_OWNER, Route

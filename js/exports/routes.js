@@ -1,0 +1,5 @@
+import {PracticeExportScreen} from './PracticeExportScreen';
+
+export const screens = [
+  {name: 'PracticeExport', component: PracticeExportScreen, title: 'Export practice', roles: ['admin']},
+];
