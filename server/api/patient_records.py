@@ -20,8 +20,12 @@ from api.patients import PatientSerializer, get_patients_with_accounts
 from clinical.exams import get_exam_overview
 from clinical.history import get_highlighted_history
 from core.database import get_or_raise_not_found
+<<<<<<< ours
 from duplicates.selectors import find_duplicate_id, get_audited_ids
 from exports.services import delete_patient_and_export
+=======
+from duplicates.selectors import get_audited_ids, select_oldest_duplicate
+>>>>>>> theirs
 from members.access import get_accessible_patient
 from members.guardianships import get_record_guardianships
 from patients.audit import AuditAction, AuditSubject, describe_audit_entry, record_audit_entry
@@ -71,11 +75,12 @@ class PatientRecordView(ApiView):
     )
     def get(self, request: Request, patient_id: UUID) -> Response:
         """The trends cover the latest 40 exams. Nothing that was entered in error is included."""
-        patient = get_or_raise_not_found(get_patients_with_accounts(self.member), id=patient_id)
+        patients = get_patients_with_accounts(self.member).annotate(duplicate_id=select_oldest_duplicate())
+        patient = get_or_raise_not_found(patients, id=patient_id)
         today = self.member.practice.get_local_date()
         record = {
             "patient": patient,
-            "duplicate_id": find_duplicate_id(patient),
+            "duplicate_id": patient.duplicate_id,
             "highlights": get_highlighted_history(patient),
             "guardianships": [
                 format_guardianship(link, today) for link in get_record_guardianships(self.member, patient)

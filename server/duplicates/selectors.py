@@ -27,33 +27,30 @@ class RecordSummary:
     prescription_count: int
 
 
-def find_duplicate_id(patient: Patient) -> UUID | None:
-    """Return the oldest possible duplicate of `patient`."""
-    namesakes = Patient.objects.filter(
-        practice_id=patient.practice_id, date_of_birth=patient.date_of_birth, normalized_name=patient.normalized_name
+def select_oldest_duplicate(*conditions: Q) -> Subquery:
+    """Return an annotation for a patient query: the id of the oldest possible duplicate that meets `conditions`."""
+    duplicates = Patient.objects.filter(
+        *conditions,
+        ~Q(id=OuterRef("id")),
+        ~Exists(DistinctPatient.objects.filter(patient=OuterRef("id"), other=OuterRef(OuterRef("id")))),
+        practice_id=OuterRef("practice_id"),
+        date_of_birth=OuterRef("date_of_birth"),
+        normalized_name=OuterRef("normalized_name"),
     )
-    candidates = namesakes.exclude(id=patient.id).exclude(distinctions__other=patient)
-    return candidates.order_by("created_at", "id").values_list("id", flat=True).first()
+    return Subquery(duplicates.order_by("created_at", "id").values("id")[:1])
 
 
 def get_later_duplicates(patients: QuerySet[Patient]) -> QuerySet[Patient]:
     """Return those of one practice's `patients` who repeat an older record, with that record's `original_id`."""
-    is_older = Q(created_at__lt=OuterRef("created_at")) | Q(created_at=OuterRef("created_at"), id__lt=OuterRef("id"))
-    originals = patients.filter(
-        is_older,
-        ~Exists(DistinctPatient.objects.filter(patient=OuterRef("id"), other=OuterRef(OuterRef("id")))),
-        date_of_birth=OuterRef("date_of_birth"),
-        normalized_name=OuterRef("normalized_name"),
-    )
-    # One pass over an index finds the few repeated keys, so that `originals` is not evaluated for every patient.
+    # One pass over an index finds the few repeated keys, so that the subquery is not evaluated for every patient.
     keys = patients.values("date_of_birth", "normalized_name").annotate(count=Count("*")).filter(count__gt=1)
     repeated_keys = list(keys.values_list("date_of_birth", "normalized_name"))
     candidates = patients.filter(
         date_of_birth__in={date_of_birth for date_of_birth, _ in repeated_keys},
         normalized_name__in={name for _, name in repeated_keys},
     )
-    original_id = Subquery(originals.order_by("created_at", "id").values("id")[:1])
-    return candidates.annotate(original_id=original_id).filter(original_id__isnull=False)
+    is_older = Q(created_at__lt=OuterRef("created_at")) | Q(created_at=OuterRef("created_at"), id__lt=OuterRef("id"))
+    return candidates.annotate(original_id=select_oldest_duplicate(is_older)).filter(original_id__isnull=False)
 
 
 def get_audited_ids(patient_id: UUID) -> list[UUID]:
