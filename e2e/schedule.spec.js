@@ -24,6 +24,7 @@ test('an optometrist checks a patient in and completes the visit', async ({pract
   await getButton(phone, /^Maya Chen.*Checked in$/).click();
   await getButton(phone, 'Complete').click();
   await getButton(phone, 'Complete visit').click();
+  await getButton(phone, 'Save recall').click();
 
   await expect(getButton(phone, /^Maya Chen.*Completed$/)).toBeVisible();
 });

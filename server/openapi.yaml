@@ -1787,7 +1787,11 @@ paths:
       tags:
       - appointments
       - availability
+      - exams
       - optometrists
+      - patients
+      - plans
+      - recalls
       security:
       - tokenAuth: []
       responses:
@@ -2095,6 +2099,65 @@ paths:
               schema:
                 type: string
                 format: binary
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /patients/{patientId}/next-exam:
+    get:
+      operationId: getNextExam
+      description: A route that needs a session. `access` holds the role check of
+        each HTTP method; an unlisted one is refused.
+      parameters:
+      - in: path
+        name: patientId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - recalls
+      - appointments
+      - exams
+      - patients
+      - plans
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NextExam'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+    put:
+      operationId: setNextExam
+      description: A route that needs a session. `access` holds the role check of
+        each HTTP method; an unlisted one is refused.
+      parameters:
+      - in: path
+        name: patientId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - recalls
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NextExamChangeRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NextExam'
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
@@ -2460,6 +2523,90 @@ paths:
               schema:
                 type: string
                 format: binary
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /recalls:
+    get:
+      operationId: listRecalls
+      description: Those due in the next 30 days or, with `overdue`, before today.
+        The dates nearest to today come first.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 1000
+      - in: query
+        name: overdue
+        schema:
+          type: boolean
+          default: false
+      tags:
+      - recalls
+      - appointments
+      - exams
+      - patients
+      - plans
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RecallPage'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+  /recalls/{recallId}/dismissal:
+    post:
+      operationId: dismissRecall
+      description: A route that needs a session. `access` holds the role check of
+        each HTTP method; an unlisted one is refused.
+      parameters:
+      - in: path
+        name: recallId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - recalls
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+  /recalls/due-visit:
+    get:
+      operationId: getDueVisit
+      description: It gives no cause, so a guardian who may not read the patient's
+        care gets it too.
+      parameters:
+      - in: query
+        name: patientId
+        schema:
+          type: string
+          format: uuid
+        description: The caller's own by default.
+      tags:
+      - recalls
+      - appointments
+      - exams
+      - patients
+      - plans
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DueVisit'
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
@@ -3493,6 +3640,18 @@ components:
       - fullName
       - guardianshipId
       - patientId
+    DueVisit:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        dueDate:
+          type: string
+          format: date
+          nullable: true
+          description: Null unless the patient should book now.
+      required:
+      - dueDate
     Duplicate:
       type: object
       description: Describes one request or response shape. Serializers validate and
@@ -3992,9 +4151,13 @@ components:
           nullable: true
           description: The time of uncancelled appointments over weekly hours minus
             time off, 0 to 1.
+        recallsDueCount:
+          type: integer
+          description: By due date, if the patient is neither booked nor seen.
       required:
       - bookedShare
       - noShowRate
+      - recallsDueCount
       - visitCount
     FollowUp:
       type: object
@@ -4823,6 +4986,11 @@ components:
           type: string
           format: date
           description: Today in the practice time zone by default.
+        nextExamDate:
+          type: string
+          format: date
+          nullable: true
+          description: Null for no recall. If left out, the patient’s date is kept.
       required:
       - patientId
     NewHistoryEntryRequest:
@@ -5153,6 +5321,57 @@ components:
           format: uuid
           nullable: true
           description: Null means any optometrist.
+    NextExam:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        dueDate:
+          type: string
+          format: date
+          nullable: true
+        state:
+          enum:
+          - none
+          - scheduled
+          - due
+          - overdue
+          - booked
+          - seen
+          - dismissed
+          type: string
+          description: |-
+            * `none` - none
+            * `scheduled` - scheduled
+            * `due` - due
+            * `overdue` - overdue
+            * `booked` - booked
+            * `seen` - seen
+            * `dismissed` - dismissed
+          x-spec-enum-id: 218785c64605c935
+        needsDate:
+          type: boolean
+          description: Whether completing a visit today should propose a new date.
+      required:
+      - dueDate
+      - needsDate
+      - state
+    NextExamChangeRequest:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        dueDate:
+          type: string
+          format: date
+          nullable: true
+          description: Null for no recall.
+        appointmentId:
+          type: string
+          format: uuid
+          description: The visit at which the date was chosen.
+      required:
+      - dueDate
     NextOpenings:
       type: object
       description: Describes one request or response shape. Serializers validate and
@@ -6303,6 +6522,61 @@ components:
       required:
       - hasMore
       - reassignedCount
+    Recall:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        id:
+          type: string
+          format: uuid
+        dueDate:
+          type: string
+          format: date
+        planId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The plan to follow up, or null for the next exam.
+        optometristId:
+          type: string
+          format: uuid
+          nullable: true
+        notifiedAt:
+          type: string
+          format: date-time
+          nullable: true
+        patientId:
+          type: string
+          format: uuid
+        patientName:
+          type: string
+        patientPhone:
+          type: string
+      required:
+      - dueDate
+      - id
+      - notifiedAt
+      - optometristId
+      - patientId
+      - patientName
+      - patientPhone
+      - planId
+    RecallPage:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Recall'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     RecordSummary:
       type: object
       description: Describes one request or response shape. Serializers validate and

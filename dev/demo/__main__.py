@@ -16,6 +16,7 @@ SUBJECT_MODULES = [
     "demo.appointments",
     "demo.records",
     "demo.care",
+    "demo.recalls",
     "demo.messages",
     "demo.family",
 ]

@@ -1,3 +1,4 @@
+import {useGetDueVisitQuery} from '../api/generatedApi';
 import {useRefetchOnFocus} from '../api/useRefetchOnFocus';
 import {
   Button,
@@ -12,6 +13,7 @@ import {
   StatusBadge,
 } from '../components';
 import {PatientScreen} from '../family/PatientScreen';
+import {DueVisitCard} from '../recalls/DueVisitCard';
 import {radius} from '../theme';
 import {formatTime, getDateInZone} from '../utilities/DateTime';
 import {joinDetails} from '../utilities/Formatting';
@@ -64,7 +66,9 @@ function ListSkeleton({hasNextVisit}) {
 
 export function MyAppointmentsScreen({navigation}) {
   const {practice} = useSession();
-  const dependant = useDependant(usePatientId());
+  const patientId = usePatientId();
+  const dependant = useDependant(patientId);
+  const dueDate = useGetDueVisitQuery({patientId}, {skip: !patientId}).currentData?.dueDate;
   const {upcomingQuery, pastQuery} = useAppointmentLists();
   useRefetchOnFocus(upcomingQuery);
 
@@ -73,7 +77,7 @@ export function MyAppointmentsScreen({navigation}) {
   const isUpcomingComplete = upcomingQuery.currentData?.next === null;
   const past = isUpcomingComplete ? pastQuery.currentData?.results : [];
   const nextVisit = upcoming?.[0];
-  const isEmpty = upcoming?.length === 0 && past?.length === 0;
+  const isEmpty = upcoming?.length === 0 && past?.length === 0 && !dueDate;
 
   const openDetails = ({id}) => navigation.navigate('AppointmentDetails', {appointmentId: id});
   const bookAction = {
@@ -86,6 +90,9 @@ export function MyAppointmentsScreen({navigation}) {
   function renderHeader() {
     if (nextVisit) {
       return <NextVisitCard key={nextVisit.id} appointment={nextVisit} onPress={() => openDetails(nextVisit)} />;
+    }
+    if (upcoming && dueDate) {
+      return <DueVisitCard dueDate={dueDate} />;
     }
     return (
       past?.length > 0 && (

@@ -1,8 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
+import {useWatch} from 'react-hook-form';
 import {useCreateExamMutation, useGetPatientRecordQuery} from '../api/generatedApi';
 import {DateField, FormScreen, Row, useSchemaForm, useSubmit} from '../components';
 import {PendingScreen} from '../patients/PendingScreen';
 import {AllergyChip} from '../patients/record/Highlights';
+import {buildNextExamValues, getDueDate} from '../recalls/nextExam';
+import {NextExamFields} from '../recalls/NextExamFields';
 import {getToday} from '../utilities/DateTime';
 import {useSession} from '../utilities/SessionContext';
 import {useClientId} from '../utilities/useClientId';
@@ -15,10 +18,16 @@ function NewExamForm({record: {patient, highlights, latestRefraction}, appointme
   const today = getToday(useSession().timeZone);
   const [id] = useClientId();
   const [createExam] = useCreateExamMutation();
-  const form = useSchemaForm(newExamSchema, {...EMPTY_EXAM, examDate: today});
+  const form = useSchemaForm(newExamSchema, {...EMPTY_EXAM, examDate: today, ...buildNextExamValues(today)});
+  const examDate = useWatch({control: form.control, name: 'examDate'});
+  // Only the patient's latest exam sets the next one.
+  const isLatestExam = !latestRefraction || examDate >= latestRefraction.examDate;
   const submit = useSubmit(
     form,
-    (values) => createExam({newExamRequest: {id, patientId: patient.id, appointmentId, ...values}}),
+    ({recallInterval, ...values}) => {
+      const nextExamDate = isLatestExam ? getDueDate({recallInterval, ...values}, values.examDate) : undefined;
+      return createExam({newExamRequest: {id, patientId: patient.id, appointmentId, ...values, nextExamDate}});
+    },
     {successMessage: 'Exam saved', onSuccess: (exam) => navigation.replace('ExamDetails', {examId: exam.id})},
   );
   const hasAllergies = highlights.some(({kind}) => kind === 'allergy');
@@ -39,6 +48,7 @@ function NewExamForm({record: {patient, highlights, latestRefraction}, appointme
     >
       <ExamFields lastExam={latestRefraction} />
       <DateField name="examDate" label="Exam date" today={today} maxDate={today} />
+      {isLatestExam && <NextExamFields baseDate={examDate} label="Next exam" />}
     </FormScreen>
   );
 }

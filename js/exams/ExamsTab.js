@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {createPagedQuery} from '../api/pagedQuery';
 import {Button, Card, Chip, EmptyState, ListRow, PagedList, Row, Text} from '../components';
 import {enteredInErrorStyles} from '../patients/enteredInError';
+import {NextExamRow} from '../recalls/NextExamRow';
 import {joinDetails} from '../utilities/Formatting';
 import {formatDate} from '../utilities/PlainDate';
 import {EYES, formatDioptres, formatPressure, formatRefraction} from './formatting';
@@ -80,6 +81,7 @@ export function ExamsTab({patient, record, header}) {
       header={
         <>
           {header}
+          <NextExamRow patient={patient} />
           <ExamOverview record={record} onOpenExam={openExam} />
         </>
       }

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {nextExamSchema} from '../recalls/nextExam';
 import {createTextSchema} from '../utilities/Schemas';
 import {isMeasured} from './formatting';
 import {RANGES, transposeToMinusCylinder} from './measurements';
@@ -45,4 +46,4 @@ export const examSchema = z.object({
   notes: createTextSchema({maxLength: MAX_NOTES_LENGTH}),
 });
 
-export const newExamSchema = examSchema.extend({examDate: z.string()});
+export const newExamSchema = examSchema.extend({examDate: z.string(), ...nextExamSchema.shape});

@@ -15,6 +15,7 @@ export * as patients from '../patients/routes';
 export * as plans from '../plans/routes';
 export * as practice from '../practice/routes';
 export * as prescriptions from '../prescriptions/routes';
+export * as recalls from '../recalls/routes';
 export * as schedule from '../schedule/routes';
 export * as settings from '../settings/routes';
 export * as waitlist from '../waitlist/routes';

@@ -5,11 +5,13 @@ import {useDevice} from '../utilities/DeviceContext';
 import {useSession} from '../utilities/SessionContext';
 import {synchronizeNotifications} from './synchronization';
 
-function openTarget(navigation, {messageId, appointmentId}) {
+function openTarget(navigation, {messageId, appointmentId, recallId}) {
   if (messageId) {
     navigation.navigate('Message', {messageId});
   } else if (appointmentId) {
     navigation.navigate('AppointmentDetails', {appointmentId});
+  } else if (recallId) {
+    navigation.navigate('Tabs', {screen: 'AppointmentsTab'}, {pop: true});
   }
 }
 

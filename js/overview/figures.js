@@ -28,6 +28,13 @@ export const FIGURES = [
     minScale: 0.1,
     periods: ['past'],
   },
+  {
+    key: 'recallsDueCount',
+    label: 'Recalls due',
+    description: 'Exams and follow-ups by their due date, for patients who haven’t booked or been seen.',
+    format: formatNumber,
+    minScale: 5,
+  },
 ];
 
 /** Returns what a chart draws for each of `figureRows`: `{text, spokenText, fraction}`. A null value has no bar. */

@@ -22,6 +22,7 @@ export function PatientsScreen({navigation}) {
       scroll={false}
       action={
         <Row gap="none">
+          <IconButton icon="calendar-refresh-outline" label="Recalls" onPress={() => navigation.navigate('Recalls')} />
           <IconButton icon="bell-outline" label="Waitlist" onPress={() => navigation.navigate('Waitlist')} />
           <IconButton
             variant="primary"

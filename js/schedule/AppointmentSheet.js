@@ -1,6 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
+import {useGetNextExamQuery} from '../api/generatedApi';
 import {Avatar, Button, Column, ListRow, Notice, Sheet, StatusBadge, Text, TileGrid} from '../components';
+import {NextExamSheet} from '../recalls/NextExamSheet';
 import {getDateInZone, getToday} from '../utilities/DateTime';
 import {joinDetails} from '../utilities/Formatting';
 import {formatDate} from '../utilities/PlainDate';
@@ -44,8 +46,10 @@ function VisitSummary({appointment}) {
 export function AppointmentSheet({appointment, onClose, showRecordLink = true}) {
   const navigation = useNavigation();
   const changeStatus = useStatusChange();
+  const [isProposingRecall, setIsProposingRecall] = useState(false);
   const [isReassigning, setIsReassigning] = useState(false);
   const {id: appointmentId, patientId, status, nextStatuses, canReschedule} = appointment;
+  const {currentData: nextExam} = useGetNextExamQuery({patientId}, {skip: !nextStatuses.includes('completed')});
 
   function openScreen(name, params) {
     onClose();
@@ -53,10 +57,19 @@ export function AppointmentSheet({appointment, onClose, showRecordLink = true}) 
   }
 
   function renderStatusButton(nextStatus, props) {
-    const saveStatus = async () => (await changeStatus(appointment, nextStatus)) && onClose();
+    async function saveStatus() {
+      if (await changeStatus(appointment, nextStatus)) {
+        // If the next exam could not be loaded, asking is safer than losing the recall.
+        const needsRecall = nextStatus === 'completed' && (nextExam?.needsDate ?? true);
+        return needsRecall ? setIsProposingRecall(true) : onClose();
+      }
+    }
     return nextStatuses.includes(nextStatus) && <Button requiresConnection onPress={saveStatus} {...props} />;
   }
 
+  if (isProposingRecall) {
+    return <NextExamSheet {...{patientId, appointmentId, onClose}} patientName={appointment.patientName} />;
+  }
   if (isReassigning) {
     return <ReassignSheet appointment={appointment} onReassign={onClose} onClose={() => setIsReassigning(false)} />;
   }

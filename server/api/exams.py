@@ -13,7 +13,7 @@ from api.common.permissions import is_staff
 from api.common.serializers import BaseSerializer, ClientIdSerializer
 from api.common.views import ApiView
 from api.refraction import EyeRefractionSerializer, EyeRefractionValuesSerializer, MeasurementField
-from clinical.exams import correct_exam, create_exam, get_accessible_exams, get_current_versions, mark_exam_in_error
+from clinical.exams import correct_exam, create_exam, get_accessible_exams, get_current_versions
 from clinical.models import Exam, ExamVersion
 from clinical.models.exams import PRESSURE_RANGE_MMHG
 from clinical.models.refraction import EYES, PUPILLARY_DISTANCE_RANGE_MM
@@ -21,6 +21,7 @@ from core.database import get_or_raise_not_found
 from core.errors import InvalidInputError
 from members.access import get_accessible_patient
 from patients.audit import AuditAction, AuditSubject, record_audit_entry
+from recalls.services import set_next_exam_after, withdraw_exam
 
 
 class ExamEyeSerializer(EyeRefractionSerializer):
@@ -84,6 +85,9 @@ class NewExamSerializer(ExamValuesSerializer):
     patient_id = serializers.UUIDField()
     appointment_id = serializers.UUIDField(required=False, allow_null=True)
     exam_date = DateField(required=False, help_text="Today in the practice time zone by default.")
+    next_exam_date = DateField(
+        required=False, allow_null=True, help_text="Null for no recall. If left out, the patient’s date is kept."
+    )
 
 
 class ExamCorrectionSerializer(ExamValuesSerializer):
@@ -132,18 +136,22 @@ class ExamListView(ApiView):
         """A measurement that is left out is null. A cylinder is in minus form."""
         values = self.validate_body(NewExamSerializer)
         exam = self.create_once(
-            values,
-            create=lambda: create_exam(
-                actor=self.member,
-                exam_id=values.get("id"),
-                patient_id=values["patient_id"],
-                appointment_id=values.get("appointment_id"),
-                exam_date=values.get("exam_date"),
-                measurements=get_measurements(values),
-            ),
-            existing=get_accessible_exams(self.member),
+            values, create=lambda: self.save_exam(values), existing=get_accessible_exams(self.member)
         )
         return build_exam_response(exam, status=201)
+
+    def save_exam(self, values: dict[str, Any]) -> Exam:
+        exam = create_exam(
+            actor=self.member,
+            exam_id=values.get("id"),
+            patient_id=values["patient_id"],
+            appointment_id=values.get("appointment_id"),
+            exam_date=values.get("exam_date"),
+            measurements=get_measurements(values),
+        )
+        if "next_exam_date" in values:
+            set_next_exam_after(actor=self.member, exam=exam, due_date=values["next_exam_date"])
+        return exam
 
 
 class ExamView(ApiView):
@@ -189,7 +197,7 @@ class ExamErrorMarkView(ApiView):
 
     @extend_schema(operation_id="markExamInError", tags=["exams"], request=None, responses=ExamDetailsSerializer)
     def post(self, request: Request, exam_id: UUID) -> Response:
-        return build_exam_response(mark_exam_in_error(actor=self.member, exam_id=exam_id))
+        return build_exam_response(withdraw_exam(actor=self.member, exam_id=exam_id))
 
 
 urlpatterns = [

@@ -22,6 +22,7 @@ class FiguresSerializer(BaseSerializer):
     booked_share = serializers.FloatField(
         allow_null=True, help_text="The time of uncancelled appointments over weekly hours minus time off, 0 to 1."
     )
+    recalls_due_count = serializers.IntegerField(help_text="By due date, if the patient is neither booked nor seen.")
 
 
 class SeriesSerializer(BaseSerializer):
@@ -45,7 +46,7 @@ class OverviewView(ApiView):
 
     @extend_schema(
         operation_id="getOverview",
-        tags=["appointments", "availability", "optometrists"],
+        tags=["appointments", "availability", "exams", "optometrists", "patients", "plans", "recalls"],
         parameters=[OverviewQuerySerializer],
         responses=OverviewSerializer,
     )

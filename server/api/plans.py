@@ -15,9 +15,10 @@ from api.common.views import ApiView
 from api.patient_queries import STAFF_ONLY, PatientQuerySerializer, get_requested_patient
 from clinical.follow_ups import FollowUp, get_follow_ups
 from clinical.models import Plan, PlanStatus, PlanVersion
-from clinical.plans import create_plan, get_accessible_plans, get_visible_versions, mark_plan_in_error, revise_plan
+from clinical.plans import create_plan, get_accessible_plans, get_visible_versions, revise_plan
 from core.database import get_or_raise_not_found
 from patients.audit import AuditAction, AuditSubject, record_audit_entry
+from recalls.services import synchronize_follow_up, withdraw_plan
 from scheduling.models import AppointmentStatus
 
 MAX_ITEM_COUNT = 30
@@ -171,8 +172,11 @@ class PlanListView(ApiView):
             "version_id": values.get("id") or uuid4(),
         }
         if "plan_id" in values:
-            return revise_plan(plan_id=values["plan_id"], base_version=values["base_version"], **arguments)
-        return create_plan(**arguments)
+            version = revise_plan(plan_id=values["plan_id"], base_version=values["base_version"], **arguments)
+        else:
+            version = create_plan(**arguments)
+        synchronize_follow_up(version.plan)
+        return version
 
 
 class PlanView(ApiView):
@@ -192,7 +196,7 @@ class PlanErrorMarkView(ApiView):
 
     @extend_schema(operation_id="markPlanInError", tags=["plans"], request=None, responses=PlanDetailsSerializer)
     def post(self, request: Request, plan_id: UUID) -> Response:
-        return build_plan_response(mark_plan_in_error(actor=self.member, plan_id=plan_id))
+        return build_plan_response(withdraw_plan(actor=self.member, plan_id=plan_id))
 
 
 urlpatterns = [

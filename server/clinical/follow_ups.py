@@ -45,12 +45,15 @@ def get_follow_ups(member: Member, patient_id: UUID, versions: Iterable[PlanVers
     }
 
 
+def get_window_start_date(due_date: date, decision_date: date, max_time_before: timedelta) -> date:
+    """Return the first date on which a visit counts for `due_date`. The visit on `decision_date` does not."""
+    return min(due_date, max(due_date - max_time_before, decision_date + timedelta(days=1)))
+
+
 def _find_visit(
     practice: Practice, version: PlanVersion, due_date: date, visits: Iterable[Appointment]
 ) -> Appointment | None:
-    # The visit at which the plan was written is not its follow-up.
-    day_after_saving = version.created_at.astimezone(practice.zone).date() + timedelta(days=1)
-    first_date = min(due_date, max(due_date - MAX_TIME_BEFORE, day_after_saving))
+    first_date = get_window_start_date(due_date, version.created_at.astimezone(practice.zone).date(), MAX_TIME_BEFORE)
     last_date = max(due_date, practice.get_local_date()) + MAX_TIME_AFTER
     return next(
         (visit for visit in visits if first_date <= visit.start_at.astimezone(practice.zone).date() <= last_date), None

@@ -190,6 +190,8 @@ CELERY_BEAT_SCHEDULE = {
         "options": {"expires": 15},
     },
     "purge-imports": {"task": "imports.tasks.purge_imports", "schedule": crontab(minute="*/15")},
+    "send-recall-notices": {"task": "recalls.tasks.send_recall_notices", "schedule": crontab(minute="20")},
+    "close-seen-recalls": {"task": "recalls.tasks.close_seen_recalls", "schedule": crontab(hour="6", minute="40")},
     "send-reminders": {"task": "scheduling.tasks.send_reminders", "schedule": crontab(minute="*/15")},
     "offer-openings": {
         "task": "waitlist.tasks.offer_openings",
@@ -240,6 +242,7 @@ OUTBOX_HANDLERS = {
     "invitation": "imports.invitations.InvitationHandler",
     "notification": "messaging.notifications.NotificationHandler",
     "appointment_notice": "scheduling.notices.AppointmentNoticeHandler",
+    "recall": "recalls.notices.RecallNoticeHandler",
     "reminder": "scheduling.reminders.ReminderHandler",
     "waitlist_offer": "waitlist.notices.OfferHandler",
 }

@@ -38,6 +38,7 @@ class AuditAction(models.TextChoices):
     GRANT = "grant", "Granted"
     RENEW = "renew", "Renewed"
     REVOKE = "revoke", "Revoked"
+    CLOSE = "close", "Closed"
 
 
 class AuditSubject(models.TextChoices):
@@ -55,6 +56,7 @@ class AuditSubject(models.TextChoices):
     APPOINTMENTS = "appointments", "the visits"
     APPOINTMENT = "appointment", "a visit"
     WAITLIST_ENTRY = "waitlist_entry", "a waitlist entry"
+    RECALL = "recall", "the recall"
     GUARDIAN = "guardian", "a guardian"
     GUARDIAN_ACCESS = "guardian_access", "a guardian’s access"
     GUARDIAN_CARE_ACCESS = "guardian_care_access", "a guardian’s access to care"

@@ -10,9 +10,12 @@ from typing import Any
 from uuid import UUID
 
 from django.db import connection
+from django.db.models import Count, DateField
+from django.db.models.functions import TruncWeek
 from django.utils import timezone
 
 from practices.models import Practice
+from recalls.selectors import get_outstanding_recalls
 from scheduling.intervals import Interval, subtract_intervals
 from scheduling.wall_clock import expand_weekly_hours, get_day_bounds, split_by_offset
 
@@ -100,6 +103,18 @@ def count_working_time(report_range: ReportRange) -> WeeklyCounts:
     return counts
 
 
+def count_recalls_due(report_range: ReportRange) -> WeeklyCounts:
+    week_starts = report_range.week_starts
+    rows = (
+        get_outstanding_recalls(report_range.practice)
+        .filter(due_date__gte=week_starts[0], due_date__lt=week_starts[-1] + WEEK)
+        .annotate(week_start=TruncWeek("due_date", output_field=DateField()))
+        .values("optometrist_id", "week_start")
+        .annotate(recall_count=Count("id"))
+    )
+    return {(row["optometrist_id"], row["week_start"]): Counter(recalls_due=row["recall_count"]) for row in rows}
+
+
 def _get_tenure(
     report_range: ReportRange, is_active: bool, first_visit_at: datetime | None, last_visit_at: datetime | None
 ) -> Interval:
@@ -127,4 +142,4 @@ def _fetch_rows(sql: str, report_range: ReportRange) -> list[tuple[Any, ...]]:
         return list(cursor.fetchall())
 
 
-COUNT_SOURCES: list[Callable[[ReportRange], WeeklyCounts]] = [count_appointments, count_working_time]
+COUNT_SOURCES: list[Callable[[ReportRange], WeeklyCounts]] = [count_appointments, count_working_time, count_recalls_due]

@@ -32,6 +32,7 @@ def compute_figures(counts: Counter[str]) -> dict[str, float | None]:
         "booked_share": _compute_ratio(
             counts["booked_seconds"], max(counts["working_seconds"], counts["booked_seconds"])
         ),
+        "recalls_due_count": counts["recalls_due"],
     }
 
 

@@ -5,7 +5,12 @@ import {renderScreen} from '../../../test/render';
 import {buildBars, FIGURES} from '../figures';
 import {OverviewScreen} from '../OverviewScreen';
 
-const buildFigures = (visitCount, noShowRate, bookedShare) => ({visitCount, noShowRate, bookedShare});
+const buildFigures = (visitCount, noShowRate, bookedShare) => ({
+  visitCount,
+  noShowRate,
+  bookedShare,
+  recallsDueCount: 0,
+});
 const buildSeries = (total, ...weeks) => ({
   total: buildFigures(...total),
   weeks: weeks.map((week) => buildFigures(...week)),

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useWindowDimensions} from 'react-native';
-import {useGetPatientRecordQuery} from '../../api/generatedApi';
+import {useGetNextExamQuery, useGetPatientRecordQuery} from '../../api/generatedApi';
 import {Column, IconButton, Row, Screen, Skeleton, Tabs} from '../../components';
 import {useExamPages} from '../../exams/ExamsTab';
 import {GuardianSummary} from '../../family/GuardianSummary';
@@ -79,8 +79,9 @@ function PatientRecord({record}) {
 export function PatientRecordScreen({route}) {
   const {patientId} = route.params;
   const query = useGetPatientRecordQuery({patientId});
-  // Starts the first tab's request together with the record's.
+  // Starts the first tab's requests together with the record's.
   useExamPages({patientId});
+  useGetNextExamQuery({patientId});
 
   return (
     <PendingScreen title="Patient record" query={query} skeleton={<RecordSkeleton />}>

@@ -1,0 +1,37 @@
+const {createPractice} = require('../support');
+const {addRecall, openRecalls} = require('../support/recalls');
+
+async function openMenu(phone) {
+  await openRecalls(phone);
+  await phone.getByRole('button', {name: /Beatrice Ngata Exam/}).click();
+}
+
+async function openRecord(phone) {
+  await openMenu(phone);
+  await phone.getByRole('button', {name: 'Open record'}).click();
+}
+
+module.exports = [
+  {name: 'due', role: 'optometrist', steps: openRecalls},
+  {name: 'actions', role: 'admin', steps: openMenu},
+  {name: 'empty', createAccount: async () => (await createPractice()).admin, steps: openRecalls},
+  {name: 'record', role: 'admin', steps: openRecord},
+  {
+    name: 'next-exam',
+    role: 'admin',
+    async steps(phone) {
+      await openRecord(phone);
+      await phone.getByRole('button', {name: /^Next exam .*Due soon/}).click();
+      await phone.getByRole('radio', {name: '12 months'}).click();
+    },
+  },
+  {
+    name: 'patient-card',
+    async createAccount() {
+      const practice = await createPractice();
+      const patient = await practice.addPatientAccount();
+      await addRecall(practice, patient.patientId, 12);
+      return patient;
+    },
+  },
+];
