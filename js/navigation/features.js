@@ -4,6 +4,7 @@ export * as auth from '../auth/routes';
 export * as availability from '../availability/routes';
 export * as booking from '../booking/routes';
 export * as care from '../care/routes';
+export * as dataExports from '../exports/routes';
 export * as duplicates from '../duplicates/routes';
 export * as exams from '../exams/routes';
 export * as family from '../family/routes';

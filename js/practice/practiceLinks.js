@@ -28,6 +28,13 @@ export const PRACTICE_LINK_GROUPS = [
       title: 'Duplicate records',
       subtitle: 'Compare and merge',
     },
+    {
+      route: 'PracticeExport',
+      icon: 'tray-arrow-down',
+      title: 'Export practice',
+      subtitle: 'All your data, as CSV files',
+      isOwnerOnly: true,
+    },
   ],
   [
     {
