@@ -19,6 +19,8 @@ SUBJECT_MODULES = [
     "demo.recalls",
     "demo.messages",
     "demo.family",
+    "demo.confirmations",
+    "demo.waitlist",
 ]
 
 

@@ -20,6 +20,8 @@ import {joinDetails} from '../utilities/Formatting';
 import {formatDateAs} from '../utilities/PlainDate';
 import {useSession} from '../utilities/SessionContext';
 import {useDependant, usePatientId} from '../utilities/usePatientId';
+import {useWaitlistEntries} from '../waitlist/useWaitlist';
+import {EarlierTimePrompt, WaitlistOffers, WaitlistStatus} from '../waitlist/WaitlistCards';
 import {NextVisitCard} from './NextVisitCard';
 import {useAppointmentLists} from './queries';
 
@@ -64,11 +66,12 @@ function ListSkeleton({hasNextVisit}) {
   );
 }
 
-export function MyAppointmentsScreen({navigation}) {
+export function MyAppointmentsScreen({navigation, route}) {
   const {practice} = useSession();
   const patientId = usePatientId();
   const dependant = useDependant(patientId);
   const dueDate = useGetDueVisitQuery({patientId}, {skip: !patientId}).currentData?.dueDate;
+  const waitlistEntries = useWaitlistEntries(patientId);
   const {upcomingQuery, pastQuery} = useAppointmentLists();
   useRefetchOnFocus(upcomingQuery);
 
@@ -77,6 +80,7 @@ export function MyAppointmentsScreen({navigation}) {
   const isUpcomingComplete = upcomingQuery.currentData?.next === null;
   const past = isUpcomingComplete ? pastQuery.currentData?.results : [];
   const nextVisit = upcoming?.[0];
+  const bookedVisit = upcoming?.find(({id}) => id === route.params?.bookedAppointmentId);
   const isEmpty = upcoming?.length === 0 && past?.length === 0 && !dueDate;
 
   const openDetails = ({id}) => navigation.navigate('AppointmentDetails', {appointmentId: id});
@@ -87,7 +91,7 @@ export function MyAppointmentsScreen({navigation}) {
     onPress: () => navigation.navigate('Book'),
   };
 
-  function renderHeader() {
+  function renderNextVisit() {
     if (nextVisit) {
       return <NextVisitCard key={nextVisit.id} appointment={nextVisit} onPress={() => openDetails(nextVisit)} />;
     }
@@ -122,7 +126,14 @@ export function MyAppointmentsScreen({navigation}) {
         getSectionTitle={({section}) => section}
         renderItem={(row) => <AppointmentRow {...row} onPress={() => openDetails(row.appointment)} />}
         onRefresh={() => Promise.all([upcomingQuery.refetch(), pastQuery.refetch()])}
-        header={renderHeader()}
+        header={
+          <>
+            <WaitlistOffers entries={waitlistEntries} />
+            {renderNextVisit()}
+            {bookedVisit && <EarlierTimePrompt appointment={bookedVisit} entries={waitlistEntries} />}
+            <WaitlistStatus entries={waitlistEntries} />
+          </>
+        }
         skeleton={<ListSkeleton hasNextVisit={!upcoming} />}
         empty={
           isEmpty && (

@@ -5,12 +5,12 @@ import {useDevice} from '../utilities/DeviceContext';
 import {useSession} from '../utilities/SessionContext';
 import {synchronizeNotifications} from './synchronization';
 
-function openTarget(navigation, {messageId, appointmentId, recallId}) {
+function openTarget(navigation, {messageId, appointmentId, recallId, offerId}) {
   if (messageId) {
     navigation.navigate('Message', {messageId});
   } else if (appointmentId) {
     navigation.navigate('AppointmentDetails', {appointmentId});
-  } else if (recallId) {
+  } else if (recallId || offerId) {
     navigation.navigate('Tabs', {screen: 'AppointmentsTab'}, {pop: true});
   }
 }

@@ -1,0 +1,48 @@
+const {getPracticeInstant, openTimeStep} = require('../support/appointments');
+
+const pressButton = (phone, name) => phone.getByRole('button', {name}).first().click();
+
+function stubOffer(fields) {
+  const offer = {
+    id: 'offer',
+    startAt: getPracticeInstant(2, '09:30'),
+    optometristName: 'Dr. Erik Lindqvist',
+    ...fields,
+  };
+  const addOffer = ({results: [first, ...others], next}) => ({results: [{...first, offers: [offer]}, ...others], next});
+  return ({network}) => network.editResponse('GET /waitlist', addOffer);
+}
+
+async function openStaffList(phone) {
+  await phone.getByRole('tab', {name: 'Patients'}).click();
+  await pressButton(phone, 'Waitlist');
+}
+
+module.exports = [
+  {name: 'offer', role: 'patient', beforeLaunch: stubOffer({isOpen: true})},
+  {name: 'offer-taken', role: 'patient', beforeLaunch: stubOffer({isOpen: false})},
+  {
+    name: 'join',
+    role: 'patient',
+    async steps(phone) {
+      await pressButton(phone, /Next visit/);
+      await pressButton(phone, /Want an earlier time/);
+    },
+  },
+  {
+    name: 'time-step',
+    role: 'patient',
+    async steps(phone) {
+      await openTimeStep(phone, {serviceName: 'Comprehensive eye exam', optometristName: 'Dr. Amara Okafor'});
+      await phone.network.waitUntilIdle();
+      await phone.getByRole('button', {name: /No time that suits/}).scrollIntoViewIfNeeded();
+    },
+  },
+  {name: 'staff', role: 'admin', beforeLaunch: stubOffer({isOpen: true}), steps: openStaffList},
+  {
+    name: 'staff-empty',
+    role: 'admin',
+    beforeLaunch: ({network}) => network.returnEmptyList('GET /waitlist'),
+    steps: openStaffList,
+  },
+];
