@@ -20,12 +20,8 @@ from api.patients import PatientSerializer, get_patients_with_accounts
 from clinical.exams import get_exam_overview
 from clinical.history import get_highlighted_history
 from core.database import get_or_raise_not_found
-<<<<<<< ours
-from duplicates.selectors import find_duplicate_id, get_audited_ids
-from exports.services import delete_patient_and_export
-=======
 from duplicates.selectors import get_audited_ids, select_oldest_duplicate
->>>>>>> theirs
+from exports.services import delete_patient_and_export
 from members.access import get_accessible_patient
 from members.guardianships import get_record_guardianships
 from patients.audit import AuditAction, AuditSubject, describe_audit_entry, record_audit_entry
