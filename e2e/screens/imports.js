@@ -13,6 +13,14 @@ const PATIENT_LIST = [
 
 const createAccount = async () => (await createPractice()).admin;
 
+async function createAccountWithDuplicate() {
+  const practice = await createPractice();
+  const dateOfBirth = '1955-01-08';
+  await practice.addPatient({fullName: 'René Thibodeau', dateOfBirth, email: 'ethibodeau@example.com'});
+  await practice.addPatient({fullName: 'Rene Thibodeau', dateOfBirth, phone: '2075550188', allowDuplicate: true});
+  return practice.admin;
+}
+
 async function uploadList(phone, text = PATIENT_LIST) {
   await openPracticeRow(phone, /Import patients/);
   await chooseFile(phone, text);
@@ -67,11 +75,15 @@ module.exports = [
       })),
     steps: (phone) => openPracticeRow(phone, /Email all patients a code/),
   },
-  {name: 'duplicates', role: 'admin', steps: (phone) => openPracticeRow(phone, /Duplicate records/)},
-  {name: 'compare', role: 'admin', steps: openComparison},
+  {
+    name: 'duplicates',
+    createAccount: createAccountWithDuplicate,
+    steps: (phone) => openPracticeRow(phone, /Duplicate records/),
+  },
+  {name: 'compare', createAccount: createAccountWithDuplicate, steps: openComparison},
   {
     name: 'flagged-record',
-    role: 'admin',
+    createAccount: createAccountWithDuplicate,
     async steps(phone) {
       await openComparison(phone);
       await phone.getByRole('button', {name: 'Record A', exact: true}).click();

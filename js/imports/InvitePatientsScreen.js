@@ -28,7 +28,6 @@ function BookingReminder({isChecked, onChange, onOpenSchedule}) {
         tone="warning"
         title="Enter existing bookings first"
         message="Patients can book as soon as they join. A visit that’s only in your old diary looks like a free time."
-        action={{label: 'Open schedule', onPress: onOpenSchedule}}
       />
       <RowGroup>
         <ChoiceRow
@@ -38,6 +37,7 @@ function BookingReminder({isChecked, onChange, onOpenSchedule}) {
           onPress={() => onChange(!isChecked)}
         />
       </RowGroup>
+      <Button variant="text" icon="calendar-outline" label="Open the schedule" onPress={onOpenSchedule} />
     </>
   );
 }

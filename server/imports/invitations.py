@@ -1,4 +1,4 @@
-"""Bulk invites. The request marks the patients; a worker then creates their codes and emails in batches."""
+"""Bulk invites. A worker marks the patients, then creates their codes and emails in batches."""
 
 from dataclasses import dataclass
 from datetime import timedelta
@@ -28,7 +28,7 @@ BATCH_SIZE = 500
 # Long enough for 200,000 emails to pass the default quota.
 QUEUE_LIFETIME = timedelta(days=120)
 
-# The ORM has no INSERT ... SELECT, and loading every patient would make the request slow.
+# The ORM has no INSERT ... SELECT, and loading every patient would be slow.
 REQUEST_SQL = """
     INSERT INTO imports_invitation (practice_id, patient_id, status)
     SELECT %s, id, %s FROM ({patient_query}) AS patients ORDER BY id
@@ -55,8 +55,11 @@ def get_invitable_patients(practice_id: UUID) -> QuerySet[Patient]:
 def get_invitation_summary(practice: Practice) -> InvitationSummary:
     usage = get_quota_usage(practice)
     requested_count = practice.invitations.filter(status=InvitationStatus.REQUESTED).count()
+    uninvited_count = get_invitable_patients(practice.id).filter(invitation__isnull=True).count()
+    if _get_unstarted_requests(practice).exists():
+        requested_count, uninvited_count = requested_count + uninvited_count, 0
     return InvitationSummary(
-        uninvited_count=get_invitable_patients(practice.id).filter(invitation__isnull=True).count(),
+        uninvited_count=uninvited_count,
         waiting_count=requested_count + _get_queued_emails(practice).count(),
         sent_count=practice.invitations.filter(status=InvitationStatus.SENT).count(),
         open_code_count=filter_pending(practice.invites.filter(invitation__status=InvitationStatus.SENT)).count(),
@@ -67,20 +70,15 @@ def get_invitation_summary(practice: Practice) -> InvitationSummary:
 
 @transaction.atomic
 def request_invitations(*, practice: Practice) -> None:
-    patient_query, parameters = get_invitable_patients(practice.id).values("id").query.sql_with_params()
-    with connection.cursor() as cursor:
-        cursor.execute(
-            REQUEST_SQL.format(patient_query=patient_query),
-            [practice.id, InvitationStatus.REQUESTED.value, *parameters],
-        )
-    _enqueue_batch(practice.id)
+    _enqueue_batch(practice.id, is_first=True)
     publish_change([get_staff_group(practice.id)], ["invitations"])
 
 
 @transaction.atomic
 def cancel_invitations(*, practice: Practice) -> None:
     """Revoke the unused codes and stop the waiting emails. Only the latter's patients can be included again."""
-    # First, because it waits for a batch in progress, whose invites the next statement then sees.
+    # These two wait for a batch in progress, whose invites the later statements then see.
+    _get_unstarted_requests(practice).delete()
     practice.invitations.filter(status=InvitationStatus.REQUESTED).delete()
     _get_queued_emails(practice).delete()
     filter_pending(practice.invites.filter(invitation__isnull=False)).update(revoked=True)
@@ -91,6 +89,8 @@ def cancel_invitations(*, practice: Practice) -> None:
 class InvitationBatchSender(ChannelSender):
     def send(self, entry: OutboxEntry) -> None:
         practice = Practice.objects.get(id=entry.payload["practice_id"])
+        if entry.payload["is_first"]:
+            _mark_invitable_patients(practice)
         requested = practice.invitations.filter(status=InvitationStatus.REQUESTED)
         invitations = list(requested.select_related("patient").select_for_update(of=["self"])[:BATCH_SIZE])
         invites, notifications = [], []
@@ -123,14 +123,27 @@ class InvitationHandler(NotificationHandler):
         return Invite.objects.filter(id=self.context["invite_id"])
 
 
+def _mark_invitable_patients(practice: Practice) -> None:
+    patient_query, parameters = get_invitable_patients(practice.id).values("id").query.sql_with_params()
+    with connection.cursor() as cursor:
+        cursor.execute(
+            REQUEST_SQL.format(patient_query=patient_query),
+            [practice.id, InvitationStatus.REQUESTED.value, *parameters],
+        )
+
+
+def _get_unstarted_requests(practice: Practice) -> QuerySet[OutboxEntry]:
+    return get_pending_entries(INVITATION_CHANNEL).filter(payload={"practice_id": str(practice.id), "is_first": True})
+
+
 def _get_queued_emails(practice: Practice) -> QuerySet[OutboxEntry]:
     return get_pending_entries(EMAIL_CHANNEL).filter(handler=INVITATION_HANDLER, patient__practice=practice)
 
 
-def _enqueue_batch(practice_id: UUID) -> None:
+def _enqueue_batch(practice_id: UUID, *, is_first: bool = False) -> None:
     entry = OutboxEntry(
         channel=INVITATION_CHANNEL,
-        payload={"practice_id": str(practice_id)},
+        payload={"practice_id": str(practice_id), "is_first": is_first},
         deduplication_key=str(uuid4()),
         expires_at=timezone.now() + QUEUE_LIFETIME,
     )

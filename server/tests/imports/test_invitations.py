@@ -73,6 +73,16 @@ def test_patient_who_joins_while_the_email_waits_gets_none(owner_client, practic
     assert mailoutbox == []
 
 
+def test_request_counts_as_waiting_until_it_is_cancelled(owner_client, patient, mailoutbox):
+    owner_client.post("/invitations")
+    summary = owner_client.get("/invitations").json()
+
+    owner_client.delete("/invitations")
+    send_due_entries()
+
+    assert (summary["uninvitedCount"], summary["waitingCount"], mailoutbox) == (0, 1, [])
+
+
 def test_emailed_codes_stay_off_the_invite_list(owner_client, patient):
     send_invitations(owner_client)
 
