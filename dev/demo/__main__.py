@@ -18,6 +18,7 @@ SUBJECT_MODULES = [
     "demo.care",
     "demo.recalls",
     "demo.messages",
+    "demo.duplicates",
     "demo.family",
     "demo.confirmations",
     "demo.waitlist",

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useWindowDimensions} from 'react-native';
 import {useGetNextExamQuery, useGetPatientRecordQuery} from '../../api/generatedApi';
 import {Column, IconButton, Row, Screen, Skeleton, Tabs} from '../../components';
+import {DuplicateNotice} from '../../duplicates/DuplicateNotice';
 import {useExamPages} from '../../exams/ExamsTab';
 import {GuardianSummary} from '../../family/GuardianSummary';
 import {radius} from '../../theme';
@@ -59,6 +60,7 @@ function PatientRecord({record}) {
             showsFamily={isIdentityFixed}
             onPress={() => setTabValue('history')}
           />
+          {record.duplicateId && <DuplicateNotice patientId={patient.id} duplicateId={record.duplicateId} />}
           <Tabs options={RECORD_TABS} value={tabValue} onChange={setTabValue} />
         </>
       }
