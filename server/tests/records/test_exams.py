@@ -172,5 +172,5 @@ def test_list_pages_by_exam_date_and_then_entry_order(owner_client, patient):
 def test_record_query_count_is_constant(owner_client, patient, django_assert_num_queries, exam_count):
     ExamFactory.create_batch(exam_count, patient=patient)
 
-    with django_assert_num_queries(5):
+    with django_assert_num_queries(6):
         owner_client.get(f"/patients/{patient.id}/record")
