@@ -126,4 +126,4 @@ def _parse_email(content: bytes) -> ReceivedEmail:
         return ReceivedEmail(message["Message-ID"], message["Subject"])
     [event] = Calendar.from_ical(attachment.get_content()).walk("VEVENT")
     appointment_id = str(event["UID"]).partition("@")[0]
-    return ReceivedEmail(message["Message-ID"], message["Subject"], appointment_id, int(event["SEQUENCE"]))
+    return ReceivedEmail(message["Message-ID"], message["Subject"], appointment_id, event.sequence)
