@@ -76,12 +76,18 @@ export function StaffBookingForm({title, patient, onChangePatient, services, opt
   const {timeZone} = useSession();
   const showSnackbar = useSnackbar();
   const [id] = useClientId();
-  const [createAppointment] = useCreateAppointmentMutation();
+  const [createAppointment, {originalArgs, error: lastError}] = useCreateAppointmentMutation();
   const [updateAppointment] = useUpdateAppointmentMutation();
   const placeVisit = useVisitPlacement();
   const form = useSchemaForm(staffBookingSchema, getDefaultValues({services, optometrists, ...initial}));
   const [serviceId, optometristId] = useWatch({control: form.control, name: ['serviceId', 'optometristId']});
-  const visitTime = useVisitTime({serviceId, optometristId, fromDate: initial.date, initialStartAt: initial.startAt});
+  const visitTime = useVisitTime({
+    serviceId,
+    optometristId,
+    fromDate: initial.date,
+    initialStartAt: initial.startAt,
+    sentStartAt: lastError?.status === 409 ? undefined : originalArgs?.newAppointmentRequest.startAt,
+  });
   const isWalkIn = visitTime.mode === 'now';
 
   async function bookVisit(values) {

@@ -83,9 +83,9 @@ export function VisitTimePicker({visitTime}) {
   );
 }
 
-export function VisitTimeSummary({visitTime: {mode, picker, startAt}}) {
+export function VisitTimeSummary({visitTime: {isSlotTaken, startAt}}) {
   const {timeZone} = useSession();
-  if (mode === 'slot' && picker.isSlotTaken) {
+  if (isSlotTaken) {
     return <SlotTakenNotice />;
   }
   return (

@@ -12,9 +12,10 @@ function getCurrentStep() {
 
 /**
  * The state behind VisitTimePicker. Its `mode` is 'slot' (an open slot), 'exact' (any five minutes) or 'now'.
- * It starts in 'exact' given `initialStartAt`. The other arguments are those of `useSlotPicker`.
+ * It starts in 'exact' given `initialStartAt`. `sentStartAt` is the time of a booking that was sent and not refused.
+ * The other arguments are those of `useSlotPicker`.
  */
-export function useVisitTime({initialStartAt, ...slotArguments}) {
+export function useVisitTime({initialStartAt, sentStartAt, ...slotArguments}) {
   const {timeZone} = useSession();
   const [mode, setMode] = useState(initialStartAt ? 'exact' : 'slot');
   const [exactStartAt, setExactStartAt] = useState(initialStartAt);
@@ -42,6 +43,10 @@ export function useVisitTime({initialStartAt, ...slotArguments}) {
     return {error: {...result.error, message: 'That overlaps another visit. Choose another time or optometrist.'}};
   }
 
-  const startAt = mode === 'slot' ? picker.slot?.startAt : exactStartAt;
-  return {mode, selectMode, picker, startAt, setExactStartAt, explainRefusal};
+  // The slot can be missing because that very booking fills it, and only a retry can tell.
+  const isSlotSent = Boolean(sentStartAt) && picker.selectedSlot?.startAt === sentStartAt;
+  const isSlotTaken = mode === 'slot' && picker.isSlotTaken && !isSlotSent;
+  const slotStartAt = isSlotTaken ? undefined : picker.selectedSlot?.startAt;
+  const startAt = mode === 'slot' ? slotStartAt : exactStartAt;
+  return {mode, selectMode, picker, isSlotTaken, startAt, setExactStartAt, explainRefusal};
 }

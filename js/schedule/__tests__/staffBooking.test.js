@@ -107,6 +107,31 @@ test('repeats the same request after a timeout', async () => {
   expect(secondBody).toEqual(firstBody);
 });
 
+test('a slot that its own timed-out booking fills can be retried, and is not reported as taken', async () => {
+  const {api} = await renderBooking({patientId: PATIENT.id}, {createAppointment: createTimeoutError});
+  await pressControl('radio', '2:00 PM');
+  api.stub({listSlots: {slots: []}});
+  await pressButton('Book visit');
+  api.stub({createAppointment: buildVisit()});
+  await advanceTime(10000);
+  expect(screen.queryByText('That time was just taken')).toBeNull();
+
+  await pressButton('Book visit');
+
+  const [firstBody, secondBody] = getBodies(api, 'createAppointment');
+  expect(secondBody).toEqual(firstBody);
+});
+
+test('reports a slot that the server refuses as taken', async () => {
+  const createAppointment = new ApiError(409, 'slot_taken', 'That time was just taken');
+  await renderBooking({patientId: PATIENT.id}, {createAppointment});
+  await pressControl('radio', '2:00 PM');
+
+  await pressButton('Book visit');
+
+  expect(screen.getByText('That time was just taken')).toBeOnTheScreen();
+});
+
 test('moves a visit to a slot that is searched without the visit itself', async () => {
   const params = {appointmentId: 'visit-1'};
   const {api} = await renderScreen(MoveAppointmentScreen, {role: 'admin', params, stubs: STUBS});
