@@ -57,10 +57,8 @@ function RescheduleForm({appointment, navigation}) {
   const showSnackbar = useSnackbar();
   const showCutoffDialog = useCutoffDialog();
   const [updateAppointment] = useUpdateAppointmentMutation();
-  const [optometrist, setOptometrist] = useState({
-    id: appointment.optometristId,
-    displayName: appointment.optometristName,
-  });
+  const [chosenOptometrist, setOptometrist] = useState(null);
+  const optometrist = chosenOptometrist ?? {id: appointment.optometristId, displayName: appointment.optometristName};
   const [fromDate] = useState(() => getDateInZone(appointment.startAt, timeZone));
   const picker = useSlotPicker({
     serviceId: appointment.serviceId,

@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useEffect, useEffectEvent, useState} from 'react';
-import {useFormState} from 'react-hook-form';
+import {useState} from 'react';
 import {z} from 'zod';
 import {useGetAvailabilityQuery, useReplaceWeeklyHoursMutation} from '../api/generatedApi';
 import {useRefetchOnFocus} from '../api/useRefetchOnFocus';
@@ -11,25 +10,16 @@ import {useSession} from '../utilities/SessionContext';
 import {SaveResultSheet} from './SaveResultSheet';
 import {formatAffectedCount, TimeOffCard} from './TimeOffCard';
 import {TimeOffSheet} from './TimeOffSheet';
+import {useSavedHours} from './useSavedHours';
 import {weeklyHoursSchema} from './weeklyHours';
 import {WeeklyHoursField} from './WeeklyHoursField';
 
 const hoursSchema = z.object({weeklyHours: weeklyHoursSchema});
 
-/** Follows `weeklyHours` until the user edits them. The form's `values` option would mix the two lists by index. */
-function useHoursForm(weeklyHours) {
-  const form = useSchemaForm(hoursSchema, {weeklyHours});
-  const {isDirty} = useFormState({control: form.control});
-  const showHours = useEffectEvent((hours) => isDirty || form.reset({weeklyHours: hours}));
-  useEffect(() => {
-    showHours(weeklyHours);
-  }, [weeklyHours]);
-  return form;
-}
-
 function AvailabilityForm({optometristId, availability, screenProps}) {
   const navigation = useNavigation();
-  const form = useHoursForm(availability.weeklyHours);
+  const form = useSchemaForm(hoursSchema, {weeklyHours: availability.weeklyHours});
+  useSavedHours(form, availability.weeklyHours);
   const [replaceWeeklyHours] = useReplaceWeeklyHoursMutation();
   const [timeOffEditor, setTimeOffEditor] = useState(null);
   const [saveResult, setSaveResult] = useState(null);
@@ -68,7 +58,7 @@ function AvailabilityForm({optometristId, availability, screenProps}) {
       {timeOffEditor && (
         <TimeOffSheet
           optometristId={optometristId}
-          timeOff={timeOffEditor.timeOff}
+          timeOff={availability.timeOff.find(({id}) => id === timeOffEditor.timeOff?.id) ?? timeOffEditor.timeOff}
           onSave={showSaveResult}
           onClose={() => setTimeOffEditor(null)}
         />

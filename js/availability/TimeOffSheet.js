@@ -49,10 +49,8 @@ export function TimeOffSheet({optometristId, timeOff, onSave, onClose}) {
   const [createTimeOff] = useCreateTimeOffMutation();
   const [updateTimeOff] = useUpdateTimeOffMutation();
   const [deleteTimeOff] = useDeleteTimeOffMutation();
-  const form = useSchemaForm(
-    timeOffSchema,
-    timeOff ? convertToFormValues(timeOff, timeZone) : getNewTimeOffValues(today),
-  );
+  const savedValues = timeOff && convertToFormValues(timeOff, timeZone);
+  const form = useSchemaForm(timeOffSchema, savedValues ?? getNewTimeOffValues(today), {values: savedValues});
 
   function saveTimeOff(values) {
     const request = convertToRequest(values, timeZone);

@@ -1,5 +1,7 @@
 import {z} from 'zod';
+import {areValuesEqual} from '../utilities/changedValues';
 import {convertClockTimeToMinutes, convertMinutesToClockTime, formatClockTime} from '../utilities/DateTime';
+import {WEEKDAY_NAMES} from '../utilities/PlainDate';
 
 // Weekly hours are `[{weekday, start, end}]`, as in the API. 'HH:MM' strings compare in chronological order.
 export const END_OF_DAY = '24:00';
@@ -28,6 +30,15 @@ export function replaceDayRanges(weeklyHours, weekdays, ranges) {
     ...weeklyHours.filter(({weekday}) => !weekdays.includes(weekday)),
     ...weekdays.flatMap((weekday) => ranges.map(({start, end}) => ({weekday, start, end}))),
   ].sort((first, second) => first.weekday - second.weekday);
+}
+
+/** Returns `editedHours` for the weekdays on which they differ from `baseHours`, and `newHours` for the others. */
+export function mergeWeeklyHours({baseHours, editedHours, newHours}) {
+  return WEEKDAY_NAMES.flatMap((_, weekday) => {
+    const editedRanges = getDayRanges(editedHours, weekday);
+    const isEdited = !areValuesEqual(editedRanges, getDayRanges(baseHours, weekday));
+    return isEdited ? editedRanges : getDayRanges(newHours, weekday);
+  });
 }
 
 /** Splits the longest of `ranges` with a one-hour break before its midpoint. Returns null if it is too short. */

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useGetPatientRecordQuery, useUpdatePatientMutation} from '../api/generatedApi';
 import {FormScreen, useSchemaForm, useSubmit} from '../components';
+import {getChangedValues} from '../utilities/changedValues';
 import {PatientFields} from './PatientFields';
 import {patientSchema} from './patientSchema';
 import {PendingScreen} from './PendingScreen';
@@ -12,8 +13,7 @@ function PatientDetailsForm({patient: {id, fullName, dateOfBirth, email, phone}}
   const form = useSchemaForm(patientSchema, savedValues, {values: savedValues});
 
   function saveChanges(values) {
-    const changes = Object.entries(values).filter(([name, value]) => value !== savedValues[name]);
-    return updatePatient({patientId: id, patchedPatientChangesRequest: Object.fromEntries(changes)});
+    return updatePatient({patientId: id, patchedPatientChangesRequest: getChangedValues(form, values)});
   }
 
   const submit = useSubmit(form, saveChanges, {successMessage: 'Details saved', onSuccess: () => navigation.goBack()});

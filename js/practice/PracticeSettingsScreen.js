@@ -1,5 +1,6 @@
 import {useDeletePracticeMutation, useGetSetupProgressQuery, useUpdatePracticeMutation} from '../api/generatedApi';
 import {Button, FormScreen, useConfirm, useMutationFeedback, useSchemaForm, useSubmit} from '../components';
+import {getChangedValues} from '../utilities/changedValues';
 import {useSession} from '../utilities/SessionContext';
 import {PracticeFields} from './PracticeFields';
 import {practiceSchema} from './schemas';
@@ -54,7 +55,8 @@ export function PracticeSettingsScreen({navigation}) {
   const [updatePractice] = useUpdatePracticeMutation();
   const savedValues = getFormValues(practice);
   const form = useSchemaForm(practiceSchema, savedValues, {values: savedValues});
-  const submit = useSubmit(form, (values) => updatePractice({patchedPracticeValuesRequest: values}), {
+  const saveChanges = (values) => updatePractice({patchedPracticeValuesRequest: getChangedValues(form, values)});
+  const submit = useSubmit(form, saveChanges, {
     successMessage: 'Practice details saved',
     onSuccess: () => navigation.goBack(),
   });

@@ -1,5 +1,6 @@
 import {useGetPatientQuery, useUpdatePatientMutation} from '../api/generatedApi';
 import {Card, Detail, FormScreen, QueryState, Screen, Text, TextField, useSchemaForm, useSubmit} from '../components';
+import {getChangedValues} from '../utilities/changedValues';
 import {formatDate} from '../utilities/PlainDate';
 import {useSession} from '../utilities/SessionContext';
 import {contactDetailsSchema} from './schemas';
@@ -13,7 +14,7 @@ function ContactDetailsForm({patient, onSaved}) {
   const form = useSchemaForm(contactDetailsSchema, savedValues, {values: savedValues});
   const submit = useSubmit(
     form,
-    (values) => updatePatient({patientId: patient.id, patchedPatientChangesRequest: values}),
+    (values) => updatePatient({patientId: patient.id, patchedPatientChangesRequest: getChangedValues(form, values)}),
     {successMessage: 'Contact details saved', onSuccess: onSaved},
   );
 

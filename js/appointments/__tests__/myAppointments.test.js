@@ -115,6 +115,15 @@ test('rescheduling leaves the visit out of the slots and moves it', async () => 
   expect(navigation.getCurrentRoute().name).toBe('AppointmentsTab');
 });
 
+test('rescheduling stays with the current optometrist when the listed visit names an earlier one', async () => {
+  const reassigned = buildAppointment({optometristId: LINDQVIST.id, optometristName: LINDQVIST.displayName});
+  await renderAppointments([buildAppointment()], {stubs: {getAppointment: reassigned}});
+
+  await pressButton('Reschedule');
+
+  expect(screen.getByText(`With ${LINDQVIST.displayName}`)).toBeOnTheScreen();
+});
+
 test('rescheduling can change the optometrist, and stays open when the time is taken', async () => {
   const {api} = await renderAppointments([buildAppointment()], {
     stubs: {updateAppointment: new ApiError(409, 'slot_taken', 'That time was just taken')},

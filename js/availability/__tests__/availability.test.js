@@ -62,15 +62,16 @@ describe('weekly hours', () => {
     expect(screen.getByRole('switch', {name: 'Tuesday'})).toBeChecked();
   });
 
-  test('unsaved edits survive a change by someone else', async () => {
+  test('unsaved edits merge with someone else’s change of other weekdays', async () => {
     const {api} = await renderAvailability();
+    const fridayHours = {...MONDAY_HOURS, weekday: 4};
     await pressControl('switch', 'Tuesday');
-    api.stub({getAvailability: {...AVAILABILITY, weeklyHours: [{...MONDAY_HOURS, weekday: 4}]}});
+    api.stub({getAvailability: {...AVAILABILITY, weeklyHours: [fridayHours]}});
     await emitLiveChange(['availability']);
 
     await pressButton('Save hours');
 
-    expect(api.getRequests('replaceWeeklyHours')[0].body).toEqual({weeklyHours: [MONDAY_HOURS, TUESDAY_HOURS]});
+    expect(api.getRequests('replaceWeeklyHours')[0].body).toEqual({weeklyHours: [TUESDAY_HOURS, fridayHours]});
   });
 });
 
@@ -97,6 +98,20 @@ describe('time off', () => {
 
     expect(screen.getByText('This overlaps other time off.')).toBeOnTheScreen();
     expect(screen.getByDisplayValue('Conference')).toBeOnTheScreen();
+  });
+
+  test('an edit of the note keeps a change of the end by someone else', async () => {
+    const {api} = await renderAvailability({getAvailability: {...AVAILABILITY, timeOff: [TIME_OFF]}});
+    await pressButton(/Dentist/);
+    await typeText(/^Note/, 'Doctor');
+    api.stub({getAvailability: {...AVAILABILITY, timeOff: [{...TIME_OFF, endAt: getInstant('16:00')}]}});
+    await emitLiveChange(['availability']);
+
+    await pressButton('Save time off');
+
+    expect(api.getRequests('updateTimeOff')).toMatchObject([
+      {body: {endAt: `${TODAY}T16:00:00-05:00`, note: 'Doctor'}},
+    ]);
   });
 
   test('a period is removed after a question', async () => {

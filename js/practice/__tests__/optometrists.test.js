@@ -3,7 +3,7 @@ import {Image} from 'react-native';
 import {buildList} from '../../../test/fixtures';
 import {expectFormLimitsToMatchApi} from '../../../test/formLimits';
 import {pressButton, pressControl, typeText} from '../../../test/interactions';
-import {renderScreen} from '../../../test/render';
+import {emitLiveChange, renderScreen} from '../../../test/render';
 import {ApiError} from '../../../test/stubApi';
 import {OptometristFormScreen} from '../optometrists/OptometristFormScreen';
 import {OptometristsScreen} from '../optometrists/OptometristsScreen';
@@ -68,14 +68,26 @@ describe('new profile', () => {
 });
 
 describe('existing profile', () => {
-  test('unchanged hours are not sent', async () => {
+  test('unchanged fields and hours are not sent', async () => {
     const {api} = await renderForm({optometrist: OPTOMETRIST});
     await typeText('License number', 'OD-9000');
 
     await pressButton('Save profile');
 
-    expect(api.getRequests('updateOptometrist')).toMatchObject([{body: {licenseNumber: 'OD-9000'}}]);
+    expect(api.getRequests('updateOptometrist')[0].body).toEqual({licenseNumber: 'OD-9000'});
     expect(api.getRequests('replaceWeeklyHours')).toHaveLength(0);
+  });
+
+  test('an edit of one weekday keeps a change of another weekday by someone else', async () => {
+    const {api} = await renderForm({optometrist: OPTOMETRIST});
+    const wednesdayHours = {weekday: 2, start: '10:00', end: '14:00'};
+    await pressControl('switch', 'Monday');
+    api.stub({getAvailability: {...AVAILABILITY, weeklyHours: [...AVAILABILITY.weeklyHours, wednesdayHours]}});
+    await emitLiveChange(['availability']);
+
+    await pressButton('Save profile');
+
+    expect(api.getRequests('replaceWeeklyHours')[0].body).toEqual({weeklyHours: [wednesdayHours]});
   });
 
   test('a refused change of hours stays shown, with the input, after the saved profile is refetched', async () => {

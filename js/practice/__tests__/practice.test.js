@@ -87,12 +87,12 @@ describe('practice details', () => {
 
   test('saves a formatted phone number as digits, and a cutoff of 0', async () => {
     const {api} = await renderSettings();
-    await typeText('Phone', '(207) 555-0100');
+    await typeText('Phone', '(207) 555-0199');
     await typeText('Cancellation cutoff', '0');
 
     await pressButton('Save details');
 
-    expect(api.getRequests('updatePractice')).toMatchObject([{body: {phone: '2075550100', cancelCutoffHours: 0}}]);
+    expect(api.getRequests('updatePractice')[0].body).toEqual({phone: '2075550199', cancelCutoffHours: 0});
   });
 
   test('deletes the practice only after confirmation', async () => {

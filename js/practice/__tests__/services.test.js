@@ -37,15 +37,14 @@ test('a server 400 shows under its field and keeps the input', async () => {
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Lens fitting');
 });
 
-test('editing sends the changed values and returns to the list', async () => {
+test('editing sends only the changed values and returns to the list', async () => {
   const {api, navigation} = await renderForm({updateService: SERVICE}, {serviceId: SERVICE.id});
   await typeText('Duration', '45');
 
   await pressButton('Save service');
 
-  expect(api.getRequests('updateService')).toMatchObject([
-    {params: {serviceId: SERVICE.id}, body: {name: 'Eye exam', durationMin: 45}},
-  ]);
+  const [{params, body}] = api.getRequests('updateService');
+  expect([params, body]).toEqual([{serviceId: SERVICE.id}, {durationMin: 45}]);
   expect(navigation.getCurrentRoute().name).toBe('Previous');
 });
 

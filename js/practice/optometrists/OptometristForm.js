@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {useSavedHours} from '../../availability/useSavedHours';
 import {DEFAULT_WEEKLY_HOURS} from '../../availability/weeklyHours';
 import {WeeklyHoursField} from '../../availability/WeeklyHoursField';
 import {
@@ -15,6 +16,7 @@ import {
   useSnackbar,
   useSubmit,
 } from '../../components';
+import {getChangedValues} from '../../utilities/changedValues';
 import {formatDuration, joinDetails} from '../../utilities/Formatting';
 import {useSession} from '../../utilities/SessionContext';
 import {getTimeZoneCity} from '../../utilities/TimeZones';
@@ -78,9 +80,10 @@ export function OptometristForm({title, optometrist, savedHours, services}) {
   const navigation = useNavigation();
   const {member, timeZone} = useSession();
   const showSnackbar = useSnackbar();
-  const saveOptometrist = useSaveOptometrist({optometrist, savedHours});
+  const saveOptometrist = useSaveOptometrist(optometrist);
   const savedValues = optometrist ? getSavedValues(optometrist, savedHours, member) : getNewValues(services);
   const form = useSchemaForm(optometristSchema, savedValues, {values: savedValues, resetOptions: RESET_OPTIONS});
+  useSavedHours(form, savedHours);
 
   function leaveForm({optometristId, affectedCount, isDeactivationBlocked}) {
     if (isDeactivationBlocked) {
@@ -94,7 +97,8 @@ export function OptometristForm({title, optometrist, savedHours, services}) {
     }
   }
 
-  const submit = useSubmit(form, saveOptometrist, {onSuccess: leaveForm});
+  const saveValues = (values) => saveOptometrist(optometrist ? getChangedValues(form, values) : values);
+  const submit = useSubmit(form, saveValues, {onSuccess: leaveForm});
 
   return (
     <FormScreen title={title} form={form} onSubmit={submit} submitLabel="Save profile">

@@ -11,8 +11,6 @@ import {createOrUpdate} from '../createOrUpdate';
 
 const UPCOMING_APPOINTMENTS_CODE = 'has_upcoming_appointments';
 
-const areHoursEqual = (first, second) => JSON.stringify(first) === JSON.stringify(second);
-
 function buildPhotoUpload(file) {
   const formData = new FormData();
   formData.append('file', file.formDataValue);
@@ -22,9 +20,10 @@ function buildPhotoUpload(file) {
 /**
  * Returns a function that saves the form's values and resolves to `{error}` or
  * `{data: {optometristId, affectedCount, isDeactivationBlocked}}`. It stops at the first request that fails. Each
- * request is idempotent, so calling it again completes the save. `optometrist` is undefined for a new profile.
+ * request is idempotent, so calling it again completes the save. `optometrist` is undefined for a new profile;
+ * for an existing one, a value that is omitted stays as it is.
  */
-export function useSaveOptometrist({optometrist, savedHours}) {
+export function useSaveOptometrist(optometrist) {
   const [clientId] = useClientId();
   const isCreatedRef = useRef(Boolean(optometrist));
   const [createOptometrist] = useCreateOptometristMutation();
@@ -44,23 +43,22 @@ export function useSaveOptometrist({optometrist, savedHours}) {
   }
 
   function saveHours(weeklyHours) {
-    const isUnchanged = optometrist && areHoursEqual(weeklyHours, savedHours);
-    return isUnchanged ? {} : replaceWeeklyHours({optometristId, weeklyHoursRequest: {weeklyHours}});
+    return weeklyHours ? replaceWeeklyHours({optometristId, weeklyHoursRequest: {weeklyHours}}) : {};
   }
 
   function savePhoto(photo) {
     if (photo?.file) {
       return setPhoto({optometristId, uploadRequest: buildPhotoUpload(photo.file)});
     }
-    return !photo && optometrist?.photoId ? removePhoto({optometristId}) : {};
+    return photo === null && optometrist?.photoId ? removePhoto({optometristId}) : {};
   }
 
   return async function saveOptometrist({weeklyHours, photo, ...profile}) {
     // Deactivation is sent last and alone, so that its refusal loses no other edit.
-    const isDeactivation = Boolean(optometrist?.active) && !profile.active;
+    const isDeactivation = Boolean(optometrist?.active) && profile.active === false;
     const profileResult = await saveProfile({
       ...profile,
-      yearsExperience: profile.yearsExperience ?? 0,
+      ...('yearsExperience' in profile && {yearsExperience: profile.yearsExperience ?? 0}),
       active: isDeactivation ? undefined : profile.active,
     });
     if (profileResult.error) {

@@ -1,5 +1,6 @@
 import {useCreateServiceMutation, useListServicesQuery, useUpdateServiceMutation} from '../../api/generatedApi';
 import {FormScreen, NumberField, RowGroup, SwitchField, TextField, useSchemaForm, useSubmit} from '../../components';
+import {getChangedValues} from '../../utilities/changedValues';
 import {useClientId} from '../../utilities/useClientId';
 import {createOrUpdate} from '../createOrUpdate';
 import {serviceSchema} from '../schemas';
@@ -18,9 +19,13 @@ export function ServiceFormScreen({navigation, route}) {
   const form = useSchemaForm(serviceSchema, savedValues, {values: savedValues});
 
   function saveService(values) {
-    const create = () => createService({newServiceRequest: {id: clientId, ...values}});
-    const update = () => updateService({serviceId: serviceId ?? clientId, patchedServiceValuesRequest: values});
-    return serviceId ? update() : createOrUpdate({create, update});
+    if (serviceId) {
+      return updateService({serviceId, patchedServiceValuesRequest: getChangedValues(form, values)});
+    }
+    return createOrUpdate({
+      create: () => createService({newServiceRequest: {id: clientId, ...values}}),
+      update: () => updateService({serviceId: clientId, patchedServiceValuesRequest: values}),
+    });
   }
 
   const submit = useSubmit(form, saveService, {successMessage: 'Service saved', onSuccess: () => navigation.goBack()});

@@ -67,14 +67,14 @@ test('the practice can be called', async () => {
   expect(device.controls.getState().dialedNumbers).toEqual([PRACTICE.phone]);
 });
 
-test('saving contact details sends neither the name nor the date of birth', async () => {
+test('saving contact details sends only the edited field', async () => {
   const {api} = await renderSettings({stubs: {updatePatient: PATIENT}});
   await pressButton(/Contact details/);
 
   await typeText(/^Phone/, '2075550199');
   await pressButton('Save details');
 
-  expect(api.getRequests('updatePatient').map(({body}) => body)).toEqual([{email: '', phone: '2075550199'}]);
+  expect(api.getRequests('updatePatient').map(({body}) => body)).toEqual([{phone: '2075550199'}]);
 });
 
 test('a wrong current password is shown under its field', async () => {
