@@ -1,6 +1,7 @@
 const logins = require('../dev/demo/logins.json');
 const {createAccount, expect, generateEmail, listEmails, test, waitForCode} = require('./support');
 const {expectHeading, fillField, tapButton} = require('./support/interactions');
+const {backdateInvite} = require('./support/invites');
 
 async function signIn(phone, email, password) {
   await fillField(phone, 'Email', email);
@@ -39,6 +40,30 @@ test('a user creates an account, signs out and resets the password', async ({ope
   await expect(phone.getByRole('alert')).toContainText("Couldn't sign in, try again");
   await signIn(phone, email, 'second amber lantern');
   await expectHeading(phone, 'Welcome to Fovea');
+});
+
+test('acceptance check 11: an invite older than 7 days is no longer valid', async ({practice, openPhone}) => {
+  const invite = await practice.admin.api.post('/invites', {role: 'patient'});
+  await backdateInvite(invite, 7);
+  const phone = await openPhone(await createAccount());
+
+  await fillField(phone, 'Invite code', invite.code);
+  await tapButton(phone, 'Join practice');
+
+  await expect(phone.getByText('Invite no longer valid')).toBeVisible();
+});
+
+test('a sign-out while offline revokes the token once the phone is online', async ({openPhone}) => {
+  const account = await createAccount();
+  const phone = await openPhone(account);
+  await expectHeading(phone, 'Welcome to Fovea');
+  await phone.network.goOffline();
+  await tapButton(phone, 'Sign out');
+  await expectHeading(phone, 'Fovea');
+
+  await phone.network.restore();
+
+  await expect.poll(async () => (await account.api.send('GET', '/me')).status).toBe(401);
 });
 
 test('a revoked invite is no longer valid', async ({practice, openPhone}) => {

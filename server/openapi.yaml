@@ -268,6 +268,24 @@ paths:
           description: No response body
         4XX:
           $ref: '#/components/responses/Error'
+  /auth/revocations:
+    post:
+      operationId: revokeSession
+      description: Completes a sign-out that was made offline, after which the app
+        no longer has the token.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RevocationRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
   /auth/signin:
     post:
       operationId: signIn
@@ -4725,6 +4743,9 @@ components:
       description: Describes one request or response shape. Serializers validate and
         format; they never query or save.
       properties:
+        sessionId:
+          type: string
+          description: Can revoke the caller's token, but cannot authenticate.
         account:
           $ref: '#/components/schemas/Account'
         member:
@@ -4744,6 +4765,7 @@ components:
       - dependants
       - member
       - practice
+      - sessionId
     Member:
       type: object
       description: Describes one request or response shape. Serializers validate and
@@ -6629,7 +6651,7 @@ components:
           maxLength: 40
         fullName:
           type: string
-          maxLength: 100
+          maxLength: 150
         dateOfBirth:
           type: string
           format: date
@@ -6640,9 +6662,20 @@ components:
             child.'
         guardianName:
           type: string
-          maxLength: 100
+          maxLength: 150
       required:
       - code
+    RevocationRequest:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        sessionId:
+          type: string
+          minLength: 1
+          maxLength: 64
+      required:
+      - sessionId
     RowError:
       type: object
       description: Describes one request or response shape. Serializers validate and

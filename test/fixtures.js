@@ -7,6 +7,7 @@ export const PRACTICE = {
   reminderLeadHours: 24,
   cancelCutoffHours: 12,
 };
+export const SESSION_ID = 'a'.repeat(64);
 export const PATIENT_ID = '00000000-0000-4000-8000-000000000002';
 export const OPTOMETRIST_ID = '00000000-0000-4000-8000-000000000003';
 
@@ -14,7 +15,7 @@ export const OPTOMETRIST_ID = '00000000-0000-4000-8000-000000000003';
 export function buildMe(role, overrides = {}) {
   const account = {id: '00000000-0000-4000-8000-000000000004', email: 'maya@example.com', ...overrides.account};
   if (role === 'noPractice') {
-    return {account, member: null, practice: null, dependants: []};
+    return {sessionId: SESSION_ID, account, member: null, practice: null, dependants: []};
   }
   const member = {
     id: '00000000-0000-4000-8000-000000000005',
@@ -26,7 +27,14 @@ export function buildMe(role, overrides = {}) {
     emailEnabled: true,
     ...overrides.member,
   };
-  return {dependants: [], ...overrides, account, member, practice: {...PRACTICE, ...overrides.practice}};
+  return {
+    sessionId: SESSION_ID,
+    dependants: [],
+    ...overrides,
+    account,
+    member,
+    practice: {...PRACTICE, ...overrides.practice},
+  };
 }
 
 export function buildList(results, next = null) {

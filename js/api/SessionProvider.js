@@ -67,7 +67,7 @@ function SessionScope({session, manager, children}) {
       isAdmin: role === 'admin',
       origin: session.origin,
       startSession: manager.startSession,
-      signOut: manager.signOut,
+      signOut: () => manager.signOut(me?.sessionId),
       getAuthenticatedSource: session.httpClient.getSource,
     };
   }, [session, manager, me, chosenPatientId]);

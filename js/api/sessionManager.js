@@ -1,6 +1,7 @@
 import {CACHE_KEY_SECRET, openEncryptedCache} from './cache/encryptedCache';
 import {networkChanged} from './connectionSlice';
 import {createHttpClient} from './httpClient';
+import {createPendingRevocations} from './pendingRevocations';
 import {createStore} from './store';
 
 export const TOKEN_SECRET = 'token';
@@ -18,6 +19,7 @@ const NULL_CACHE = {read: async () => null, write() {}, remove() {}, readOwner: 
  */
 export function createSessionManager({device, apiUrl, apiAdapter, cleanUps = []}) {
   const listeners = new Set();
+  const pendingRevocations = createPendingRevocations({device, apiUrl, apiAdapter});
   let session = null;
   let sessionCount = 0;
 
@@ -37,7 +39,12 @@ export function createSessionManager({device, apiUrl, apiAdapter, cleanUps = []}
     const onUnauthorized = () => token && session?.id === id && endSession('expired');
     const store = createStore({httpClient, cache, onUnauthorized});
     const initialMe = me ?? (await cache.readOwner())?.data;
-    const unsubscribeFromNetwork = device.network.subscribe((isOnline) => store.dispatch(networkChanged(isOnline)));
+    const unsubscribeFromNetwork = device.network.subscribe((isOnline) => {
+      store.dispatch(networkChanged(isOnline));
+      if (isOnline) {
+        pendingRevocations.sendAll();
+      }
+    });
     setSession({id, token, origin, initialMe, apiUrl, httpClient, cache, store, unsubscribeFromNetwork});
   }
 
@@ -58,6 +65,13 @@ export function createSessionManager({device, apiUrl, apiAdapter, cleanUps = []}
     await Promise.allSettled([device.keychain.removeSecret(CACHE_KEY_SECRET)]);
     await Promise.allSettled(cleanUps.map(async (cleanUp) => cleanUp({device})));
     await Promise.allSettled([device.notifications.cancelAll(), clearStorage()]);
+  }
+
+  async function revokeToken(httpClient, sessionId) {
+    const {error} = await httpClient.send({url: '/auth/signout', method: 'POST'});
+    if (error && error.status !== 401 && sessionId) {
+      await pendingRevocations.add(sessionId);
+    }
   }
 
   async function endSession(origin) {
@@ -93,10 +107,11 @@ export function createSessionManager({device, apiUrl, apiAdapter, cleanUps = []}
         await openSession({token, origin, me});
       }
     },
-    async signOut() {
+    /** `sessionId` is that of `GET /me`, if it has loaded. */
+    async signOut(sessionId) {
       if (session) {
         // Not awaited: signing out of a shared phone must work offline.
-        session.httpClient.send({url: '/auth/signout', method: 'POST'});
+        revokeToken(session.httpClient, sessionId);
         await endSession('signedOut');
       }
     },

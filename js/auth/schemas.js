@@ -35,7 +35,7 @@ export const inviteCodeSchema = z.object({
 });
 
 export const inviteDetailsSchema = z.object({
-  guardianName: createTextSchema({maxLength: 100, requiredMessage: 'Enter your full name'}),
-  fullName: createTextSchema({maxLength: 100, requiredMessage: 'Enter a full name'}),
+  guardianName: createTextSchema({maxLength: 150, requiredMessage: 'Enter your full name'}),
+  fullName: createTextSchema({maxLength: 150, requiredMessage: 'Enter a full name'}),
   dateOfBirth: dateOfBirthSchema,
 });

@@ -20,6 +20,11 @@ def revoke_token(token: DeviceToken) -> None:
     publish_access_change(token.user_id)
 
 
+def revoke_session(session_id: str) -> None:
+    if token := DeviceToken.objects.filter(key=session_id).first():
+        revoke_token(token)
+
+
 def revoke_all_tokens(account: Account, *, except_token: DeviceToken | None = None) -> None:
     tokens = account.tokens.exclude(key=except_token.key) if except_token else account.tokens.all()
     tokens.delete()

@@ -6,7 +6,7 @@ from rest_framework.response import Response
 
 from accounts.codes import send_code
 from accounts.services import change_password, set_password, sign_in, verify_password
-from accounts.tokens import revoke_token
+from accounts.tokens import revoke_session, revoke_token
 from api.common.fields import CodeField, EmailField
 from api.common.permissions import is_signed_in
 from api.common.serializers import BaseSerializer
@@ -44,6 +44,10 @@ class PasswordVerificationSerializer(BaseSerializer):
 
 class SessionSerializer(BaseSerializer):
     token = serializers.CharField()
+
+
+class RevocationSerializer(BaseSerializer):
+    session_id = serializers.CharField(max_length=64)
 
 
 class CodeView(PublicView):
@@ -86,6 +90,14 @@ class SignOutView(ApiView):
         return Response(status=204)
 
 
+class RevocationView(PublicView):
+    @extend_schema(operation_id="revokeSession", tags=["auth"], request=RevocationSerializer, responses={204: None})
+    def post(self, request: Request) -> Response:
+        """Completes a sign-out that was made offline, after which the app no longer has the token."""
+        revoke_session(self.validate_body(RevocationSerializer)["session_id"])
+        return Response(status=204)
+
+
 class PasswordChangeView(ApiView):
     access = {"POST": is_signed_in}
 
@@ -118,6 +130,7 @@ urlpatterns = [
     path("auth/code", CodeView.as_view()),
     path("auth/password", PasswordView.as_view()),
     path("auth/password/change", PasswordChangeView.as_view()),
+    path("auth/revocations", RevocationView.as_view()),
     path("auth/signin", SignInView.as_view()),
     path("auth/signout", SignOutView.as_view()),
     path("auth/verify", PasswordVerificationView.as_view()),

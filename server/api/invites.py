@@ -41,12 +41,12 @@ class NewInviteSerializer(ClientIdSerializer):
 
 class RedemptionSerializer(BaseSerializer):
     code = CodeField(max_length=40)
-    full_name = LineField(max_length=100, required=False, allow_blank=True)
+    full_name = LineField(max_length=150, required=False, allow_blank=True)
     date_of_birth = DateOfBirthField(required=False, allow_null=True)
     for_child = serializers.BooleanField(
         required=False, help_text="`fullName` and `dateOfBirth` create a record for the caller's child."
     )
-    guardian_name = LineField(max_length=100, required=False, allow_blank=True)
+    guardian_name = LineField(max_length=150, required=False, allow_blank=True)
 
 
 class InvitePreviewSerializer(BaseSerializer):
@@ -119,7 +119,7 @@ class RedemptionView(BaseRedemptionView):
     @extend_schema(operation_id="redeemInvite", tags=["me"], request=RedemptionSerializer, responses=MeSerializer)
     def post(self, request: Request) -> Response:
         """A valid code that needs a name or date of birth gives 400 `details_required`, with those in `fields`."""
-        return build_me_response(self.account, redeem_invite(account=self.account, redemption=self.read_redemption()))
+        return build_me_response(self.token, redeem_invite(account=self.account, redemption=self.read_redemption()))
 
 
 urlpatterns = [

@@ -4,7 +4,7 @@ from rest_framework import serializers
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from accounts.models import Account
+from accounts.models import DeviceToken
 from api.common.permissions import is_member, is_signed_in
 from api.common.serializers import BaseSerializer
 from api.common.views import ApiView
@@ -40,6 +40,7 @@ class DependantSerializer(BaseSerializer):
 
 
 class MeSerializer(BaseSerializer):
+    session_id = serializers.CharField(help_text="Can revoke the caller's token, but cannot authenticate.")
     account = AccountSerializer()
     member = MemberSerializer(allow_null=True)
     practice = PracticeSerializer(allow_null=True)
@@ -51,10 +52,16 @@ class PreferencesSerializer(BaseSerializer):
     email_enabled = serializers.BooleanField()
 
 
-def build_me_response(account: Account, member: Member | None) -> Response:
+def build_me_response(token: DeviceToken, member: Member | None) -> Response:
     practice = member.practice if member else None
     dependants = get_dependants(member) if member else []
-    me = {"account": account, "member": member, "practice": practice, "dependants": dependants}
+    me = {
+        "session_id": token.key,
+        "account": token.user,
+        "member": member,
+        "practice": practice,
+        "dependants": dependants,
+    }
     return Response(MeSerializer(me).data)
 
 
@@ -63,12 +70,12 @@ class MeView(ApiView):
 
     @extend_schema(operation_id="getMe", tags=["me"], responses=MeSerializer)
     def get(self, request: Request) -> Response:
-        return build_me_response(self.account, find_member(self.account))
+        return build_me_response(self.token, find_member(self.account))
 
     @extend_schema(operation_id="updatePreferences", tags=["me"], request=PreferencesSerializer, responses=MeSerializer)
     def patch(self, request: Request) -> Response:
         update_preferences(member=self.member, changes=self.validate_body(PreferencesSerializer))
-        return build_me_response(self.account, self.member)
+        return build_me_response(self.token, self.member)
 
     @extend_schema(operation_id="deleteAccount", tags=["auth"], responses={204: None})
     def delete(self, request: Request) -> Response:

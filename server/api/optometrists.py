@@ -18,7 +18,7 @@ from core.database import get_or_raise_not_found
 from members.access import get_accessible_optometrists
 from members.models import Member
 from members.staff import set_own_profile
-from practices.models import YEARS_EXPERIENCE_RANGE, Optometrist
+from practices.models import MAX_DISPLAY_NAME_LENGTH, YEARS_EXPERIENCE_RANGE, Optometrist
 from practices.services import MAX_SERVICE_COUNT, create_optometrist, update_optometrist
 from scheduling.deactivation import deactivate_optometrist
 
@@ -42,7 +42,7 @@ OptometristPageSerializer = build_page_serializer(OptometristSerializer)
 
 
 class OptometristValuesSerializer(BaseSerializer):
-    display_name = LineField(max_length=100)
+    display_name = LineField(max_length=MAX_DISPLAY_NAME_LENGTH)
     specialties = serializers.ListField(child=LineField(max_length=40), max_length=12, required=False)
     years_experience = BoundedIntegerField(YEARS_EXPERIENCE_RANGE, required=False)
     bio = serializers.CharField(max_length=1000, required=False, allow_blank=True)

@@ -15,6 +15,7 @@ from members.invites import INVITE_LIFETIME, filter_pending, is_target_linked
 from members.memberships import AlreadyMemberError, lock_account, lock_practice, publish_member_change
 from members.models import Invite, Member, Role
 from patients.services import create_patient
+from practices.models import MAX_DISPLAY_NAME_LENGTH
 from practices.services import create_optometrist
 
 MAX_WRONG_DATE_COUNT = 5
@@ -112,6 +113,8 @@ def _check_existing_member(invite: Invite, member: Member, redemption: Redemptio
 def _check_details(invite: Invite, member: Member, redemption: Redemption) -> None:
     if redemption.for_child and (invite.role != Role.PATIENT or invite.patient_id):
         raise InvalidInputError(fields={"for_child": "This code can’t be used to add a child."})
+    if invite.role == Role.OPTOMETRIST and len(redemption.full_name) > MAX_DISPLAY_NAME_LENGTH:
+        raise InvalidInputError(fields={"full_name": f"Use {MAX_DISPLAY_NAME_LENGTH} characters or fewer."})
     is_guardian = invite.for_guardian or redemption.for_child
     whose = "their" if is_guardian else "your"
     missing_fields = {}

@@ -10,6 +10,7 @@ from core.models import UuidModel
 
 REMINDER_LEAD_HOURS_RANGE = (1, 72)
 CANCEL_CUTOFF_HOURS_RANGE = (0, 72)
+MAX_DISPLAY_NAME_LENGTH = 100
 YEARS_EXPERIENCE_RANGE = (0, 60)
 SERVICE_DURATIONS_MIN = range(10, 181, 5)
 
@@ -57,7 +58,7 @@ class Service(UuidModel):
 
 class Optometrist(UuidModel):
     practice = models.ForeignKey(Practice, on_delete=models.CASCADE, related_name="optometrists")
-    display_name = models.CharField(max_length=100)
+    display_name = models.CharField(max_length=MAX_DISPLAY_NAME_LENGTH)
     specialties = ArrayField(models.CharField(max_length=40), default=list, blank=True)
     years_experience = models.PositiveSmallIntegerField(default=0)
     bio = models.CharField(max_length=1000, blank=True)

@@ -1,5 +1,5 @@
 import {act} from '@testing-library/react-native';
-import {buildList, buildMe} from '../../../test/fixtures';
+import {buildList, buildMe, SESSION_ID} from '../../../test/fixtures';
 import {advanceTime, emitLiveChange, renderApp, TOKEN} from '../../../test/render';
 import {createProbe} from '../../../test/sessionProbe';
 import {ApiError, createNetworkError} from '../../../test/stubApi';
@@ -64,6 +64,36 @@ test('sign-out works while the server is unreachable and a cleanUp throws', asyn
   });
   await signOut(app);
   expect(app.device.controls.getState().storage).toEqual({});
+});
+
+describe('a sign-out that did not reach the server', () => {
+  async function signOutOffline() {
+    const app = await renderList({stubs: {signOut: createNetworkError, revokeSession: null}});
+    act(() => app.device.controls.setOnline(false));
+    await signOut(app);
+    return app;
+  }
+
+  test('keeps the session id and not the token', async () => {
+    const {device} = await signOutOffline();
+    expect(device.controls.getState().secrets).toEqual({pendingRevocations: JSON.stringify([SESSION_ID])});
+  });
+
+  test('revokes the session when the phone is back online', async () => {
+    const {api, device} = await signOutOffline();
+    act(() => device.controls.setOnline(true));
+    await advanceTime();
+    expect(api.getRequests('revokeSession')).toMatchObject([{body: {sessionId: SESSION_ID}}]);
+    expect(device.controls.getState().secrets).toEqual({});
+  });
+
+  test('revokes the session after a restart', async () => {
+    const {device, unmount} = await signOutOffline();
+    unmount();
+    device.controls.setOnline(true);
+    const {api} = await renderList({device, role: 'signedOut', stubs: {revokeSession: null}});
+    expect(api.getRequests('revokeSession')).toHaveLength(1);
+  });
 });
 
 test('a response that arrives after sign-out is not stored', async () => {

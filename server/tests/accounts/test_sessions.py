@@ -63,6 +63,20 @@ def test_token_is_stored_only_as_a_digest(account):
     assert client.token not in str(DeviceToken.objects.values().get())
 
 
+def test_session_id_ends_only_that_devices_session(account):
+    phone, tablet = ApiClient(account), ApiClient(account)
+
+    ApiClient().post("/auth/revocations", {"sessionId": phone.get("/me").json()["sessionId"]})
+
+    assert (phone.get("/me").status_code, tablet.get("/me").status_code) == (401, 200)
+
+
+def test_session_id_cannot_authenticate(account):
+    session_id = ApiClient(account).get("/me").json()["sessionId"]
+
+    assert ApiClient(token=session_id).get("/me").status_code == 401
+
+
 def test_sign_out_ends_only_that_devices_session(account):
     phone, tablet = ApiClient(account), ApiClient(account)
 

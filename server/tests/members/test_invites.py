@@ -24,6 +24,16 @@ def test_acceptance_check_11_expired_invite_is_no_longer_valid(owner_client, tim
     assert redeem(code, **DETAILS).json()["message"] == INVALID_MESSAGE
 
 
+@pytest.mark.parametrize(
+    ("role", "name_length", "expected_status"),
+    [("patient", 150, 200), ("patient", 151, 400), ("optometrist", 100, 200), ("optometrist", 101, 400)],
+)
+def test_name_has_the_limit_of_the_record_that_it_creates(practice, role, name_length, expected_status):
+    invite = InviteFactory(practice=practice, role=role)
+
+    assert redeem(invite.code, **{**DETAILS, "fullName": "é" * name_length}).status_code == expected_status
+
+
 def test_unknown_used_and_revoked_codes_get_the_same_refusal(practice):
     used_invite = InviteFactory(practice=practice, used_at=timezone.now())
     revoked_invite = InviteFactory(practice=practice, revoked=True)

@@ -5,6 +5,7 @@ ROUTES = [
     Route("GET", "/health", {200: EVERYONE}),
     Route("POST", "/auth/code", {202: EVERYONE}, lambda scenario: {"body": {"email": "new@example.com"}}),
     Route("POST", "/auth/password", {400: EVERYONE}),
+    Route("POST", "/auth/revocations", {204: EVERYONE}, lambda scenario: {"body": {"sessionId": "0" * 64}}),
     Route("POST", "/auth/signin", {400: EVERYONE}),
     Route("POST", "/auth/signout", {204: SIGNED_IN}),
     Route("POST", "/auth/password/change", {400: SIGNED_IN}),
