@@ -58,7 +58,7 @@ export function ExportStatusCard({practiceExport}) {
     <Card>
       <Row gap="md">
         <Avatar icon={icon} tone={tone} />
-        <Column flex>
+        <Column flex={1}>
           <Text variant="rowTitle" role="heading" aria-level={2}>
             {title}
           </Text>
