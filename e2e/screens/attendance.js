@@ -35,5 +35,10 @@ module.exports = [
     beforeLaunch: stubReminders,
     steps: (phone) => pressButton(phone, /^\d+ not confirmed/),
   },
-  {name: 'visit', role: 'admin', beforeLaunch: stubReminders, steps: (phone) => pressButton(phone, /, Not confirmed, Booked$/)},
+  {
+    name: 'visit',
+    role: 'admin',
+    beforeLaunch: stubReminders,
+    steps: (phone) => pressButton(phone, /, Not confirmed, Booked$/),
+  },
 ];
