@@ -1,7 +1,6 @@
 import {useDeclineOfferMutation} from '../api/generatedApi';
 import {Button, ListRow, Notice, RowGroup, useMutationFeedback} from '../components';
 import {formatDateTime, getDateInZone} from '../utilities/DateTime';
-import {joinDetails} from '../utilities/Formatting';
 import {formatDate, formatMonthDay} from '../utilities/PlainDate';
 import {useSession} from '../utilities/SessionContext';
 import {JoinWaitlistRow} from './JoinWaitlistRow';
@@ -64,10 +63,10 @@ export function WaitlistStatus({entries = []}) {
             key={entry.id}
             icon="bell-check-outline"
             title="On the waitlist"
-            subtitle={joinDetails(
+            subtitle={[
               entry.appointmentId ? describeTimeRange(entry, timeZone) : entry.serviceName,
               entry.optometristName ?? 'Any optometrist',
-            )}
+            ].join('\n')}
             trailing={
               <Button
                 compact

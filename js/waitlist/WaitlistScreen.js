@@ -3,7 +3,6 @@ import {createPagedQuery} from '../api/pagedQuery';
 import {useRefetchOnFocus} from '../api/useRefetchOnFocus';
 import {
   ActionMenu,
-  Avatar,
   Chip,
   EmptyState,
   ListRow,
@@ -28,7 +27,6 @@ function EntryRow({entry, onPress}) {
   const offer = entry.offers.find(({isOpen}) => isOpen);
   return (
     <ListRow
-      leading={<Avatar name={entry.patientName} />}
       title={entry.patientName}
       subtitle={joinDetails(entry.serviceName, entry.optometristName ?? 'Any optometrist')}
       onPress={onPress}
@@ -96,7 +94,7 @@ export function WaitlistScreen({navigation}) {
             <Text variant="secondary">When a time opens, those who have waited longest are told first.</Text>
           )
         }
-        skeleton={<SkeletonList rowCount={5} hasAvatar />}
+        skeleton={<SkeletonList rowCount={5} />}
         empty={
           <EmptyState
             icon="bell-outline"
