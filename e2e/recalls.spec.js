@@ -6,7 +6,9 @@ const getButton = (phone, name) => phone.getByRole('button', {name});
 test('a due patient books from their card, and the exam sets the next recall', async ({practice, openPhone}) => {
   await practice.addService({name: 'Eye exam', durationMin: 30});
   await practice.addOptometrist();
-  const patient = await practice.addPatientAccount({fullName: 'Maya Chen', phone: '+12075550123'});
+  const patient = await practice.addPatientAccount(
+    await practice.addPatient({fullName: 'Maya Chen', phone: '+12075550123'}),
+  );
   await addRecall(practice, patient.patientId, 10);
   const [staffPhone, patientPhone] = await Promise.all([openPhone(practice.admin), openPhone(patient)]);
 
