@@ -18,7 +18,7 @@ test('a due patient books from their card, and the exam sets the next recall', a
 
   await getButton(patientPhone, 'Find a time').click();
   await getButton(patientPhone, 'Eye exam').click();
-  await getButton(patientPhone, 'Any optometrist').click();
+  await getButton(patientPhone, 'Dr. Amara Okafor').click();
   await patientPhone.getByRole('radio', {name: '10:00 AM'}).click();
   await getButton(patientPhone, 'Continue').click();
   await getButton(patientPhone, /^Confirm/).click();
