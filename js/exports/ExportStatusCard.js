@@ -55,7 +55,8 @@ export function ExportStatusCard({practiceExport}) {
   useAnnouncement(practiceExport ? title : null);
 
   return (
-    <Card>
+    // Focusable, so that a keyboard or a switch can scroll the screen, which has no other control in its content.
+    <Card tabIndex={0}>
       <Row gap="md">
         <Avatar icon={icon} tone={tone} />
         <Column flex={1}>
