@@ -11,6 +11,7 @@ const buildSession = (account) => ({token: account.email});
 export function createAccountRoutes(data) {
   const findAccount = (email) => data.accounts.find((account) => account.email === email);
   const buildMe = ({id, email, member}) => ({
+    sessionId: id,
     account: {id, email},
     member,
     practice: member && data.practice,
