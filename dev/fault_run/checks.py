@@ -124,6 +124,6 @@ def _parse_email(content: bytes) -> ReceivedEmail:
     attachment = next((part for part in message.walk() if part.get_content_type() == "text/calendar"), None)
     if attachment is None:
         return ReceivedEmail(message["Message-ID"], message["Subject"])
-    [event] = Calendar.from_ical(attachment.get_content()).walk("VEVENT")
+    [event] = Calendar.from_ical(attachment.get_content()).events
     appointment_id = str(event["UID"]).partition("@")[0]
     return ReceivedEmail(message["Message-ID"], message["Subject"], appointment_id, event.sequence)
