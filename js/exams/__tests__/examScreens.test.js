@@ -71,6 +71,14 @@ describe('exam entry', () => {
     expect(screen.getByText('Right axis: Enter an axis from 0 to 180')).toBeOnTheScreen();
   });
 
+  test('a digit that was cleared is not part of the next value', async () => {
+    const {api} = await renderExamForm();
+
+    await pressTiles(/^Left pressure/, '1', 'Clear', '2', '4', 'Done');
+
+    expect((await saveExam(api)).iopOs).toBe(24);
+  });
+
   test('starting from the last exam copies neither acuity nor pressure', async () => {
     const {api} = await renderExamForm({latestRefraction: buildExam({iopOd: 19})});
 
