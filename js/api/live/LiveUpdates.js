@@ -3,6 +3,7 @@ import {useDispatch, useSelector} from 'react-redux';
 import {useIsAppActive} from '../../utilities/useIsAppActive';
 import {selectIsOffline} from '../connectionSlice';
 import {addTagTypes, generatedApi} from '../generatedApi';
+import {verifySession} from '../verifySession';
 import {createInvalidationQueue} from './invalidationQueue';
 import {openLiveConnection} from './liveConnection';
 
@@ -23,9 +24,7 @@ export function LiveUpdates({apiUrl, token}) {
       // A newer server may name resources that this version of the app does not have.
       onChange: (resources) => queue.add(resources.filter((resource) => addTagTypes.includes(resource))),
       onReconnect: () => queue.add(addTagTypes),
-      // `GET /me` tells a revoked token (401) from a changed role, and either one replaces the session.
-      onUnauthorized: () =>
-        dispatch(generatedApi.endpoints.getMe.initiate(undefined, {subscribe: false, forceRefetch: true})),
+      onUnauthorized: () => dispatch(verifySession()),
     });
     return () => {
       closeConnection();

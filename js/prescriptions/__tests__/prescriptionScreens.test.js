@@ -3,6 +3,7 @@ import {OPTOMETRIST_ID} from '../../../test/fixtures';
 import {expectFormLimitsToMatchApi} from '../../../test/formLimits';
 import {pressButton, pressControl} from '../../../test/interactions';
 import {renderScreen} from '../../../test/render';
+import {ApiError, createNetworkError} from '../../../test/stubApi';
 import {IssuePrescriptionScreen} from '../IssuePrescriptionScreen';
 import {prescriptionSchema} from '../prescriptionSchema';
 import {PrescriptionScreen} from '../PrescriptionScreen';
@@ -103,6 +104,27 @@ test('a failed download is reported', async () => {
   await pressButton('Share or print');
 
   expect(screen.getByText('Couldn’t get the PDF. Try again.')).toBeOnTheScreen();
+});
+
+test('a download that is refused with 401 ends the session', async () => {
+  const {api, device} = await renderPrescription();
+  device.controls.failNextDownload(401);
+  api.stub({getMe: new ApiError(401, 'not_authenticated', 'Sign in.')});
+
+  await pressButton('Share or print');
+
+  expect(device.controls.getState().secrets).toEqual({});
+});
+
+test('a download from an unreachable server shows the offline state', async () => {
+  const {api, device} = await renderPrescription();
+  device.controls.failNextDownload(undefined);
+  api.stub({getMe: createNetworkError});
+
+  await pressButton('Share or print');
+
+  expect(screen.getByText(/Check your connection/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', {name: 'Share or print'})).toBeDisabled();
 });
 
 test('a superseded prescription warns the patient', async () => {
