@@ -124,6 +124,15 @@ describe('Patient record', () => {
     expect(device.controls.getState().dialedNumbers).toEqual(['+12075550101']);
   });
 
+  test('an archived record points out the visits that are still booked', async () => {
+    const listAppointments = ({query}) => buildList(query.period === 'upcoming' ? [{id: '1'}, {id: '2'}] : []);
+
+    await renderRecord({patient: {archived: true}, stubs: {listAppointments}});
+    await advanceTime();
+
+    expect(screen.getByText('2 visits still booked')).toBeOnTheScreen();
+  });
+
   test('an optometrist is offered no admin action', async () => {
     await renderRecord();
 

@@ -8,6 +8,7 @@ import {GuardianSummary} from '../../family/GuardianSummary';
 import {radius} from '../../theme';
 import {useSession} from '../../utilities/SessionContext';
 import {PendingScreen} from '../PendingScreen';
+import {ArchivedVisitsNotice} from './ArchivedVisitsNotice';
 import {Highlights} from './Highlights';
 import {DemographicsSheet, PatientIdentity} from './PatientIdentity';
 import {RecordMenu} from './RecordMenu';
@@ -61,6 +62,9 @@ function PatientRecord({record}) {
             onPress={() => setTabValue('history')}
           />
           {record.duplicateId && <DuplicateNotice patientId={patient.id} duplicateId={record.duplicateId} />}
+          {patient.archived && tabValue !== 'visits' && (
+            <ArchivedVisitsNotice patientId={patient.id} onShowVisits={() => setTabValue('visits')} />
+          )}
           <Tabs options={RECORD_TABS} value={tabValue} onChange={setTabValue} />
         </>
       }
