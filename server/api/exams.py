@@ -13,6 +13,7 @@ from api.common.permissions import is_staff
 from api.common.serializers import BaseSerializer, ClientIdSerializer
 from api.common.views import ApiView
 from api.refraction import EyeRefractionSerializer, EyeRefractionValuesSerializer, MeasurementField
+from api.versioned_entries import build_versioned_response
 from clinical.exams import correct_exam, create_exam, get_accessible_exams, get_current_versions
 from clinical.models import Exam, ExamVersion
 from clinical.models.exams import PRESSURE_RANGE_MMHG
@@ -104,13 +105,9 @@ def get_measurements(values: dict[str, Any]) -> dict[str, Any]:
 
 
 def build_exam_response(exam: Exam, status: int = 200) -> Response:
-    versions = list(exam.versions.order_by("-version"))
-    body = {
-        **ExamSerializer(versions[0]).data,
-        "patient_name": exam.patient.full_name,
-        "versions": ExamVersionSerializer(versions, many=True).data,
-    }
-    return Response(body, status=status)
+    return build_versioned_response(
+        exam, entry_serializer=ExamSerializer, version_serializer=ExamVersionSerializer, status=status
+    )
 
 
 class ExamListView(ApiView):

@@ -13,6 +13,7 @@ from api.common.permissions import has_optometrist_profile, is_member, is_staff
 from api.common.serializers import BaseSerializer, ClientIdSerializer
 from api.common.views import ApiView
 from api.patient_queries import STAFF_ONLY, PatientQuerySerializer, get_requested_patient
+from api.versioned_entries import build_versioned_response
 from clinical.follow_ups import FollowUp, get_follow_ups
 from clinical.models import Plan, PlanStatus, PlanVersion
 from clinical.plans import create_plan, get_accessible_plans, get_visible_versions, revise_plan
@@ -114,13 +115,9 @@ class PlanSaveSerializer(ClientIdSerializer):
 
 
 def build_plan_response(plan: Plan, status: int = 200) -> Response:
-    versions = list(plan.versions.order_by("-version"))
-    body = {
-        **StaffPlanSerializer(versions[0]).data,
-        "patient_name": plan.patient.full_name,
-        "versions": PlanVersionSerializer(versions, many=True).data,
-    }
-    return Response(body, status=status)
+    return build_versioned_response(
+        plan, entry_serializer=StaffPlanSerializer, version_serializer=PlanVersionSerializer, status=status
+    )
 
 
 class PlanListView(ApiView):
