@@ -1,5 +1,5 @@
 import pytest
-from django.db import IntegrityError
+from django.db import IntegrityError, connection
 
 from patients.models import AuditEntry
 from tests.records.factories import ExamFactory, HistoryEntryFactory
@@ -57,3 +57,8 @@ def test_database_refuses_to_change_an_entry(owner_client, patient, change):
 
     with pytest.raises(IntegrityError, match="append-only"):
         change(AuditEntry.objects.all())
+
+
+def test_database_refuses_to_truncate_the_log(patient):
+    with pytest.raises(IntegrityError, match="append-only"), connection.cursor() as cursor:
+        cursor.execute("TRUNCATE patients_auditentry")
