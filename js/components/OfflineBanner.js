@@ -2,6 +2,7 @@ import {View} from 'react-native';
 import {createStyles} from '../theme';
 import {useConnection} from '../utilities/ConnectionContext';
 import {formatRelativeDateTime, getDeviceTimeZone} from '../utilities/DateTime';
+import {useSession} from '../utilities/SessionContext';
 import {Icon} from './Icon';
 import {Row} from './Layout';
 import {Text} from './Text';
@@ -9,6 +10,7 @@ import {Text} from './Text';
 export function OfflineBanner() {
   const styles = useStyles();
   const {isOffline, lastUpdatedAt} = useConnection();
+  const timeZone = useSession()?.timeZone;
   if (!isOffline) {
     return null;
   }
@@ -22,7 +24,7 @@ export function OfflineBanner() {
           </Text>
           {lastUpdatedAt ? (
             <Text variant="caption" color="warning">
-              Last updated {formatRelativeDateTime(lastUpdatedAt, getDeviceTimeZone())}
+              Last updated {formatRelativeDateTime(lastUpdatedAt, timeZone ?? getDeviceTimeZone())}
             </Text>
           ) : null}
         </View>
