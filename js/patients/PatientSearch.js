@@ -2,11 +2,13 @@ import {useEffect, useState} from 'react';
 import {createPagedQuery} from '../api/pagedQuery';
 import {Avatar, Button, Column, EmptyState, ListRow, PagedList, SearchField, SkeletonList} from '../components';
 import {createStyles} from '../theme';
+import {useConnection} from '../utilities/ConnectionContext';
 import {getToday} from '../utilities/DateTime';
 import {formatAge, joinDetails} from '../utilities/Formatting';
 import {formatDate} from '../utilities/PlainDate';
 import {useSession} from '../utilities/SessionContext';
 import {AddPatientSheet} from './AddPatientSheet';
+import {useStoredPatients} from './useStoredPatients';
 
 export const SEARCH_DEBOUNCE_MS = 150;
 const MAX_SEARCH_LENGTH = 200;
@@ -67,6 +69,17 @@ function NoPatients({searchText, archived, addAction, onImport}) {
   );
 }
 
+function NoStoredPatients() {
+  return (
+    <EmptyState
+      compact
+      icon="cloud-off-outline"
+      title="No record available offline"
+      message="Offline, you can find by name only the records you’ve opened on this phone."
+    />
+  );
+}
+
 /**
  * A search field above the matching patients, for a Screen or Sheet with `scroll={false}`. `onSelect(patient)` gets
  * the tapped or newly added patient. `filter` is drawn under the field, and `header` scrolls above the rows.
@@ -88,9 +101,23 @@ export function PatientSearch({
   const searchText = useDebouncedText(text.trim());
   const query = usePatientPages({q: searchText || undefined, archived});
   const patients = useLatestResults(query);
+  const {isOffline} = useConnection();
+  const storedPatients = useStoredPatients({searchText, archived, isEnabled: isOffline});
   const addAction = canAdd
     ? {label: 'Add a new patient', icon: 'plus', requiresConnection: true, onPress: () => setIsAdding(true)}
     : undefined;
+  const listProps = storedPatients
+    ? {
+        query: {currentData: {results: storedPatients}, refetch: query.refetch},
+        getSectionTitle: () => 'Available offline',
+        empty: <NoStoredPatients />,
+      }
+    : {
+        query,
+        items: patients,
+        empty: <NoPatients searchText={searchText} archived={archived} addAction={addAction} onImport={onImport} />,
+        footer: addAction && searchText && patients?.length > 0 ? <Button variant="text" {...addAction} /> : null,
+      };
 
   return (
     <Column flex={1} gap="sm">
@@ -106,12 +133,9 @@ export function PatientSearch({
         {filter}
       </Column>
       <PagedList
-        query={query}
-        items={patients}
+        {...listProps}
         header={header}
         skeleton={<SkeletonList rowCount={6} hasAvatar />}
-        empty={<NoPatients searchText={searchText} archived={archived} addAction={addAction} onImport={onImport} />}
-        footer={addAction && searchText && patients?.length > 0 ? <Button variant="text" {...addAction} /> : null}
         renderItem={(patient) => (
           <ListRow
             title={patient.fullName}

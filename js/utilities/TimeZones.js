@@ -1,4 +1,5 @@
 import {moment} from './Moment';
+import {matchesWords, splitWords} from './WordSearch';
 
 // The time zone database names one city per zone. These are large ones that it omits.
 const OTHER_CITIES_BY_ZONE = {
@@ -18,15 +19,6 @@ const OTHER_CITIES_BY_ZONE = {
   'Australia/Sydney': 'Canberra',
   'Pacific/Auckland': 'Christchurch, Wellington',
 };
-
-function splitWords(text) {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
-    .split(/[^a-z0-9]+/)
-    .filter(Boolean);
-}
 
 /** 'New York' for 'America/New_York' */
 export function getTimeZoneCity(timeZone) {
@@ -57,7 +49,5 @@ export function listCities() {
 /** Keeps the `cities` in which each word of `searchText` starts a word, ignoring case and accents. */
 export function searchCities(cities, searchText) {
   const searchWords = splitWords(searchText);
-  return cities.filter(({words}) =>
-    searchWords.every((searchWord) => words.some((word) => word.startsWith(searchWord))),
-  );
+  return cities.filter(({words}) => matchesWords(words, searchWords));
 }

@@ -131,6 +131,11 @@ export function openEncryptedCache(device, {limits = CACHE_LIMITS, version = CAC
     }
   }
 
+  async function readEntriesByPrefix(keyPrefix) {
+    const records = await Promise.all([...entries.keys()].filter((key) => key.startsWith(keyPrefix)).map(readEntry));
+    return records.filter(Boolean);
+  }
+
   async function removeMatchingEntries(isMatch) {
     for (const key of [...entries.keys()]) {
       if (isMatch(key, (await readEntry(key))?.data)) {
@@ -150,6 +155,8 @@ export function openEncryptedCache(device, {limits = CACHE_LIMITS, version = CAC
         queueIndexSave();
       }),
     read: (key) => enqueue(() => readEntry(key)),
+    /** Resolves to the records from the least to the most recently fetched. */
+    readByPrefix: (keyPrefix) => enqueue(() => readEntriesByPrefix(keyPrefix)),
     /** `isUnchanged` skips the encryption of `data` and updates only `fetchedAt`. */
     write: (key, record) => enqueue(() => writeEntry(key, record)),
     remove: (key) => enqueue(() => removeEntry(key)),

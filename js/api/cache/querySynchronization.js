@@ -79,6 +79,14 @@ export function createCacheMiddleware(cache) {
     };
 }
 
+/** Returns a thunk that resolves to the stored responses of `endpointName`, the most recently fetched first. */
+export function readStoredResponses(endpointName) {
+  return async (dispatch, getState, {cache}) => {
+    const records = await cache.readByPrefix(`${endpointName}(`);
+    return (records ?? []).map(({data}) => data).reverse();
+  };
+}
+
 /** Returns a thunk that removes, from memory and storage, every response that mentions one of `patientIds`. */
 export function evictPatients(patientIds) {
   const mentionsPatient = (queryCacheKey, data) => {

@@ -4,7 +4,7 @@ import {expectFormLimitsToMatchApi} from '../../../test/formLimits';
 import {pressButton, typeText} from '../../../test/interactions';
 import {buildExam, buildPatient, buildRecord, buildRecordStubs} from '../../../test/recordFixtures';
 import {advanceTime, renderApp, renderScreen} from '../../../test/render';
-import {ApiError} from '../../../test/stubApi';
+import {ApiError, createNetworkError} from '../../../test/stubApi';
 import * as exams from '../../exams/routes';
 import {historyEntrySchema} from '../history/HistoryEntrySheet';
 import {PatientDetailsScreen} from '../PatientDetailsScreen';
@@ -44,6 +44,43 @@ test('the forms have the limits of the API', () => {
   expectFormLimitsToMatchApi(patientSchema, 'NewPatientRequest', {ignoredFields: ['email']});
   expectFormLimitsToMatchApi(historyEntrySchema, 'NewHistoryEntryRequest');
   expectFormLimitsToMatchApi(deletionSchema, 'PatientDeletionRequest');
+});
+
+describe('Patients, offline after a restart', () => {
+  async function restartOffline() {
+    const options = {role: 'optometrist', features: [patients]};
+    const stubs = {...buildRecordStubs({patient: {fullName: 'Marie Bélanger'}}), listPatients: buildList([])};
+    const {device, navigation, unmount} = await renderApp({...options, stubs});
+    act(() => navigation.navigate('PatientRecord', {patientId: 'patient-maya'}));
+    await advanceTime();
+    unmount();
+    const offlineStubs = Object.fromEntries(['getMe', ...Object.keys(stubs)].map((id) => [id, createNetworkError]));
+    const app = await renderApp({...options, device, stubs: offlineStubs});
+    act(() => app.navigation.navigate('Tabs', {screen: 'PatientsTab'}));
+    await advanceTime();
+  }
+
+  async function searchPatients(searchText) {
+    await typeText('Search patients', searchText);
+    await advanceTime(SEARCH_DEBOUNCE_MS);
+  }
+
+  test('an opened record is found by name and can be read', async () => {
+    await restartOffline();
+
+    await searchPatients('bela');
+    await pressButton(/^Marie Bélanger/);
+
+    expect(screen.getByText('No allergies recorded')).toBeOnTheScreen();
+  });
+
+  test('a search for another name says which records are available', async () => {
+    await restartOffline();
+
+    await searchPatients('owen');
+
+    expect(screen.getByText('No record available offline')).toBeOnTheScreen();
+  });
 });
 
 describe('Patients', () => {
