@@ -1,9 +1,11 @@
 """The one representation of an appointment in responses."""
 
 from collections.abc import Iterable
+from operator import attrgetter
 from typing import Any
 
 from django.db.models import F, QuerySet
+from django.db.models.utils import create_namedtuple_class
 from django.utils import timezone
 from rest_framework import serializers
 
@@ -12,6 +14,28 @@ from members.models import Member
 from scheduling.models import Appointment, AppointmentStatus
 from scheduling.notices import NOTICE_STATUS
 from scheduling.policy import can_confirm, can_move, get_next_statuses
+
+OWN_FIELDS = [
+    "pk",
+    "patient_id",
+    "optometrist_id",
+    "service_id",
+    "start_at",
+    "end_at",
+    "status",
+    "reason",
+    "reminder_sent_at",
+    "confirmed_at",
+    "revision",
+    "updated_at",
+]
+RELATED_LOOKUPS = {
+    "patient_name": "patient__full_name",
+    "patient_phone": "patient__phone",
+    "optometrist_name": "optometrist__display_name",
+    "service_name": "service__name",
+}
+ROW_FIELDS = [*OWN_FIELDS, *RELATED_LOOKUPS, "notice_status"]
 
 
 class AppointmentSerializer(BaseSerializer):
@@ -48,32 +72,15 @@ class AppointmentSerializer(BaseSerializer):
 
 def select_appointment_rows(appointments: QuerySet[Appointment]) -> QuerySet[Appointment, Any]:
     """Select named tuples: for a whole day, model instances and a serializer cost several times the query."""
-    return appointments.annotate(
-        patient_name=F("patient__full_name"),
-        patient_phone=F("patient__phone"),
-        optometrist_name=F("optometrist__display_name"),
-        service_name=F("service__name"),
-        notice_status=NOTICE_STATUS,
-    ).values_list(
-        "pk",
-        "patient_id",
-        "patient_name",
-        "patient_phone",
-        "optometrist_id",
-        "optometrist_name",
-        "service_id",
-        "service_name",
-        "start_at",
-        "end_at",
-        "status",
-        "reason",
-        "reminder_sent_at",
-        "confirmed_at",
-        "revision",
-        "notice_status",
-        "updated_at",
-        named=True,
-    )
+    related_values = {name: F(lookup) for name, lookup in RELATED_LOOKUPS.items()}
+    return appointments.annotate(**related_values, notice_status=NOTICE_STATUS).values_list(*ROW_FIELDS, named=True)
+
+
+def format_new_appointment(appointment: Appointment, member: Member) -> dict[str, Any]:
+    """Format an appointment with revision 0, which has no notice status, without reading it again."""
+    paths = [*OWN_FIELDS, *(lookup.replace("__", ".") for lookup in RELATED_LOOKUPS.values())]
+    row = create_namedtuple_class(*ROW_FIELDS)(*attrgetter(*paths)(appointment), notice_status=None)
+    return format_appointments([row], member)[0]
 
 
 def format_appointments(rows: Iterable[Any], member: Member) -> list[dict[str, Any]]:

@@ -8,7 +8,12 @@ from rest_framework import serializers
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from api.appointment_format import AppointmentSerializer, format_appointments, select_appointment_rows
+from api.appointment_format import (
+    AppointmentSerializer,
+    format_appointments,
+    format_new_appointment,
+    select_appointment_rows,
+)
 from api.common.fields import DateField, InstantField
 from api.common.pagination import Page, PageQuerySerializer, build_page_serializer, get_page
 from api.common.permissions import is_member
@@ -119,6 +124,8 @@ class AppointmentListView(ApiView):
             create=lambda: book_appointment(actor=self.member, appointment_id=appointment_id, **arguments),
             existing=get_accessible_appointments(self.member),
         )
+        if appointment.revision == 0:
+            return Response(format_new_appointment(appointment, self.member), status=201)
         return Response(load_appointment(self.member, appointment.id), status=201)
 
 

@@ -9,7 +9,7 @@ from rest_framework.response import Response
 from api.common.camel_case import to_snake_case
 from api.common.pagination import PageQuerySerializer, build_page_serializer, get_page
 from api.common.permissions import is_admin
-from api.common.serializers import BaseSerializer
+from api.common.serializers import BaseSerializer, serialize_instance
 from api.common.views import ApiView
 from api.patients import PatientSerializer, PatientSummarySerializer
 from core.text import to_camel_case
@@ -80,7 +80,7 @@ class DuplicateView(ApiView):
             action=AuditAction.READ,
             subject=AuditSubject.DETAILS,
         )
-        return Response(ComparisonSerializer({"record": record, "duplicate": duplicate}).data)
+        return Response(serialize_instance(ComparisonSerializer, {"record": record, "duplicate": duplicate}))
 
     @extend_schema(operation_id="dismissDuplicate", tags=["patients"], responses={204: None})
     def delete(self, request: Request, patient_id: UUID, duplicate_id: UUID) -> Response:

@@ -11,7 +11,7 @@ from rest_framework.response import Response
 from api.common.fields import LineField
 from api.common.pagination import PageQuerySerializer, build_page_serializer, get_page
 from api.common.permissions import is_admin, is_staff
-from api.common.serializers import BaseSerializer
+from api.common.serializers import BaseSerializer, serialize_instance
 from api.common.views import ApiView
 from api.exams import ExamSerializer
 from api.family import GuardianshipSerializer, format_guardianship
@@ -86,7 +86,7 @@ class PatientRecordView(ApiView):
         record_audit_entry(
             actor=self.member, patient_id=patient.id, action=AuditAction.READ, subject=AuditSubject.RECORD
         )
-        return Response(PatientRecordSerializer(record).data)
+        return Response(serialize_instance(PatientRecordSerializer, record))
 
 
 class AuditLogView(ApiView):

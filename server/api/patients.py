@@ -1,3 +1,4 @@
+from typing import Any
 from uuid import UUID
 
 from django.db.models import QuerySet
@@ -8,7 +9,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from api.common.fields import DateOfBirthField, EmailField, LineField, PhoneField
-from api.common.pagination import Page, PageQuerySerializer, build_page_serializer, get_page
+from api.common.pagination import PageQuerySerializer, build_page_serializer, get_page
 from api.common.permissions import is_member, is_staff
 from api.common.serializers import BaseSerializer, ClientIdSerializer
 from api.common.views import ApiView
@@ -32,6 +33,7 @@ class PatientSummarySerializer(BaseSerializer):
 
 
 PatientPageSerializer = build_page_serializer(PatientSummarySerializer)
+SUMMARY_FIELDS = list(PatientSummarySerializer().fields)
 
 
 class PatientSerializer(PatientSummarySerializer):
@@ -70,16 +72,24 @@ def get_patients_with_accounts(member: Member) -> QuerySet[Patient]:
     return get_care_patients(member).select_related("member")
 
 
-def search_patients(member: Member, *, q: str = "", archived: bool, cursor: str | None = None) -> Page[Patient]:
+def search_patients(member: Member, *, q: str = "", archived: bool, cursor: str | None = None) -> dict[str, Any]:
+    """Select tuples: model instances and a serializer cost several times the query."""
     query = parse_search_query(q)
     if query.prefixes and query.dates_of_birth is None:
         search_words = find_search_words(practice_id=member.practice_id, archived=archived, prefixes=query.prefixes)
-        page = get_page(search_words.select_related("patient"), order_by="sort_key", cursor=cursor)
-        return Page([search_word.patient for search_word in page.results], page.next)
+        return _get_summary_page(search_words, prefix="patient__", order_by="sort_key", cursor=cursor)
     patients = get_accessible_patients(member).filter(archived=archived)
     if query.dates_of_birth is not None:
         patients = filter_by_date_of_birth(patients, query)
-    return get_page(patients, order_by="normalized_name", cursor=cursor)
+    return _get_summary_page(patients, prefix="", order_by="normalized_name", cursor=cursor)
+
+
+def _get_summary_page(queryset: QuerySet[Any], *, prefix: str, order_by: str, cursor: str | None) -> dict[str, Any]:
+    """`prefix` is the lookup from the model of `queryset` to the patient."""
+    rows = queryset.values_list("pk", order_by, *(prefix + name for name in SUMMARY_FIELDS), named=True)
+    page = get_page(rows, order_by=order_by, cursor=cursor)
+    results = [dict(zip(SUMMARY_FIELDS, values, strict=True)) for _, _, *values in page.results]
+    return {"results": results, "next": page.next}
 
 
 class PatientListView(ApiView):
@@ -93,8 +103,7 @@ class PatientListView(ApiView):
     )
     def get(self, request: Request) -> Response:
         """`q` holds the starts of words of the name, a date of birth, or both."""
-        page = search_patients(self.member, **self.validate_query(PatientQuerySerializer))
-        return Response(PatientPageSerializer(page).data)
+        return Response(search_patients(self.member, **self.validate_query(PatientQuerySerializer)))
 
     @extend_schema(
         operation_id="createPatient",

@@ -2,15 +2,44 @@
 
 from dataclasses import dataclass
 from datetime import datetime
+from typing import Any
 from uuid import UUID
 
-from django.db.models import Count, Exists, Max, OuterRef, Q, QuerySet, Subquery
+from django.db import connection
+from django.db.models import Count, QuerySet, UUIDField
+from django.db.models.expressions import RawSQL
 from django.utils import timezone
 
-from duplicates.models import DistinctPatient, MergedRecord
+from duplicates.models import MergedRecord
 from members.models import Guardianship
 from patients.models import Patient
-from scheduling.models import ACTIVE_STATUSES, AppointmentStatus
+from scheduling.models import ACTIVE_STATUSES
+
+# These two are in SQL, because the ORM takes longer to build their subqueries than PostgreSQL takes to run them.
+OLDEST_DUPLICATE_SQL = """
+    SELECT id FROM patients_patient other
+    WHERE (practice_id, date_of_birth, normalized_name)
+            = (patients_patient.practice_id, patients_patient.date_of_birth, patients_patient.normalized_name)
+        AND id <> patients_patient.id
+        AND (NOT %s OR (created_at, id) < (patients_patient.created_at, patients_patient.id))
+        AND NOT EXISTS (
+            SELECT FROM duplicates_distinctpatient WHERE patient_id = other.id AND other_id = patients_patient.id
+        )
+    ORDER BY created_at, id
+    LIMIT 1
+"""
+# In the order of RecordSummary's fields.
+RECORD_COUNTS_SQL = """
+    SELECT
+        count(*),
+        count(*) FILTER (WHERE status = ANY(%(active_statuses)s) AND end_at > %(now)s),
+        max(start_at) FILTER (WHERE status = 'completed'),
+        (SELECT count(*) FROM clinical_exam WHERE patient_id = %(patient_id)s),
+        (SELECT count(*) FROM clinical_historyentry WHERE patient_id = %(patient_id)s),
+        (SELECT count(*) FROM clinical_plan WHERE patient_id = %(patient_id)s),
+        (SELECT count(*) FROM clinical_prescription WHERE patient_id = %(patient_id)s)
+    FROM scheduling_appointment WHERE patient_id = %(patient_id)s
+"""
 
 
 @dataclass(frozen=True)
@@ -27,17 +56,9 @@ class RecordSummary:
     prescription_count: int
 
 
-def select_oldest_duplicate(*conditions: Q) -> Subquery:
-    """Return an annotation for a patient query: the id of the oldest possible duplicate that meets `conditions`."""
-    duplicates = Patient.objects.filter(
-        *conditions,
-        ~Q(id=OuterRef("id")),
-        ~Exists(DistinctPatient.objects.filter(patient=OuterRef("id"), other=OuterRef(OuterRef("id")))),
-        practice_id=OuterRef("practice_id"),
-        date_of_birth=OuterRef("date_of_birth"),
-        normalized_name=OuterRef("normalized_name"),
-    )
-    return Subquery(duplicates.order_by("created_at", "id").values("id")[:1])
+def select_oldest_duplicate(*, only_older: bool = False) -> RawSQL:
+    """Return an annotation for a patient query: the id of the oldest possible duplicate."""
+    return RawSQL(OLDEST_DUPLICATE_SQL, [only_older], output_field=UUIDField())
 
 
 def get_later_duplicates(patients: QuerySet[Patient]) -> QuerySet[Patient]:
@@ -49,8 +70,7 @@ def get_later_duplicates(patients: QuerySet[Patient]) -> QuerySet[Patient]:
         date_of_birth__in={date_of_birth for date_of_birth, _ in repeated_keys},
         normalized_name__in={name for _, name in repeated_keys},
     )
-    is_older = Q(created_at__lt=OuterRef("created_at")) | Q(created_at=OuterRef("created_at"), id__lt=OuterRef("id"))
-    return candidates.annotate(original_id=select_oldest_duplicate(is_older)).filter(original_id__isnull=False)
+    return candidates.annotate(original_id=select_oldest_duplicate(only_older=True)).filter(original_id__isnull=False)
 
 
 def get_audited_ids(patient_id: UUID) -> list[UUID]:
@@ -60,18 +80,11 @@ def get_audited_ids(patient_id: UUID) -> list[UUID]:
 
 def summarize_record(patient: Patient) -> RecordSummary:
     guardianships = Guardianship.objects.filter(patient=patient).order_by("created_at")
-    visits = patient.appointments.aggregate(
-        visit_count=Count("id"),
-        upcoming_visit_count=Count("id", filter=Q(status__in=ACTIVE_STATUSES, end_at__gt=timezone.now())),
-        last_visit_at=Max("start_at", filter=Q(status=AppointmentStatus.COMPLETED)),
-    )
-    return RecordSummary(
-        patient=patient,
-        account_email=patient.member.account.email if hasattr(patient, "member") else None,
-        guardian_emails=list(guardianships.values_list("member__account__email", flat=True)),
-        exam_count=patient.exams.count(),
-        history_count=patient.history_entries.count(),
-        plan_count=patient.plans.count(),
-        prescription_count=patient.prescriptions.count(),
-        **visits,
-    )
+    active_statuses = [status.value for status in ACTIVE_STATUSES]
+    parameters: dict[str, Any] = {"patient_id": patient.id, "active_statuses": active_statuses, "now": timezone.now()}
+    with connection.cursor() as cursor:
+        cursor.execute(RECORD_COUNTS_SQL, parameters)
+        counts = cursor.fetchone()
+    account_email = patient.member.account.email if hasattr(patient, "member") else None
+    guardian_emails = list(guardianships.values_list("member__account__email", flat=True))
+    return RecordSummary(patient, account_email, guardian_emails, *counts)

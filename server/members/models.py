@@ -35,6 +35,7 @@ class Member(UuidModel):
     guardianship_rows: list[list[Any]] | None = None
 
     class Meta:
+        indexes = [models.Index(fields=["practice"], condition=~Q(role=Role.PATIENT), name="member_staff")]
         constraints = [
             models.UniqueConstraint(fields=["practice"], condition=Q(is_owner=True), name="member_one_owner"),
             models.CheckConstraint(condition=Q(is_owner=False) | Q(role=Role.ADMIN), name="member_owner_is_admin"),

@@ -1,12 +1,14 @@
 from collections.abc import Mapping
 from datetime import datetime, timedelta
-from typing import Protocol
+from typing import Any, Protocol
 from uuid import UUID, uuid4
 
 from django.conf import settings
+from django.db import connection
 from django.db.models import Q
 from django.utils import timezone
 from django.utils.module_loading import import_string
+from psycopg.types.json import Jsonb
 
 from core.delivery import ChannelSender
 from core.events import get_account_group, publish_change
@@ -18,6 +20,20 @@ from messaging.models import Push
 PUSH_CHANNEL = "push"
 MAX_PUSH_AGE = timedelta(days=3)
 MAX_FETCHED_PUSH_COUNT = 20
+
+# In SQL, because it runs for every push, and the ORM would need two queries that take longer to build than to run.
+STORE_PUSH_SQL = """
+    INSERT INTO messaging_push
+        (member_id, patient_id, topic, notification_id, title, body, data, created_at, expires_at)
+    VALUES (
+        %(member_id)s, %(patient_id)s, %(topic)s, %(notification_id)s, %(title)s, %(body)s, %(data)s, %(now)s,
+        %(expires_at)s
+    )
+    ON CONFLICT (member_id, topic) DO UPDATE SET
+        notification_id = excluded.notification_id, title = excluded.title, body = excluded.body, data = excluded.data,
+        created_at = excluded.created_at, expires_at = excluded.expires_at
+    RETURNING (SELECT account_id FROM members_member WHERE id = member_id)
+"""
 
 
 class PushSender(Protocol):
@@ -36,24 +52,21 @@ class StoredPushSender:
         expires_at = timezone.now() + MAX_PUSH_AGE
         if "expiresAt" in data:
             expires_at = min(expires_at, datetime.fromisoformat(data.pop("expiresAt")))
-        push = Push(
-            member_id=member_id,
-            patient_id=data.get("patientId"),
+        values: dict[str, Any] = {
+            "member_id": member_id,
+            "patient_id": data.get("patientId"),
             # An app that opens after a cancellation must not show the earlier reminder.
-            topic=data.get("appointmentId", notification_id),
-            notification_id=notification_id,
-            title=title,
-            body=body,
-            data=data,
-            expires_at=expires_at,
-        )
-        Push.objects.bulk_create(
-            [push],
-            update_conflicts=True,
-            unique_fields=["member", "topic"],
-            update_fields=["notification_id", "title", "body", "data", "created_at", "expires_at"],
-        )
-        account_id = Member.objects.values_list("account_id", flat=True).get(id=member_id)
+            "topic": data.get("appointmentId", notification_id),
+            "notification_id": notification_id,
+            "title": title,
+            "body": body,
+            "data": Jsonb(data),
+            "now": timezone.now(),
+            "expires_at": expires_at,
+        }
+        with connection.cursor() as cursor:
+            cursor.execute(STORE_PUSH_SQL, values)
+            [account_id] = cursor.fetchone()
         publish_change([get_account_group(account_id)], ["notifications"])
 
 

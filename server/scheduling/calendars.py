@@ -21,13 +21,13 @@ CALENDARS_SQL = """
             WHERE optometrist_id = optometrist.id
         ),
         ARRAY(
-            SELECT ARRAY[date_part('epoch', start_at), date_part('epoch', end_at)]::bigint[]
+            SELECT ARRAY[date_part('epoch', start_at)::bigint, date_part('epoch', end_at)::bigint]
             FROM scheduling_timeoff
             WHERE optometrist_id = optometrist.id AND end_at > %(start_at)s AND start_at < %(end_at)s
             ORDER BY end_at
         ),
         ARRAY(
-            SELECT ARRAY[date_part('epoch', start_at), date_part('epoch', end_at)]::bigint[]
+            SELECT ARRAY[date_part('epoch', start_at)::bigint, date_part('epoch', end_at)::bigint]
             FROM scheduling_appointment
             WHERE optometrist_id = optometrist.id AND start_at > %(min_start_at)s AND start_at < %(end_at)s
                 AND status = ANY(%(statuses)s) AND id IS DISTINCT FROM %(excluded_id)s

@@ -2,6 +2,8 @@
 
 from datetime import timedelta
 
+from django.db.models import Q
+
 from core.rate_limits import increment_counter
 from members.models import Member
 from patients.models import Patient
@@ -24,12 +26,14 @@ def count_patient_change(actor: Member) -> None:
 
 def check_upcoming_count(actor: Member, patient: Patient) -> None:
     """Call it after `count_patient_change`, whose row lock serializes one account's bookings."""
-    if filter_upcoming(patient.appointments.filter(booked_by_patient=True)).count() >= MAX_UPCOMING_COUNT:
+    candidates = Appointment.objects.filter(Q(patient=patient, booked_by_patient=True) | Q(created_by=actor))
+    upcoming = list(filter_upcoming(candidates).values_list("patient_id", "created_by_id"))
+    if sum(patient_id == patient.id for patient_id, _ in upcoming) >= MAX_UPCOMING_COUNT:
         raise BookingLimitError(
             f"You can book up to {MAX_UPCOMING_COUNT} upcoming appointments. Contact the practice to book more."
         )
     # Also counts the visits of former dependants, so that removing and adding children does not lift the limit.
-    if filter_upcoming(Appointment.objects.filter(created_by=actor)).count() >= MAX_FAMILY_UPCOMING_COUNT:
+    if sum(creator_id == actor.id for _, creator_id in upcoming) >= MAX_FAMILY_UPCOMING_COUNT:
         raise BookingLimitError(
             f"One account can book up to {MAX_FAMILY_UPCOMING_COUNT} upcoming appointments. "
             "Contact the practice to book more."

@@ -117,6 +117,13 @@ class Appointment(UuidModel):
         indexes = [
             models.Index(fields=["practice", "start_at"], name="appointment_by_practice"),
             models.Index(fields=["optometrist", "start_at"], name="appointment_by_optometrist"),
+            # Without it, PostgreSQL finds the active ones by scanning a whole exclusion index, of all practices.
+            models.Index(
+                fields=["optometrist", "start_at", "id"],
+                include=["end_at"],
+                condition=Q(status__in=ACTIVE_STATUSES),
+                name="appointment_active",
+            ),
             models.Index(fields=["patient", "start_at"], name="appointment_by_patient"),
             models.Index(
                 fields=["start_at"],

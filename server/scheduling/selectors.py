@@ -5,12 +5,15 @@ from zoneinfo import ZoneInfo
 from django.db.models import Q, QuerySet
 from django.utils import timezone
 
-from core.database import get_or_raise_not_found
+from core.errors import NotFoundError
 from members.access import filter_by_patient_access
 from members.models import Member
 from practices.models import Service
 from scheduling.models import ACTIVE_STATUSES, MAX_APPOINTMENT_DURATION, Appointment
 from scheduling.wall_clock import get_day_bounds
+
+# Every slot request and booking runs this. The ORM takes longer to build it than PostgreSQL takes to answer it.
+SERVICE_SQL = "SELECT * FROM practices_service WHERE id = %s AND practice_id = %s"
 
 
 def get_accessible_appointments(member: Member) -> QuerySet[Appointment]:
@@ -20,7 +23,10 @@ def get_accessible_appointments(member: Member) -> QuerySet[Appointment]:
 
 def get_practice_service(member: Member, service_id: UUID) -> Service:
     """Include inactive services: one that is deactivated while a patient books has no open times, but it exists."""
-    return get_or_raise_not_found(Service.objects.all(), practice_id=member.practice_id, id=service_id)
+    services = Service.objects.raw(SERVICE_SQL, [service_id, member.practice_id])
+    if not services:
+        raise NotFoundError
+    return services[0]
 
 
 def filter_upcoming(appointments: QuerySet[Appointment]) -> QuerySet[Appointment]:

@@ -40,17 +40,20 @@ class OfferState:
 
 
 def get_offer_states(practice: Practice, entries: Sequence[WaitlistEntry]) -> dict[UUID, list[OfferState]]:
-    """Return, by entry id and earliest first, the unanswered offers of `entries`, which are all waiting."""
+    """Return, by entry id and earliest first, the unanswered offers of `entries`, which come from `filter_waiting`."""
     if not entries:
         return {}
     now = timezone.now()
     offers = list(
         WaitlistOffer.objects.filter(entry__in=entries, start_at__gt=now)
-        .select_related("optometrist", "entry__service", "entry__appointment")
+        .select_related("optometrist")
         # A time that opened twice was offered twice. The later offer replaces the earlier one.
         .order_by("start_at", "optometrist_id", "entry_id", "-created_at")
         .distinct("start_at", "optometrist_id", "entry_id")
     )
+    entries_by_id = {entry.id: entry for entry in entries}
+    for offer in offers:
+        offer.entry = entries_by_id[offer.entry_id]
     offers = [offer for offer in offers if not offer.is_declined and _is_improvement(offer, offer.entry)]
     open_offers = find_open_offers(practice, offers)
     states = defaultdict(list)

@@ -20,7 +20,11 @@ def to_snake_case(name: str) -> str:
 
 def convert_keys(value: object, convert_key: Callable[[str], str]) -> object:
     if isinstance(value, dict):
-        return {convert_key(key): convert_keys(item, convert_key) for key, item in value.items()}
+        # Most values are scalars, and a call for each would double the time that a long list takes.
+        return {
+            convert_key(key): convert_keys(item, convert_key) if isinstance(item, (dict, list)) else item
+            for key, item in value.items()
+        }
     if isinstance(value, list):
         return [convert_keys(item, convert_key) for item in value]
     return value
