@@ -86,7 +86,8 @@ DATABASES["default"].setdefault("OPTIONS", {}).update(
     # The pool doubles its delay between attempts for `reconnect_timeout` seconds, which would prolong an outage.
     pool={"min_size": 1, "max_size": env.int("DATABASE_POOL_SIZE", default=10), "timeout": 10, "reconnect_timeout": 3},
     connect_timeout=5,
-    options="-c lock_timeout=10s",
+    # The default page cost assumes spinning disks, and JIT compilation takes longer than any of these queries runs.
+    options="-c lock_timeout=10s -c random_page_cost=1.1 -c jit=off",
 )
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 

@@ -5,7 +5,7 @@ from datetime import timedelta
 from uuid import UUID, uuid4
 
 from django.db import connection, transaction
-from django.db.models import QuerySet
+from django.db.models import Exists, OuterRef, QuerySet
 from django.utils import timezone
 
 from core.delivery import ChannelSender
@@ -15,7 +15,7 @@ from core.models import OutboxEntry, Priority
 from core.outbox import enqueue_entries, get_pending_entries
 from imports.models import Invitation, InvitationStatus
 from members.invites import INVITE_LIFETIME, filter_pending, generate_invite_code
-from members.models import Invite, Role
+from members.models import Guardianship, Invite, Member, Role
 from messaging.broadcasts import get_contactable_patients
 from messaging.notifications import EmailContent, Notification, NotificationHandler, notify_patients
 from messaging.quotas import get_quota_usage
@@ -49,13 +49,13 @@ class InvitationSummary:
 def get_invitable_patients(practice_id: UUID) -> QuerySet[Patient]:
     """A patient whom a guardian looks after is left out: the guardian's account already covers them."""
     patients = get_contactable_patients(practice_id).exclude(email="")
-    return patients.filter(member__isnull=True, guardianships__isnull=True)
+    return _exclude_patients_of(_exclude_patients_of(patients, Member), Guardianship)
 
 
 def get_invitation_summary(practice: Practice) -> InvitationSummary:
     usage = get_quota_usage(practice)
     requested_count = practice.invitations.filter(status=InvitationStatus.REQUESTED).count()
-    uninvited_count = get_invitable_patients(practice.id).filter(invitation__isnull=True).count()
+    uninvited_count = _exclude_patients_of(get_invitable_patients(practice.id), Invitation).count()
     if _get_unstarted_requests(practice).exists():
         requested_count, uninvited_count = requested_count + uninvited_count, 0
     return InvitationSummary(
@@ -121,6 +121,13 @@ class InvitationHandler(NotificationHandler):
 
     def get_invites(self) -> QuerySet[Invite]:
         return Invite.objects.filter(id=self.context["invite_id"])
+
+
+def _exclude_patients_of(
+    patients: QuerySet[Patient], model: type[Member | Guardianship | Invitation]
+) -> QuerySet[Patient]:
+    """PostgreSQL plans this as one anti-join. With an `isnull` lookup, it probes an index for every patient."""
+    return patients.filter(~Exists(model.objects.filter(patient=OuterRef("id"))))
 
 
 def _mark_invitable_patients(practice: Practice) -> None:

@@ -2,8 +2,7 @@ from datetime import date, timedelta
 from enum import StrEnum
 from uuid import UUID
 
-from django.db.models import Exists, OuterRef, QuerySet
-from django.db.models.functions import TruncDate
+from django.db.models import DateTimeField, Exists, Func, OuterRef, QuerySet, Value
 from django.utils import timezone
 
 from clinical.models import Exam
@@ -91,9 +90,17 @@ def needs_next_exam_date(practice: Practice, recall: Recall | None) -> bool:
 
 def build_visit_condition(practice: Practice, statuses: list[AppointmentStatus]) -> Exists:
     """Return the condition that the patient has a visit with one of `statuses` in the recall's window."""
+    # The date is converted, not each visit's start, so that the index bounds the scan.
+    window_start_at = Func(
+        OuterRef("window_start_date"),
+        Value(practice.time_zone),
+        template="(%(expressions)s)",
+        arg_joiner="::timestamp AT TIME ZONE ",
+        output_field=DateTimeField(),
+    )
     return Exists(
-        Appointment.objects.alias(local_date=TruncDate("start_at", tzinfo=practice.zone)).filter(
-            patient_id=OuterRef("patient_id"), status__in=statuses, local_date__gte=OuterRef("window_start_date")
+        Appointment.objects.filter(
+            patient_id=OuterRef("patient_id"), status__in=statuses, start_at__gte=window_start_at
         )
     )
 

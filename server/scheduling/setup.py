@@ -26,5 +26,6 @@ def get_setup_progress(practice: Practice) -> SetupProgress:
         is_bookable=bookable_optometrists.exists(),
         has_invited_patient=practice.members.filter(role=Role.PATIENT).exists()
         or filter_pending(practice.invites.filter(role=Role.PATIENT)).exists(),
-        has_patients=practice.patients.exists(),
+        # The order makes PostgreSQL use the index. With exists(), it can scan the rows of other practices first.
+        has_patients=practice.patients.order_by("date_of_birth").values("date_of_birth").first() is not None,
     )
