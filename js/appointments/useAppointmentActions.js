@@ -3,6 +3,7 @@ import {useUpdateAppointmentMutation} from '../api/generatedApi';
 import {useCallPractice} from '../booking/useCallPractice';
 import {useConfirm, useSnackbar} from '../components';
 import {formatDateTime} from '../utilities/DateTime';
+import {formatPhoneNumber} from '../utilities/PhoneNumbers';
 import {useSession} from '../utilities/SessionContext';
 
 /** Returns a function that tells the patient that the cutoff has passed and offers to call the practice. */
@@ -12,7 +13,9 @@ export function useCutoffDialog() {
   const callAction = useCallPractice();
 
   return async function showCutoffDialog() {
-    const request = callAction ? `Call ${practice.name} on ${practice.phone}` : `Get in touch with ${practice.name}`;
+    const request = callAction
+      ? `Call ${practice.name} on ${formatPhoneNumber(practice.phone)}`
+      : `Get in touch with ${practice.name}`;
     const isConfirmed = await confirm({
       title: 'Please contact the practice',
       message: `It’s too close to this visit to change it in the app. ${request} to move or cancel it.`,

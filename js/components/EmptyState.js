@@ -73,5 +73,5 @@ const useStyles = createStyles(({colors, radius, spacing}) => ({
     borderColor: colors.divider,
   },
   accentRing: {borderColor: colors.accent, opacity: 0.4},
-  action: {minWidth: 220, marginTop: spacing.lg},
+  action: {minWidth: 220, maxWidth: '100%', marginTop: spacing.lg, paddingHorizontal: spacing.xl},
 }));

@@ -8,6 +8,7 @@ import {Text} from './Text';
 import {Touchable} from './Touchable';
 
 const MAX_BADGE_COUNT = 99;
+const BADGE_SIZE = 20;
 
 function TabBarItem({label, icon, badgeCount, isSelected, onPress}) {
   const styles = useStyles();
@@ -25,7 +26,7 @@ function TabBarItem({label, icon, badgeCount, isSelected, onPress}) {
       <View style={[styles.indicator, isSelected && styles.selected]}>
         <Icon name={icon} color={color} />
         {badgeCount ? (
-          <Badge size={20} maxFontSizeMultiplier={1} style={styles.badge}>
+          <Badge size={BADGE_SIZE} maxFontSizeMultiplier={1} style={styles.badge}>
             {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
           </Badge>
         ) : null}
@@ -97,5 +98,7 @@ const useStyles = createStyles(({colors, radius, typography}) => ({
     left: 32,
     fontFamily: typography.label.fontFamily,
     fontSize: typography.caption.fontSize,
+    // Paper divides the line height by the font scale, also when the text does not scale.
+    lineHeight: BADGE_SIZE,
   },
 }));

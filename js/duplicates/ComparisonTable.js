@@ -3,6 +3,7 @@ import {Card, Column, Divider, Icon, Row, Text, Touchable} from '../components';
 import {createStyles} from '../theme';
 import {getDateInZone} from '../utilities/DateTime';
 import {formatCount} from '../utilities/Formatting';
+import {formatPhoneNumber} from '../utilities/PhoneNumbers';
 import {formatDate} from '../utilities/PlainDate';
 import {useSession} from '../utilities/SessionContext';
 
@@ -12,11 +13,11 @@ export const SIDE_LABELS = {record: 'Record A', duplicate: 'Record B'};
 export const DETAIL_FIELDS = [
   {name: 'fullName', label: 'Name', format: (value) => value},
   {name: 'email', label: 'Email', format: (value) => value || 'None'},
-  {name: 'phone', label: 'Phone', format: (value) => value || 'None'},
+  {name: 'phone', label: 'Phone', format: (value) => value || 'None', group: formatPhoneNumber},
   {name: 'archived', label: 'Status', format: (value) => (value ? 'Archived' : 'Current')},
 ];
 
-function DetailChoice({text, side, isSelected, onPress}) {
+function DetailChoice({text, groupedText, side, isSelected, onPress}) {
   const styles = useStyles();
   return (
     <Touchable
@@ -32,7 +33,7 @@ function DetailChoice({text, side, isSelected, onPress}) {
         color={isSelected ? 'primary' : 'textSecondary'}
       />
       <Text variant="secondary" color="text" style={styles.side}>
-        {text}
+        {groupedText}
       </Text>
     </Touchable>
   );
@@ -50,19 +51,20 @@ function RowLabel({children}) {
 export function DetailChoices({comparison, selection, onSelect}) {
   return (
     <Card>
-      {DETAIL_FIELDS.map(({name, label, format}) => {
+      {DETAIL_FIELDS.map(({name, label, format, group = (text) => text}) => {
         const texts = SIDES.map((side) => format(comparison[side].patient[name]));
         return (
           <Column key={name} gap="xs">
             <RowLabel>{texts[0] === texts[1] ? `${label}, same on both` : label}</RowLabel>
             {texts[0] === texts[1] ? (
-              <Text>{texts[0]}</Text>
+              <Text>{group(texts[0])}</Text>
             ) : (
               <Row align="stretch" role="radiogroup" aria-label={label}>
                 {SIDES.map((side, index) => (
                   <DetailChoice
                     key={side}
                     text={texts[index]}
+                    groupedText={group(texts[index])}
                     side={side}
                     isSelected={selection[name] === side}
                     onPress={() => onSelect(name, side)}

@@ -16,6 +16,7 @@ import {
   useMutationFeedback,
 } from '../components';
 import {formatCount, joinDetails} from '../utilities/Formatting';
+import {formatPhoneNumber} from '../utilities/PhoneNumbers';
 import {formatDate} from '../utilities/PlainDate';
 import {ColumnMapping} from './ColumnMapping';
 import {DateQuestions} from './DateQuestions';
@@ -26,7 +27,7 @@ const MISSING_FIELD_NAMES = {name: 'the name', date_of_birth: 'the date of birth
 
 function PreviewRow({row}) {
   return (
-    <ListRow title={row.fullName} subtitle={joinDetails(formatDate(row.dateOfBirth), row.phone)}>
+    <ListRow title={row.fullName} subtitle={joinDetails(formatDate(row.dateOfBirth), formatPhoneNumber(row.phone))}>
       {row.email ? <Text variant="secondary">{row.email}</Text> : null}
       <Row wrap>
         {row.outcome === 'duplicate' && <Chip label="Duplicate, skipped" />}

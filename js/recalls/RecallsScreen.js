@@ -20,6 +20,7 @@ import {
 } from '../components';
 import {getDateInZone, getToday} from '../utilities/DateTime';
 import {joinDetails} from '../utilities/Formatting';
+import {formatPhoneNumber} from '../utilities/PhoneNumbers';
 import {formatDate, formatMonthDay} from '../utilities/PlainDate';
 import {useSession} from '../utilities/SessionContext';
 
@@ -101,7 +102,7 @@ function RecallMenu({recall, navigation, onClose}) {
     },
     {
       label: 'Call',
-      subtitle: patientPhone || 'No phone number on record',
+      subtitle: formatPhoneNumber(patientPhone) || 'No phone number on record',
       icon: 'phone-outline',
       disabled: !patientPhone,
       onPress: () => dialNumber(patientPhone),

@@ -1,5 +1,6 @@
 import {useClearConfirmationMutation, useConfirmAttendanceMutation} from '../api/generatedApi';
 import {Button, IconButton, ListRow, Row, useDialer, useMutationFeedback} from '../components';
+import {formatPhoneNumber} from '../utilities/PhoneNumbers';
 
 /** A row with the patient's phone number, and the buttons to call and to record or undo their confirmation. */
 export function AttendanceRow({visit, detail, ...rowProps}) {
@@ -18,7 +19,7 @@ export function AttendanceRow({visit, detail, ...rowProps}) {
     : {label: 'Confirm', 'aria-label': `Confirm ${patientName}`, onPress: saveConfirmation};
   return (
     <ListRow
-      subtitle={[detail, patientPhone || 'No phone number'].filter(Boolean).join('\n')}
+      subtitle={[detail, formatPhoneNumber(patientPhone) || 'No phone number'].filter(Boolean).join('\n')}
       trailing={
         <Row gap="sm">
           {patientPhone ? (

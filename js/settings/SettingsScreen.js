@@ -2,6 +2,7 @@ import {useDeleteAccountMutation, useGetPatientQuery} from '../api/generatedApi'
 import {useCallPractice} from '../booking/useCallPractice';
 import {Avatar, Button, ListRow, RowGroup, Screen, SectionHeader, useConfirm, useMutationFeedback} from '../components';
 import {RecordExportSettings} from '../exports/RecordExportSettings';
+import {formatPhoneNumber} from '../utilities/PhoneNumbers';
 import {useSession} from '../utilities/SessionContext';
 import {NotificationSettings} from './NotificationSettings';
 
@@ -52,7 +53,7 @@ function PracticeContact() {
           <ListRow
             icon={callAction.icon}
             title={callAction.label}
-            subtitle={practice.phone}
+            subtitle={formatPhoneNumber(practice.phone)}
             onPress={callAction.onPress}
           />
         ) : null}

@@ -15,6 +15,7 @@ import {
 } from '../components';
 import {formatDateTime, getDateInZone} from '../utilities/DateTime';
 import {joinDetails} from '../utilities/Formatting';
+import {formatPhoneNumber} from '../utilities/PhoneNumbers';
 import {formatMonthDay} from '../utilities/PlainDate';
 import {useSession} from '../utilities/SessionContext';
 import {useLeaveWaitlist} from './useWaitlist';
@@ -54,7 +55,7 @@ function EntryMenu({entry, navigation, onClose}) {
   const actions = [
     patientPhone && {
       label: 'Call',
-      subtitle: patientPhone,
+      subtitle: formatPhoneNumber(patientPhone),
       icon: 'phone-outline',
       onPress: () => dialNumber(patientPhone),
     },

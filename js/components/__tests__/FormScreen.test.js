@@ -1,6 +1,7 @@
 import {createNavigationContainerRef, NavigationContainer} from '@react-navigation/native';
 import {createStackNavigator} from '@react-navigation/stack';
 import {screen} from '@testing-library/react-native';
+import {Profiler} from 'react';
 import {z} from 'zod';
 import {FormScreen, TextField, useSchemaForm, useSubmit} from '..';
 import {nameSchema} from '../../utilities/Schemas';
@@ -113,4 +114,28 @@ test('going back after a failed save still asks', async () => {
   await pressControl('Back');
 
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('typing re-renders neither the screen nor another field', async () => {
+  const recordRender = jest.fn();
+  function ContactScreen() {
+    recordRender();
+    const form = useSchemaForm(schema, {name: '', email: ''});
+    return (
+      <FormScreen title="Contact" form={form} confirmDiscard={false}>
+        <TextField name="name" label="Name" />
+        <Profiler id="email" onRender={recordRender}>
+          <TextField name="email" label="Email" />
+        </Profiler>
+      </FormScreen>
+    );
+  }
+  await renderComponent(<ContactScreen />);
+  await enterText('Name', 'M');
+  recordRender.mockClear();
+
+  await enterText('Name', 'Maya');
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Maya');
+  expect(recordRender).not.toHaveBeenCalled();
 });

@@ -1,6 +1,7 @@
 import {Avatar, Column, Detail, IconButton, Row, Sheet, Text, Touchable, useDialer} from '../../components';
 import {createStyles} from '../../theme';
 import {getDateInZone, getToday} from '../../utilities/DateTime';
+import {formatPhoneNumber} from '../../utilities/PhoneNumbers';
 import {formatDate} from '../../utilities/PlainDate';
 import {useSession} from '../../utilities/SessionContext';
 import {formatBirthDetails} from '../PatientSearch';
@@ -10,7 +11,7 @@ export function DemographicsSheet({patient, onClose}) {
   return (
     <Sheet title={patient.fullName} onClose={onClose}>
       <Detail label="Date of birth">{formatBirthDetails(patient, getToday(timeZone))}</Detail>
-      <Detail label="Phone">{patient.phone || 'None on record'}</Detail>
+      <Detail label="Phone">{formatPhoneNumber(patient.phone) || 'None on record'}</Detail>
       <Detail label="Email">{patient.email || 'None on record'}</Detail>
       <Detail label="Fovea app">{patient.hasAccount ? 'Has an account' : 'No account yet'}</Detail>
       <Detail label="Patient since">{formatDate(getDateInZone(patient.createdAt, timeZone))}</Detail>
