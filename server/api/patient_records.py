@@ -76,7 +76,8 @@ class PatientRecordView(ApiView):
         today = self.member.practice.get_local_date()
         record = {
             "patient": patient,
-            "duplicate_id": patient.duplicate_id,
+            # mypy loses the annotation on its way through the generic `get_or_raise_not_found`.
+            "duplicate_id": vars(patient)["duplicate_id"],
             "highlights": get_highlighted_history(patient),
             "guardianships": [
                 format_guardianship(link, today) for link in get_record_guardianships(self.member, patient)
