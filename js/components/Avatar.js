@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {Image, StyleSheet, View} from 'react-native';
+import {Image, Platform, StyleSheet, View} from 'react-native';
 import {fonts, useTheme} from '../theme';
 import {Icon} from './Icon';
 import {Text} from './Text';
@@ -21,6 +21,11 @@ function getTone(name) {
   return AVATAR_TONES[hash % AVATAR_TONES.length];
 }
 
+/** On Android, React Native's Image sends `source.headers` only when the source is an array. */
+function getImageSource(source) {
+  return Platform.OS === 'android' ? [source] : source;
+}
+
 /** Decorative: the name is expected in text beside it. Initials show until `source` loads, and if it fails. */
 export function Avatar({name = '', icon, source, size = 48, tone = getTone(name)}) {
   const {tones} = useTheme();
@@ -37,7 +42,11 @@ export function Avatar({name = '', icon, source, size = 48, tone = getTone(name)
         </Text>
       )}
       {source && source.uri !== failedUri ? (
-        <Image source={source} onError={() => setFailedUri(source.uri)} style={StyleSheet.absoluteFill} />
+        <Image
+          source={getImageSource(source)}
+          onError={() => setFailedUri(source.uri)}
+          style={StyleSheet.absoluteFill}
+        />
       ) : null}
     </View>
   );
