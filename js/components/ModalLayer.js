@@ -1,5 +1,15 @@
 import {NavigationContext, NavigationRouteContext} from '@react-navigation/native';
-import {createContext, useCallback, useContext, useEffect, useId, useMemo, useState, useSyncExternalStore} from 'react';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useId,
+  useMemo,
+  useState,
+  useSyncExternalStore,
+} from 'react';
 import {FormProvider, useFormContext} from 'react-hook-form';
 import {BackHandler, Keyboard, Platform, Pressable, StyleSheet, View} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
@@ -38,17 +48,19 @@ function useModalStack() {
 function Backdrop({onDismiss, dimmed, style, children}) {
   const styles = useStyles();
   const isCovered = useModalStack();
+  // The latest back handler runs first, so subscribing again for a new `onDismiss` would precede the lock screen's.
+  const dismissLayer = useEffectEvent(onDismiss);
 
   useEffect(() => {
     if (Platform.OS !== 'android' || isCovered) {
       return undefined;
     }
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onDismiss();
+      dismissLayer();
       return true;
     });
     return () => subscription.remove();
-  }, [isCovered, onDismiss]);
+  }, [isCovered]);
 
   return (
     <View aria-hidden={isCovered} onAccessibilityEscape={onDismiss} style={StyleSheet.absoluteFill}>

@@ -39,6 +39,20 @@ test("closes on Android's back button", async () => {
   expect(onClose).toHaveBeenCalledTimes(1);
 });
 
+test("Android's back button calls the latest onClose through its first subscription", async () => {
+  const onClose = jest.fn();
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  jest.replaceProperty(Platform, 'OS', 'android');
+  await renderComponent(<Sheet title="Actions" onClose={() => {}} />);
+
+  screen.rerender(<Sheet title="Actions" onClose={onClose} />);
+  const [, handleBackPress] = addListener.mock.calls[0];
+  await act(async () => handleBackPress());
+
+  expect(addListener).toHaveBeenCalledTimes(1);
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
 test.each([
   ['Keep editing', 0],
   ['Discard', 1],
