@@ -4,7 +4,8 @@ import {FakeWebSocket} from './FakeWebSocket';
 
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
-jest.useFakeTimers();
+// A fixed start keeps the fixtures' dates in the past or the future, whenever the tests run.
+jest.useFakeTimers({now: new Date('2027-01-10T15:00:00Z')});
 
 // Hermes has no TextDecoder, so code that needs one must fail here as it would on a phone.
 delete global.TextDecoder;
