@@ -23,7 +23,7 @@ export const LINDQVIST = {
   yearsExperience: 8,
 };
 
-export function buildSlot(startAt) {
+function buildSlot(startAt) {
   return {startAt, endAt: new Date(Date.parse(startAt) + SERVICE.durationMin * 60000).toISOString()};
 }
 

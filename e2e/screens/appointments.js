@@ -1,6 +1,6 @@
 const pressButton = (phone, name) => phone.getByRole('button', {name, exact: true}).click();
 
-function passCutoff({results, next}) {
+function expireCutoff({results, next}) {
   return {results: results.map((appointment) => ({...appointment, canCancel: false, canReschedule: false})), next};
 }
 
@@ -25,7 +25,7 @@ module.exports = [
   {
     name: 'cutoff-passed',
     role: 'patient',
-    beforeLaunch: ({network}) => network.editResponse('GET /appointments', passCutoff),
+    beforeLaunch: ({network}) => network.editResponse('GET /appointments', expireCutoff),
     steps: (phone) => pressButton(phone, 'Cancel'),
   },
 ];

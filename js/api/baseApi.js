@@ -1,7 +1,7 @@
 import {createApi} from '@reduxjs/toolkit/query/react';
 import {baseQuery} from './baseQuery';
 
-export const FRESH_DATA_SECONDS = 5;
+const FRESH_DATA_SECONDS = 5;
 
 export const baseApi = createApi({
   baseQuery,

@@ -10,7 +10,7 @@ const SLOT_STEP_MINUTES = 15;
 const LISTED_VISIT_COUNT = 3;
 
 /** Joins consecutive slot `starts` into runs: '9:00 – 9:30 AM, 11:15 AM'. */
-export function formatSlotStarts(starts, timeZone) {
+function formatSlotStarts(starts, timeZone) {
   const runs = [];
   starts.forEach((startAt) => {
     const run = runs.at(-1);

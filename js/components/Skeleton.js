@@ -3,9 +3,9 @@ import {createStyles, radius} from '../theme';
 import {Column, Row} from './Layout';
 import {RowGroup} from './ListRow';
 
-export function Skeleton({width = '100%', height = 16, borderRadius = radius.sm, style}) {
+export function Skeleton({width = '100%', height = 16, borderRadius = radius.sm}) {
   const styles = useStyles();
-  return <View style={[styles.block, {width, height, borderRadius}, style]} />;
+  return <View style={[styles.block, {width, height, borderRadius}]} />;
 }
 
 export function SkeletonList({rowCount = 4, hasAvatar = true}) {

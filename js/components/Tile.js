@@ -1,12 +1,11 @@
 import {Children, useState} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 import {createStyles, spacing} from '../theme';
-import {Icon} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
 /** A radio when `selected` is a boolean, otherwise a button. `active` outlines the tile that is being edited. */
-export function Tile({label, icon, selected, active = false, disabled = false, role, style, ...props}) {
+export function Tile({label, selected, active = false, disabled = false, role, style, ...props}) {
   const styles = useStyles();
   const isSelectable = selected !== undefined;
   const color = selected ? 'onPrimary' : disabled ? 'textDisabled' : 'text';
@@ -18,7 +17,6 @@ export function Tile({label, icon, selected, active = false, disabled = false, r
       style={[styles.tile, disabled && styles.disabled, active && styles.active, selected && styles.selected, style]}
       {...props}
     >
-      {icon ? <Icon name={icon} size={18} color={color} /> : null}
       <Text variant="bodyStrong" color={color} align="center" style={styles.label}>
         {label}
       </Text>
@@ -58,7 +56,6 @@ const useStyles = createStyles(({colors, radius, sizes}) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.xs,
     minHeight: sizes.touchTarget,
     padding: spacing.xs,
     borderRadius: radius.field,

@@ -6,7 +6,7 @@ import {RANGES, transposeToMinusCylinder} from './measurements';
 
 export const MAX_NOTES_LENGTH = 4000;
 
-export function createMeasurementSchema({min, max, step, message}) {
+function createMeasurementSchema({min, max, step, message}) {
   return z.number(message).min(min, message).max(max, message).multipleOf(step, message).nullable();
 }
 

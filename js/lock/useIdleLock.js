@@ -3,7 +3,7 @@ import {AppState} from 'react-native';
 import {SIGN_IN_STORAGE_PREFIX} from '../api/sessionManager';
 import {useDevice} from '../utilities/DeviceContext';
 
-export const IDLE_TIMEOUT_MS = 15 * 60 * 1000;
+const IDLE_TIMEOUT_MS = 15 * 60 * 1000;
 export const LAST_ACTIVITY_STORAGE_KEY = `${SIGN_IN_STORAGE_PREFIX}lastActivityAt`;
 const CHECK_INTERVAL_MS = 5000;
 

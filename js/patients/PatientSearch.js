@@ -82,18 +82,10 @@ function NoStoredPatients() {
 
 /**
  * A search field above the matching patients, for a Screen or Sheet with `scroll={false}`. `onSelect(patient)` gets
- * the tapped or newly added patient. `filter` is drawn under the field, and `header` scrolls above the rows.
+ * the tapped or newly added patient. `filter` is drawn under the field.
  * With `onImport`, a practice without patients is also offered the import.
  */
-export function PatientSearch({
-  onSelect,
-  archived = false,
-  canAdd = !archived,
-  autoFocus = false,
-  filter,
-  header,
-  onImport,
-}) {
+export function PatientSearch({onSelect, archived = false, canAdd = !archived, autoFocus = false, filter, onImport}) {
   const styles = useStyles();
   const today = getToday(useSession().timeZone);
   const [text, setText] = useState('');
@@ -134,7 +126,6 @@ export function PatientSearch({
       </Column>
       <PagedList
         {...listProps}
-        header={header}
         skeleton={<SkeletonList rowCount={6} hasAvatar />}
         renderItem={(patient) => (
           <ListRow

@@ -7,7 +7,7 @@ import {formatDate} from '../utilities/PlainDate';
 import {useSession} from '../utilities/SessionContext';
 import {PLAN_STATUSES} from './planSchema';
 
-export function describeUpdate({optometristName, updatedAt}, timeZone) {
+function describeUpdate({optometristName, updatedAt}, timeZone) {
   return joinDetails(optometristName, `updated ${formatDate(getDateInZone(updatedAt, timeZone))}`);
 }
 

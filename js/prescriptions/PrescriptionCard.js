@@ -16,7 +16,7 @@ export function isWithdrawn({status}) {
   return status === 'superseded' || status === 'entered_in_error';
 }
 
-export function describeValidity({status, expiresOn, supersededOn}) {
+function describeValidity({status, expiresOn, supersededOn}) {
   return {
     valid: `Valid until ${formatDate(expiresOn)}`,
     expired: `Expired ${formatDate(expiresOn)}`,

@@ -27,7 +27,7 @@ export function countDaysBetween(fromDate, toDate) {
 }
 
 /** Returns 0 for Monday to 6 for Sunday, as the API does. */
-export function getWeekday(date) {
+function getWeekday(date) {
   return parseDate(date).isoWeekday() - 1;
 }
 

@@ -52,8 +52,6 @@ export const optionalPhoneSchema = z
   .overwrite((text) => text.replace(/[\s.()\u2010-\u2015\u202a-\u202e-]/g, ''))
   .regex(/^(\+?\d{5,15})?$/, 'Enter 5 to 15 digits, with an optional + in front');
 
-export const phoneSchema = optionalPhoneSchema.min(1, 'Enter a phone number');
-
 export const dateOfBirthSchema = z
   .string()
   .min(1, {error: 'Enter the date of birth', abort: true})

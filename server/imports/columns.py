@@ -23,7 +23,6 @@ FIELD_HEADERS = {
     "death_date": "dateofdeath deathdate deceaseddate datedeceased dod deceased died death",
     "archived": "archived inactive",
 }
-FIELD_NAMES = list(FIELD_HEADERS)
 NAME_PART_FIELDS = ["first_name", "middle_name", "last_name"]
 IGNORED_WORDS = {"patient", "patients", "pt", "pat", "client", "child", "childs", "legal", "primary", "s", "1"}
 

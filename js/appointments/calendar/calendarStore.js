@@ -9,7 +9,7 @@ const INITIAL_STATE = {links: {}, isDenialExplained: false};
 const listeners = new Set();
 let lastUpdate = Promise.resolve();
 
-export async function readCalendarState(device) {
+async function readCalendarState(device) {
   const text = await device.storage.getItem(STORAGE_KEY);
   return text ? JSON.parse(text) : INITIAL_STATE;
 }

@@ -10,7 +10,7 @@ function Providers({children}) {
   );
 }
 
-export function flushUpdates() {
+function flushUpdates() {
   return act(() => jest.advanceTimersByTimeAsync(1000));
 }
 

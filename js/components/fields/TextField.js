@@ -67,11 +67,11 @@ export function MultilineField(props) {
 }
 
 /** Keeps the typed text in the form; `createNumberSchema` converts it. */
-export function NumberField({unit, decimal = false, ...props}) {
+export function NumberField({unit, ...props}) {
   const styles = useStyles();
   return (
     <TextField
-      inputMode={decimal ? 'decimal' : 'numeric'}
+      inputMode="numeric"
       trailing={
         unit ? (
           <Text color="textSecondary" style={styles.unit}>

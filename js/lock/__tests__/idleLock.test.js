@@ -21,7 +21,7 @@ const renderNotes = (options) => renderApp({role: 'optometrist', features, ...op
 const isLocked = () => screen.queryByText('Fovea is locked') !== null;
 const moveClock = (minuteCount) => jest.setSystemTime(Date.now() + minuteCount * MINUTE_MS);
 
-async function passMinutes(minuteCount) {
+async function advanceMinutes(minuteCount) {
   moveClock(minuteCount);
   await advanceTime(5000);
   await advanceTime();
@@ -30,15 +30,15 @@ async function passMinutes(minuteCount) {
 async function renderLocked(options) {
   const app = await renderNotes(options);
   await typeText('Notes', 'Unsaved text');
-  await passMinutes(15);
+  await advanceMinutes(15);
   return app;
 }
 
 test('staff are locked after 15 idle minutes and not before', async () => {
   await renderNotes();
-  await passMinutes(14);
+  await advanceMinutes(14);
   expect(isLocked()).toBe(false);
-  await passMinutes(1);
+  await advanceMinutes(1);
   expect(isLocked()).toBe(true);
 });
 
@@ -51,10 +51,10 @@ test.each(['onStartShouldSetResponderCapture', 'onChangeCapture'])(
   '%s restarts the idle period',
   async (handlerName) => {
     await renderNotes();
-    await passMinutes(10);
+    await advanceMinutes(10);
     // fireEvent has no capture phase.
     act(() => screen.UNSAFE_root.find(({props}) => props.onChangeCapture).props[handlerName]());
-    await passMinutes(10);
+    await advanceMinutes(10);
     expect(isLocked()).toBe(false);
   },
 );

@@ -37,14 +37,14 @@ ZONE_DAYS = [
 ]
 
 
-def pair_up(boundaries):
+def pair_boundaries(boundaries):
     ordered = sorted(boundaries)
     return [(start, end) for start, end in zip(ordered[::2], ordered[1::2], strict=False) if start < end]
 
 
 def build_ranges(minutes, min_size, max_size):
     """Ranges that can touch but do not overlap."""
-    return st.lists(minutes, min_size=2 * min_size, max_size=2 * max_size).map(pair_up)
+    return st.lists(minutes, min_size=2 * min_size, max_size=2 * max_size).map(pair_boundaries)
 
 
 # Weighted towards the small hours, in which clocks change.
