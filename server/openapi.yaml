@@ -343,8 +343,10 @@ paths:
   /dependants:
     post:
       operationId: addDependant
-      description: 'Creates a record for a child under 18. Refusals are 409: `dependant_limit`
-        and `duplicate_dependant`.'
+      description: |-
+        Creates a record for a child under 18. Refusals are 409: `dependant_limit` and `duplicate_dependant`.
+
+        A guardian with no record and no dependant left gets 403, so that a revoked one needs a new invite.
       tags:
       - me
       requestBody:
@@ -3316,7 +3318,7 @@ components:
           type: integer
         accountCount:
           type: integer
-          description: The recipients who can read the message in the app.
+          description: The recipients with an account or a guardian.
       required:
       - accountCount
       - recipientCount
@@ -7098,7 +7100,12 @@ components:
         unreadCount:
           type: integer
           maximum: 100
+        otherUnreadCount:
+          type: integer
+          maximum: 100
+          description: For the caller's other patients, without broadcasts.
       required:
+      - otherUnreadCount
       - unreadCount
     UpcomingTimeOff:
       type: object

@@ -24,7 +24,7 @@ export function createMessageRoutes(data) {
     message.delivery.readCount = 1;
   }
 
-  const getUnreadCount = () => ({unreadCount: data.messages.filter(({readAt}) => !readAt).length});
+  const getUnreadCount = () => ({unreadCount: data.messages.filter(({readAt}) => !readAt).length, otherUnreadCount: 0});
 
   return [
     {method: 'GET', path: '/messages', status: 200, handle: () => buildPage(data.messages)},

@@ -3,6 +3,7 @@ import {Button, Card, EmptyState, Screen, Text, useConfirm, useMutationFeedback}
 import {getToday} from '../utilities/DateTime';
 import {formatAge} from '../utilities/Formatting';
 import {useSession} from '../utilities/SessionContext';
+import {usePatientId} from '../utilities/usePatientId';
 import {AccessLine, describeEnd, PersonHeading} from './GuardianshipParts';
 
 function DependantCard({dependant}) {
@@ -48,14 +49,22 @@ function DependantCard({dependant}) {
 
 export function FamilyScreen({navigation}) {
   const {dependants} = useSession();
+  const canAddChild = usePatientId() !== null;
   return (
     <Screen
       title="Family"
       footer={
         <>
-          <Button icon="plus" label="Add a child" requiresConnection onPress={() => navigation.navigate('AddChild')} />
+          {canAddChild && (
+            <Button
+              icon="plus"
+              label="Add a child"
+              requiresConnection
+              onPress={() => navigation.navigate('AddChild')}
+            />
+          )}
           <Button
-            variant="text"
+            variant={canAddChild ? 'text' : 'primary'}
             label="Enter an invite code"
             requiresConnection
             onPress={() => navigation.navigate('FamilyCode')}
@@ -67,7 +76,11 @@ export function FamilyScreen({navigation}) {
         <EmptyState
           icon="account-multiple-outline"
           title="Book for your family"
-          message="Add a child who is new to the practice. For anyone who is already a patient, ask for a guardian invite."
+          message={
+            canAddChild
+              ? 'Add a child who is new to the practice. For anyone who is already a patient, ask for a guardian invite.'
+              : 'Ask the practice for an invite code to add someone.'
+          }
         />
       ) : (
         <Text color="textSecondary">The people you book for as their parent or carer.</Text>

@@ -20,7 +20,7 @@ export function PatientScreen({requiresCareAccess, showsUnreadCounts, header, ch
         <EmptyState
           icon="account-multiple-outline"
           title="Nobody on your account"
-          message="Add a child, or enter a code from the practice, to book and see visits."
+          message="Enter a code from the practice to book and see visits."
           action={{label: 'Open Family', onPress: () => navigation.navigate('Family')}}
         />
       </Screen>

@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import {View} from 'react-native';
 import {useGetUnreadCountQuery} from '../api/generatedApi';
-import {Avatar, Chip, Icon, ListRow, Row, Sheet, Text, Touchable} from '../components';
+import {Avatar, Chip, Icon, ListRow, Notice, Row, Sheet, Text, Touchable} from '../components';
 import {createStyles} from '../theme';
 import {getToday} from '../utilities/DateTime';
-import {formatAge} from '../utilities/Formatting';
+import {formatAge, formatCount} from '../utilities/Formatting';
 import {useSession} from '../utilities/SessionContext';
 import {useDependant, usePatientId} from '../utilities/usePatientId';
 
@@ -43,7 +43,9 @@ function PersonRow({patientId, showsUnreadCount, onPress}) {
 export function PatientSwitch({showsUnreadCounts = false}) {
   const styles = useStyles();
   const {member, dependants, choosePatient} = useSession();
-  const dependant = useDependant(usePatientId());
+  const selectedId = usePatientId();
+  const dependant = useDependant(selectedId);
+  const countsQuery = useGetUnreadCountQuery({patientId: selectedId}, {skip: !showsUnreadCounts});
   const [isOpen, setIsOpen] = useState(false);
   if (dependants.length === 0) {
     return null;
@@ -51,6 +53,7 @@ export function PatientSwitch({showsUnreadCounts = false}) {
 
   const patientIds = [member.patientId, ...dependants.map(({patientId}) => patientId)].filter(Boolean);
   const label = `For ${dependant?.fullName ?? 'myself'}`;
+  const otherUnreadCount = countsQuery.currentData?.otherUnreadCount;
 
   function selectPatient(patientId) {
     choosePatient(patientId);
@@ -66,6 +69,13 @@ export function PatientSwitch({showsUnreadCounts = false}) {
         </Text>
         <Icon name="chevron-down" />
       </Touchable>
+      {otherUnreadCount > 0 && (
+        <Notice
+          icon="email-outline"
+          message={`${formatCount(otherUnreadCount, 'unread message')} for someone else on your account.`}
+          action={{label: 'See who', onPress: () => setIsOpen(true)}}
+        />
+      )}
       {isOpen && (
         <Sheet title="Who is it for?" onClose={() => setIsOpen(false)}>
           <View role="radiogroup" aria-label="Person">

@@ -7,7 +7,8 @@ import {SentMessagesScreen} from './SentMessagesScreen';
 
 function useUnreadCount() {
   const patientId = usePatientId();
-  return useGetUnreadCountQuery({patientId}, {skip: !patientId}).currentData?.unreadCount;
+  const counts = useGetUnreadCountQuery({patientId}, {skip: !patientId}).currentData;
+  return counts && counts.unreadCount + counts.otherUnreadCount;
 }
 
 export const tabs = [

@@ -13,8 +13,9 @@ from api.common.permissions import is_member, is_patient, is_staff
 from api.common.serializers import BaseSerializer, ClientIdSerializer
 from api.common.views import ApiView
 from api.me import DependantSerializer
-from core.errors import NotFoundError
+from core.errors import NotAllowedError, NotFoundError
 from core.rate_limits import enforce_rate_limit
+from members.access import get_accessible_patient_ids
 from members.dependants import get_dependants, has_ended
 from members.guardianships import (
     add_child,
@@ -76,7 +77,12 @@ class DependantListView(ApiView):
         operation_id="addDependant", tags=["me"], request=NewDependantSerializer, responses={201: DependantSerializer}
     )
     def post(self, request: Request) -> Response:
-        """Creates a record for a child under 18. Refusals are 409: `dependant_limit` and `duplicate_dependant`."""
+        """Creates a record for a child under 18. Refusals are 409: `dependant_limit` and `duplicate_dependant`.
+
+        A guardian with no record and no dependant left gets 403, so that a revoked one needs a new invite.
+        """
+        if not get_accessible_patient_ids(self.member):
+            raise NotAllowedError("Ask the practice for an invite code to add someone.")
         values = self.validate_body(NewDependantSerializer)
         enforce_rate_limit("dependant_per_account", self.account.id)
         patient = self.create_once(

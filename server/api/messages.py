@@ -19,7 +19,14 @@ from members.access import get_accessible_patient
 from members.models import Member
 from messaging.models import MAX_BODY_LENGTH, MAX_SUBJECT_LENGTH, Message
 from messaging.quotas import count_waiting_emails, get_quota_usage
-from messaging.selectors import MAX_UNREAD_COUNT, count_unread_messages, get_audience, get_inbox, get_sent_messages
+from messaging.selectors import (
+    MAX_UNREAD_COUNT,
+    count_other_unread_messages,
+    count_unread_messages,
+    get_audience,
+    get_inbox,
+    get_sent_messages,
+)
 from messaging.services import mark_message_read, send_message
 from patients.models import Patient
 
@@ -68,11 +75,14 @@ class MessageListQuerySerializer(InboxQuerySerializer, PageQuerySerializer):
 
 class UnreadCountSerializer(BaseSerializer):
     unread_count = serializers.IntegerField(max_value=MAX_UNREAD_COUNT)
+    other_unread_count = serializers.IntegerField(
+        max_value=MAX_UNREAD_COUNT, help_text="For the caller's other patients, without broadcasts."
+    )
 
 
 class AudienceSerializer(BaseSerializer):
     recipient_count = serializers.IntegerField()
-    account_count = serializers.IntegerField(help_text="The recipients who can read the message in the app.")
+    account_count = serializers.IntegerField(help_text="The recipients with an account or a guardian.")
 
 
 class EmailQuotaSerializer(BaseSerializer):
@@ -170,7 +180,13 @@ class UnreadCountView(BaseMessageView):
         responses=UnreadCountSerializer,
     )
     def get(self, request: Request) -> Response:
-        return Response({"unread_count": count_unread_messages(self.member, self.get_inbox_patient())})
+        patient = self.get_inbox_patient()
+        return Response(
+            {
+                "unread_count": count_unread_messages(self.member, patient),
+                "other_unread_count": count_other_unread_messages(self.member, patient),
+            }
+        )
 
 
 class AudienceView(ApiView):

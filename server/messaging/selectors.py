@@ -1,9 +1,11 @@
 from dataclasses import dataclass
+from uuid import UUID
 
 from django.db.models import Count, Exists, OuterRef, Q, QuerySet, Subquery
 
-from members.access import get_care_patient_ids
-from members.models import Member
+from members.access import get_accessible_patient_ids, get_care_patient_ids
+from members.guardianships import get_dependant_ids_in_effect
+from members.models import Guardianship, Member
 from messaging.broadcasts import get_contactable_patients
 from messaging.models import Message, MessageKind, MessageRead
 from patients.models import Patient
@@ -30,20 +32,34 @@ def count_unread_messages(reader: Member, patient: Patient) -> int:
     return unread_messages.values("id")[:MAX_UNREAD_COUNT].count()
 
 
+def count_other_unread_messages(reader: Member, patient: Patient) -> int:
+    """Count for `reader`'s patients other than `patient`. Broadcasts are left out, since every inbox repeats them."""
+    other_ids = set(get_accessible_patient_ids(reader)) - {patient.id}
+    read_marks = MessageRead.objects.filter(message=OuterRef("id"), patient=OuterRef("patient"))
+    unread_messages = Message.objects.filter(_build_personal_condition(reader, other_ids), ~Exists(read_marks))
+    return unread_messages.values("id")[:MAX_UNREAD_COUNT].count() if other_ids else 0
+
+
 def get_sent_messages(member: Member) -> QuerySet[Message]:
     return Message.objects.filter(practice_id=member.practice_id, kind=MessageKind.MESSAGE).select_related("patient")
 
 
 def get_audience(member: Member) -> Audience:
     patients = get_contactable_patients(member.practice_id)
-    return Audience(**patients.aggregate(recipient_count=Count("id"), account_count=Count("member")))
+    counts = patients.aggregate(recipient_count=Count("id"), account_count=Count("member"))
+    links = Guardianship.objects.filter(patient__in=patients.filter(member__isnull=True))
+    dependant_ids = get_dependant_ids_in_effect(links, member.practice.get_local_date())
+    return Audience(counts["recipient_count"], counts["account_count"] + len(dependant_ids))
+
+
+def _build_personal_condition(reader: Member, patient_ids: set[UUID]) -> Q:
+    care_ids = patient_ids.intersection(get_care_patient_ids(reader))
+    # What staff write to one patient may be clinical; automatic notices never are.
+    return Q(patient_id__in=care_ids) | (Q(patient_id__in=patient_ids - care_ids) & ~Q(kind=MessageKind.MESSAGE))
 
 
 def _get_received_messages(reader: Member, patient: Patient) -> QuerySet[Message]:
-    condition = Q(patient=patient)
-    if patient.id not in get_care_patient_ids(reader):
-        # What staff write to one patient may be clinical; automatic notices never are.
-        condition &= ~Q(kind=MessageKind.MESSAGE)
+    condition = _build_personal_condition(reader, {patient.id})
     if not patient.archived:
         condition |= Q(patient__isnull=True, practice_id=patient.practice_id, sent_at__gte=patient.created_at)
     return Message.objects.filter(condition)

@@ -25,11 +25,11 @@ const QUOTA = {dailyLimit: 2000, remainingCount: 2000, waitingCount: 0};
 
 describe('inbox', () => {
   test('the badge follows live changes', async () => {
-    const stubs = {listMessages: buildList([]), getUnreadCount: {unreadCount: 0}};
+    const stubs = {listMessages: buildList([]), getUnreadCount: {unreadCount: 0, otherUnreadCount: 0}};
     const {api} = await renderApp({role: 'patient', features: [messages], stubs});
     expect(screen.getByText('No messages yet')).toBeOnTheScreen();
 
-    api.stub({listMessages: buildList([UNREAD_MESSAGE]), getUnreadCount: {unreadCount: 1}});
+    api.stub({listMessages: buildList([UNREAD_MESSAGE]), getUnreadCount: {unreadCount: 1, otherUnreadCount: 0}});
     await emitLiveChange(['messages']);
 
     expect(screen.getByRole('tab', {name: /Messages.*1/})).toBeOnTheScreen();

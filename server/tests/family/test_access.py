@@ -145,3 +145,29 @@ def test_only_personal_messages_need_care_access(
 
     assert sorted(message["subject"] for message in messages) == expected_subjects
     assert unread_count == len(expected_subjects)
+
+
+@pytest.mark.parametrize(("can_read_care", "expected_count"), [(False, 1), (True, 2)])
+def test_other_unread_count_covers_a_dependants_readable_messages(
+    practice, patient_client, child, guardianship, can_read_care, expected_count
+):
+    MessageFactory(practice=practice, patient=None)
+    MessageFactory(practice=practice, patient=child, kind="booked")
+    MessageFactory(practice=practice, patient=child)
+    read_notice = MessageFactory(practice=practice, patient=child, kind="moved")
+    patient_client.post(f"/messages/{read_notice.id}/read?patientId={child.id}")
+    save_changes(guardianship, {"can_read_care": can_read_care})
+
+    counts = patient_client.get("/messages/unread-count").json()
+
+    assert counts == {"unreadCount": 1, "otherUnreadCount": expected_count}
+
+
+def test_audience_counts_a_dependant_with_two_guardians_once(practice, owner_client, child):
+    GuardianshipFactory(member__practice=practice, patient=child)
+
+    assert owner_client.get("/messages/audience").json() == {"recipientCount": 2, "accountCount": 2}
+
+
+def test_audience_ignores_an_ended_link(owner_client, ended_guardianship):
+    assert owner_client.get("/messages/audience").json() == {"recipientCount": 2, "accountCount": 1}

@@ -32,7 +32,7 @@ def arrange_guardian_invite(scenario):
 
 
 ROUTES = [
-    Route("POST", "/dependants", {201: PATIENTS | FOREIGN_PATIENT}, arrange_child),
+    Route("POST", "/dependants", {201: PATIENTS | FOREIGN_PATIENT, 403: FORMER_GUARDIANS}, arrange_child),
     # The link belongs to a further guardian, whom neither the patient nor the other guardians can remove.
     Route(
         "DELETE",
