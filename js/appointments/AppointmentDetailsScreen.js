@@ -67,6 +67,13 @@ function ChangeButtons({appointment}) {
 export function AppointmentDetailsScreen({navigation, route}) {
   const query = useAppointmentQuery(route.params.appointmentId);
   const appointment = hasQueryFailed(query) ? undefined : query.currentData;
+  const {choosePatient} = useSession();
+
+  function openBooking() {
+    const {patientId, serviceId, optometristId} = appointment;
+    choosePatient(patientId);
+    navigation.navigate('Book', {serviceId, optometristId});
+  }
 
   function renderFooter() {
     if (!appointment || appointment.status === 'checked_in') {
@@ -75,14 +82,7 @@ export function AppointmentDetailsScreen({navigation, route}) {
     if (isAhead(appointment)) {
       return <ChangeButtons appointment={appointment} />;
     }
-    const {serviceId, optometristId} = appointment;
-    return (
-      <Button
-        label="Book again"
-        requiresConnection
-        onPress={() => navigation.navigate('Book', {serviceId, optometristId})}
-      />
-    );
+    return <Button label="Book again" requiresConnection onPress={openBooking} />;
   }
 
   return (

@@ -8,6 +8,11 @@ import {useSession} from '../utilities/SessionContext';
 
 const getPatientIds = (dependants) => dependants.map(({patientId}) => patientId);
 
+// A merge of duplicate records gives a dependant another patient id.
+const isSamePerson = (first, second) =>
+  first.guardianshipId === second.guardianshipId ||
+  (first.fullName === second.fullName && first.dateOfBirth === second.dateOfBirth);
+
 /**
  * Erases what the phone holds about a dependant when access to them, or to their care, ends. A session starts from
  * the cached `GET /me`, so this also covers a change that was made while the app was closed.
@@ -32,8 +37,12 @@ export function FamilySynchronizer() {
     }
     if (removed.length > 0) {
       dismissPatientNotifications(device, getPatientIds(removed));
-      const names = removed.map(({fullName}) => fullName).join(' and ');
-      showSnackbar(`${names} ${removed.length === 1 ? 'is' : 'are'} no longer on your account`);
+    }
+    const names = removed
+      .filter((previous) => !dependants.some((dependant) => isSamePerson(previous, dependant)))
+      .map(({fullName}) => fullName);
+    if (names.length > 0) {
+      showSnackbar(`${names.join(' and ')} ${names.length === 1 ? 'is' : 'are'} no longer on your account`);
     }
   }, [dependants, device, dispatch, showSnackbar]);
 

@@ -1,4 +1,4 @@
-import {useEffect} from 'react';
+import {useEffect, useState} from 'react';
 import {useGetMessageQuery, useMarkMessageReadMutation} from '../api/generatedApi';
 import {Avatar, Button, Card, Chip, Column, Divider, QueryState, Row, Screen, Skeleton, Text} from '../components';
 import {useConnection} from '../utilities/ConnectionContext';
@@ -54,9 +54,10 @@ function MessageContent({message}) {
 }
 
 export function MessageScreen({navigation, route}) {
-  const {messageId} = route.params;
+  // A tapped notification can select another person while this screen is in the stack.
+  const [initialPatientId] = useState(usePatientId() ?? undefined);
+  const {messageId, patientId = initialPatientId} = route.params;
   const {isOffline} = useConnection();
-  const patientId = usePatientId() ?? undefined;
   const query = useGetMessageQuery({messageId, patientId});
   const [markMessageRead] = useMarkMessageReadMutation();
   const {readAt, appointmentId} = query.currentData ?? {};

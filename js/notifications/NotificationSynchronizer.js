@@ -5,14 +5,19 @@ import {useDevice} from '../utilities/DeviceContext';
 import {useSession} from '../utilities/SessionContext';
 import {synchronizeNotifications} from './synchronization';
 
-function openTarget(navigation, {messageId, appointmentId, recallId, offerId}) {
+function openTarget(navigation, {messageId, appointmentId, recallId, offerId, patientId}) {
   if (messageId) {
-    navigation.navigate('Message', {messageId});
+    navigation.navigate('Message', {messageId, patientId});
   } else if (appointmentId) {
     navigation.navigate('AppointmentDetails', {appointmentId});
   } else if (recallId || offerId) {
     navigation.navigate('Tabs', {screen: 'AppointmentsTab'}, {pop: true});
   }
+}
+
+/** A message or an appointment opens above a booking in progress, which must stay for the same person. */
+function returnsToBooking(navigation, {messageId, appointmentId}) {
+  return Boolean(messageId || appointmentId) && navigation.getState()?.routes.some(({name}) => name === 'Book');
 }
 
 export function NotificationSynchronizer() {
@@ -31,7 +36,7 @@ export function NotificationSynchronizer() {
   useEffect(
     () =>
       device.notifications.subscribeToTaps(({data}) => {
-        if (data.patientId) {
+        if (data.patientId && !returnsToBooking(navigation, data)) {
           choosePatient(data.patientId);
         }
         openTarget(navigation, data);
