@@ -3221,6 +3221,8 @@ components:
           x-spec-enum-id: 76e45ba57169b425
         reason:
           type: string
+          description: Empty for a guardian without care access, unless they booked
+            the visit.
         reminderSentAt:
           type: string
           format: date-time

@@ -44,6 +44,13 @@ module.exports = [
       await openTab(phone, tabName);
     },
   })),
+  {
+    name: 'other-unread',
+    role: 'patient',
+    beforeLaunch: ({network}) =>
+      network.editResponse('GET /messages/unread-count', (counts) => ({...counts, otherUnreadCount: 2})),
+    steps: (phone) => openTab(phone, 'Messages'),
+  },
   {name: 'nobody', role: 'patient', beforeLaunch: removeDependants({patientId: null})},
   {name: 'family', role: 'patient', steps: openFamily},
   {name: 'family-empty', role: 'patient', beforeLaunch: removeDependants(), steps: openFamily},

@@ -16,6 +16,15 @@ module.exports = [
       await phone.getByRole('checkbox', {name: /^Dr. Amara Okafor/}).click();
     },
   },
+  {
+    name: 'recalls-due',
+    role: 'admin',
+    async steps(phone) {
+      await openOverview(phone);
+      await phone.getByRole('tab', {name: 'Next 8 weeks'}).click();
+      await phone.getByRole('radio', {name: /^Recalls due/}).click();
+    },
+  },
   {name: 'loading', role: 'admin', beforeLaunch: ({network}) => network.hold('GET /overview'), steps: openOverview},
   {name: 'empty', createAccount: async () => (await createPractice()).admin, steps: openOverview},
 ];

@@ -26,6 +26,16 @@ module.exports = [
     },
   },
   {
+    name: 'exam-field',
+    role: 'optometrist',
+    async steps(phone) {
+      await openRecord(phone);
+      await phone.getByRole('button', {name: 'New exam'}).click();
+      await phone.getByRole('radio', {name: 'Other date'}).click();
+      await phone.getByText('Due date').scrollIntoViewIfNeeded();
+    },
+  },
+  {
     name: 'patient-card',
     async createAccount() {
       const practice = await createPractice();

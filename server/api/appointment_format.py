@@ -10,6 +10,7 @@ from django.utils import timezone
 from rest_framework import serializers
 
 from api.common.serializers import BaseSerializer
+from members.access import get_care_patient_ids
 from members.models import Member
 from scheduling.models import Appointment, AppointmentStatus
 from scheduling.notices import NOTICE_STATUS
@@ -24,6 +25,7 @@ OWN_FIELDS = [
     "end_at",
     "status",
     "reason",
+    "created_by_id",
     "reminder_sent_at",
     "confirmed_at",
     "revision",
@@ -52,7 +54,7 @@ class AppointmentSerializer(BaseSerializer):
     start_at = serializers.DateTimeField()
     end_at = serializers.DateTimeField()
     status = serializers.ChoiceField(AppointmentStatus.values)
-    reason = serializers.CharField()
+    reason = serializers.CharField(help_text="Empty for a guardian without care access, unless they booked the visit.")
     reminder_sent_at = serializers.DateTimeField(allow_null=True)
     confirmed_at = serializers.DateTimeField(allow_null=True, help_text="When the patient said that they will attend.")
     revision = serializers.IntegerField(help_text="Incremented by each move, reassignment and cancellation.")
@@ -86,10 +88,12 @@ def format_new_appointment(appointment: Appointment, member: Member) -> dict[str
 def format_appointments(rows: Iterable[Any], member: Member) -> list[dict[str, Any]]:
     """Format `rows` from `select_appointment_rows`, with what `member` may do with each."""
     now = timezone.now()
+    care_patient_ids = [] if member.is_staff else get_care_patient_ids(member)
     appointments = []
     for row in rows:
         appointment = row._asdict()
         appointment["id"] = appointment.pop("pk")
+        del appointment["created_by_id"]
         appointment["next_statuses"] = get_next_statuses(member, row.status, row.start_at, now)
         appointment["can_cancel"] = AppointmentStatus.CANCELLED in appointment["next_statuses"]
         appointment["can_reschedule"] = can_move(member, row.status, row.start_at, now)
@@ -97,5 +101,7 @@ def format_appointments(rows: Iterable[Any], member: Member) -> list[dict[str, A
         if not member.is_staff:
             # A guardian may book for a dependant without being allowed to read their details.
             del appointment["patient_phone"]
+            if row.patient_id not in care_patient_ids and row.created_by_id != member.id:
+                appointment["reason"] = ""
         appointments.append(appointment)
     return appointments

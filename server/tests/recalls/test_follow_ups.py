@@ -2,6 +2,8 @@ import pytest
 
 from recalls.models import Recall
 from tests.recalls.support import create_visit, get_date, list_due_dates, run_recall_job
+from tests.support.client import ApiClient
+from tests.support.factories import GuardianshipFactory
 
 
 @pytest.fixture
@@ -71,3 +73,12 @@ def test_a_version_with_the_same_date_sends_no_second_notice(save_plan, move_clo
     run_recall_job()
 
     assert len(push_sender.pushes) == 1
+
+
+def test_a_guardian_without_care_access_learns_only_the_date(save_plan, practice, patient):
+    guardian = GuardianshipFactory(member__practice=practice, patient=patient).member
+    save_plan("active", 1)
+
+    due_visit = ApiClient(guardian.account).get("/recalls/due-visit", {"patientId": patient.id}).json()
+
+    assert due_visit == {"dueDate": get_date(1).isoformat()}
