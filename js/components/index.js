@@ -5,6 +5,7 @@ export {Button, IconButton} from './Button';
 export {DatePicker, getCalendarRange} from './calendar/DatePicker';
 export {DateSheet} from './calendar/DateSheet';
 export {WeekStrip} from './calendar/WeekStrip';
+export {CallButton} from './CallButton';
 export {Card} from './Card';
 export {APPOINTMENT_STATUSES, Chip, StatusBadge} from './Chip';
 export {useConfirm} from './ConfirmDialog';

@@ -4,9 +4,9 @@ import {createPagedQuery} from '../api/pagedQuery';
 import {
   ActionMenu,
   Avatar,
+  CallButton,
   Column,
   EmptyState,
-  IconButton,
   ListRow,
   PagedList,
   Row,
@@ -40,7 +40,6 @@ const useRecallPages = createPagedQuery('listRecalls');
 
 function RecallRow({recall, onPress}) {
   const {timeZone} = useSession();
-  const dialNumber = useDialer();
   const {patientName, patientPhone, planId, dueDate, notifiedAt} = recall;
   const formatRecentDate = (date) =>
     date.slice(0, 4) === getToday(timeZone).slice(0, 4) ? formatMonthDay(date) : formatDate(date);
@@ -60,14 +59,7 @@ function RecallRow({recall, onPress}) {
           </Text>
         </ListRow>
       </Column>
-      {patientPhone ? (
-        <IconButton
-          variant="tonal"
-          icon="phone-outline"
-          label={`Call ${patientName}`}
-          onPress={() => dialNumber(patientPhone)}
-        />
-      ) : null}
+      <CallButton name={patientName} phoneNumber={patientPhone} />
     </Row>
   );
 }

@@ -1,10 +1,9 @@
 import {useClearConfirmationMutation, useConfirmAttendanceMutation} from '../api/generatedApi';
-import {Button, IconButton, ListRow, Row, useDialer, useMutationFeedback} from '../components';
+import {Button, CallButton, ListRow, Row, useMutationFeedback} from '../components';
 import {formatPhoneNumber} from '../utilities/PhoneNumbers';
 
 /** A row with the patient's phone number, and the buttons to call and to record or undo their confirmation. */
 export function AttendanceRow({visit, detail, ...rowProps}) {
-  const dialNumber = useDialer();
   const runMutation = useMutationFeedback();
   const [confirmAttendance] = useConfirmAttendanceMutation();
   const [clearConfirmation] = useClearConfirmationMutation();
@@ -22,14 +21,7 @@ export function AttendanceRow({visit, detail, ...rowProps}) {
       subtitle={[detail, formatPhoneNumber(patientPhone) || 'No phone number'].filter(Boolean).join('\n')}
       trailing={
         <Row gap="sm">
-          {patientPhone ? (
-            <IconButton
-              variant="tonal"
-              icon="phone-outline"
-              label={`Call ${patientName}`}
-              onPress={() => dialNumber(patientPhone)}
-            />
-          ) : null}
+          <CallButton name={patientName} phoneNumber={patientPhone} />
           <Button compact variant="tonal" requiresConnection {...buttonProps} />
         </Row>
       }

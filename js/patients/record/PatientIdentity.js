@@ -1,4 +1,4 @@
-import {Avatar, Column, Detail, IconButton, Row, Sheet, Text, Touchable, useDialer} from '../../components';
+import {Avatar, CallButton, Column, Detail, Row, Sheet, Text, Touchable} from '../../components';
 import {createStyles} from '../../theme';
 import {getDateInZone, getToday} from '../../utilities/DateTime';
 import {formatPhoneNumber} from '../../utilities/PhoneNumbers';
@@ -22,7 +22,6 @@ export function DemographicsSheet({patient, onClose}) {
 export function PatientIdentity({patient, compact, onPress}) {
   const styles = useStyles();
   const {timeZone} = useSession();
-  const dialNumber = useDialer();
 
   return (
     <Row>
@@ -33,14 +32,7 @@ export function PatientIdentity({patient, compact, onPress}) {
           <Text variant="secondary">{formatBirthDetails(patient, getToday(timeZone))}</Text>
         </Column>
       </Touchable>
-      {patient.phone && !patient.archived ? (
-        <IconButton
-          variant="tonal"
-          icon="phone-outline"
-          label={`Call ${patient.fullName}`}
-          onPress={() => dialNumber(patient.phone)}
-        />
-      ) : null}
+      {!patient.archived && <CallButton name={patient.fullName} phoneNumber={patient.phone} />}
     </Row>
   );
 }
