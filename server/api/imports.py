@@ -28,13 +28,10 @@ from imports.services import (
     create_import,
     discard_import,
     get_accessible_imports,
-    get_preview,
+    get_error_page,
     set_import_options,
 )
 from imports.spreadsheets import MAX_FILE_BYTES
-
-# Each page analyses the whole file again, so pages are long.
-ERROR_PAGE_SIZE = 500
 
 
 class ImportListView(ApiView):
@@ -108,10 +105,9 @@ class ImportErrorsView(ApiView):
     def get(self, request: Request, import_id: UUID) -> Response:
         """Every error under the latest options, in the order of the file. Only until the import is confirmed."""
         patient_import = get_or_raise_not_found(get_accessible_imports(self.member), id=import_id)
-        start_index = int(self.validate_query(RowErrorQuerySerializer).get("cursor", 0))
-        end_index = start_index + ERROR_PAGE_SIZE
-        errors = get_preview(patient_import, ImportOptions(**patient_import.options)).analysis.errors
-        page = {"results": errors[start_index:end_index], "next": str(end_index) if end_index < len(errors) else None}
+        index = int(self.validate_query(RowErrorQuerySerializer).get("cursor", 0))
+        error_page = get_error_page(patient_import, index)
+        page = {"results": error_page.errors, "next": None if error_page.is_last else str(index + 1)}
         return Response(RowErrorPageSerializer(page).data)
 
 

@@ -3,11 +3,12 @@ from functools import lru_cache
 
 from anyascii import anyascii
 
+WORD_PATTERN = re.compile(r"[a-z0-9]+")
+
 
 def split_normalized_words(text: str) -> list[str]:
     """Return the words of `text` in lowercase ASCII. Apostrophes join ("O’Grady" is one word); other marks split."""
-    ascii_text = re.sub(r"['`]", "", anyascii(text).lower())
-    return re.findall(r"[a-z0-9]+", ascii_text)
+    return WORD_PATTERN.findall(anyascii(text).lower().replace("'", "").replace("`", ""))
 
 
 def normalize_name(name: str) -> str:

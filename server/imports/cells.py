@@ -39,6 +39,8 @@ TRUE_WORDS = {"true", "yes", "y", "1", "x", "t"}
 FALSE_WORDS = {"false", "no", "n", "0", "f"}
 NAME_SUFFIXES = {"jr", "sr", "ii", "iii", "iv", "md", "phd", "esq"}
 SERIAL_NUMBER_PATTERN = re.compile(r"[0-9]{5}(?:[.,][0-9]+)?")
+# The trunk prefix of "+44 (0)20" is not dialled, and "2075550100.0" went through a numeric column.
+UNDIALLED_DIGIT_PATTERN = re.compile(r"^(\+\d{1,3}) ?\(0\)|^(\d{5,})[.,]00?$")
 INVISIBLE_PATTERN = re.compile("[\u200b\u200e\u200f\u2060\ufeff]")
 
 
@@ -67,6 +69,11 @@ def reorder_name(name: str) -> str:
     return " ".join([*names[1:], *names[:1], *suffixes])
 
 
+def join_name_parts(first_name: str, middle_name: str, last_name: str) -> str:
+    middle_name = "" if middle_name in {"NULL", "N/A", "-"} else middle_name
+    return " ".join(filter(None, [first_name, middle_name, last_name]))
+
+
 def check_name(name: str) -> str:
     if not name:
         raise CellError("The name is missing.")
@@ -93,8 +100,7 @@ def parse_email(text: str) -> str:
 def parse_phone(text: str) -> str:
     if is_placeholder(text):
         return ""
-    # The trunk prefix of "+44 (0)20" is not dialled, and "2075550100.0" went through a numeric column.
-    digits = re.sub(r"^(\+\d{1,3}) ?\(0\)|^(\d{5,})[.,]00?$", r"\1\2", text.removeprefix("'"))
+    digits = UNDIALLED_DIGIT_PATTERN.sub(lambda match: match[1] or match[2], text.removeprefix("'"))
     phone = normalize_phone(digits.replace("/", ""))
     if phone is None:
         raise CellError(f"{quote_cell(text)} isn’t a phone number of 5 to 15 digits.")

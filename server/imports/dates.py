@@ -35,6 +35,9 @@ class DateReadings:
     def get_date(self, order: str) -> date | None:
         return self.day_first if order == DateOrder.DAY_FIRST else self.month_first
 
+    def fits_both_centuries(self, today: date) -> bool:
+        return not self.has_century and any(value and value <= today for value in (self.day_first, self.month_first))
+
     @property
     def any_date(self) -> date | None:
         return self.day_first or self.month_first

@@ -25,6 +25,8 @@ class PatientImport(UuidModel):
     status = models.CharField(max_length=20, choices=ImportStatus, default=ImportStatus.DRAFT)
     # The fields of `imports.rows.ImportOptions`.
     options = models.JSONField()
+    # Whether `options` settle every required column and every date.
+    is_complete = models.BooleanField(default=False)
     progress = models.FloatField(default=0)
     new_count = models.PositiveIntegerField(default=0)
     duplicate_count = models.PositiveIntegerField(default=0)
@@ -34,6 +36,21 @@ class PatientImport(UuidModel):
 
     class Meta:
         indexes = [models.Index(fields=["created_at"], condition=Q(status=ImportStatus.RUNNING), name="import_running")]
+
+
+class ErrorPage(models.Model):
+    """A page of a draft's row errors under its latest options, stored so that paging does not repeat the analysis."""
+
+    patient_import = models.ForeignKey(
+        PatientImport, on_delete=models.CASCADE, related_name="error_pages", db_index=False
+    )
+    index = models.PositiveIntegerField()
+    # A list of the fields of `imports.rows.RowError`.
+    errors = models.JSONField()
+    is_last = models.BooleanField()
+
+    class Meta:
+        constraints = [models.UniqueConstraint(fields=["patient_import", "index"], name="error_page_once")]
 
 
 class InvitationStatus(models.TextChoices):

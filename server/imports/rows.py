@@ -6,19 +6,17 @@ from dataclasses import dataclass, field
 from datetime import date
 from enum import StrEnum
 from functools import partial
-from typing import TypeVar
+from typing import Any
 
 from django.db.models.expressions import RawSQL
 from openpyxl.utils import get_column_letter
 
 from imports import cells
 from imports.columns import NAME_PART_FIELDS, ColumnMapping
-from imports.dates import parse_date_readings
+from imports.dates import DateReadings, parse_date_readings
 from imports.tables import Table, shorten_text
 from patients.models import get_normalized_name
 from practices.models import Practice
-
-ValueT = TypeVar("ValueT")
 
 
 @dataclass(frozen=True)
@@ -46,6 +44,11 @@ class ValidRow:
 
 
 @dataclass(frozen=True, slots=True)
+class InvalidCell:
+    message: str
+
+
+@dataclass(frozen=True)
 class RowError:
     row_number: int
     column_letter: str
@@ -96,9 +99,7 @@ class Analysis:
 def analyze_table(table: Table, options: ImportOptions, practice: Practice) -> Analysis:
     analysis = Analysis(find_missing_fields(options.columns))
     if not analysis.missing_fields:
-        reader = RowReader(table, options, analysis, today=practice.get_local_date())
-        for row_number, row_cells in table.rows:
-            reader.read_row(row_number, row_cells)
+        RowReader(table, options, analysis, today=practice.get_local_date()).read_rows()
         _mark_duplicates(analysis.valid_rows, practice, keeps_namesakes=table.is_fovea_export)
     return analysis
 
@@ -110,67 +111,81 @@ def find_missing_fields(columns: ColumnMapping) -> list[str]:
 
 
 class RowReader:
-    """Adds each row that it reads to `analysis`."""
+    """Adds each row of `table` to `analysis`."""
 
     def __init__(self, table: Table, options: ImportOptions, analysis: Analysis, *, today: date) -> None:
         self.table, self.options, self.analysis, self.today = table, options, analysis, today
         self.has_full_name = options.columns["full_name"] is not None
-        date_texts = {self.get_text(row_cells, "date_of_birth") for _, row_cells in table.rows}
-        self.readings_by_text = {text: parse_date_readings(text) for text in date_texts}
+        self.date_texts = self.read_column("date_of_birth")
+        self.readings_by_text = {text: parse_date_readings(text) for text in dict.fromkeys(self.date_texts)}
         implied_orders = {readings.implied_order for readings in self.readings_by_text.values()} - {None}
         analysis.date_order = options.date_order or (implied_orders.pop() if len(implied_orders) == 1 else None)
 
-    def get_text(self, row_cells: list[str], field_name: str) -> str:
+    def read_column(self, field_name: str) -> list[str]:
         index = self.options.columns[field_name]
-        return "" if index is None or index >= len(row_cells) else cells.clean_cell(row_cells[index])
+        if index is None:
+            return [""] * len(self.table.rows)
+        return [cells.clean_cell(row[index]) if index < len(row) else "" for _, row in self.table.rows]
 
-    def read_row(self, row_number: int, row_cells: list[str]) -> None:
-        errors: list[RowError] = []
-
-        def convert_cell(field_name: str, convert: Callable[[str], ValueT]) -> ValueT | None:
-            try:
-                return convert(self.get_text(row_cells, field_name))
-            except cells.CellError as error:
-                errors.append(self.build_error(row_number, field_name, str(error)))
-                return None
-
-        name_field = "full_name" if self.has_full_name else "last_name"
-        full_name = convert_cell(name_field, partial(self.read_name, row_cells))
-        date_of_birth = convert_cell("date_of_birth", partial(self.read_date_of_birth, row_number))
-        email = convert_cell("email", cells.parse_email) or ""
-        phone = convert_cell("phone", cells.parse_phone) or ""
-        has_died = convert_cell("death_date", partial(cells.parse_death, today=self.today))
-        is_archived = convert_cell("archived", cells.parse_flag)
-        if errors:
-            self.analysis.errors += errors
-            self.analysis.invalid_count += 1
-        elif full_name and date_of_birth:
-            row = ValidRow(row_number, full_name, date_of_birth, email, phone, bool(has_died or is_archived))
-            self.analysis.valid_rows.append(row)
-        else:
-            self.analysis.undecided_count += 1
-
-    def read_name(self, row_cells: list[str], text: str) -> str:
+    def read_names(self) -> list[str]:
         if self.has_full_name:
-            return cells.check_name(text if self.table.is_fovea_export else cells.reorder_name(text))
-        first_name, middle_name, last_name = (self.get_text(row_cells, name) for name in NAME_PART_FIELDS)
-        middle_name = "" if middle_name in {"NULL", "N/A", "-"} else middle_name
-        return cells.check_name(" ".join(filter(None, [first_name, middle_name, last_name])))
+            names = self.read_column("full_name")
+            return names if self.table.is_fovea_export else [cells.reorder_name(name) for name in names]
+        return list(map(cells.join_name_parts, *map(self.read_column, NAME_PART_FIELDS)))
 
-    def read_date_of_birth(self, row_number: int, text: str) -> date | None:
-        analysis, readings = self.analysis, self.readings_by_text[text]
-        resolve_date = partial(cells.resolve_date_of_birth, text, readings, today=self.today)
-        if analysis.order_example is None and readings.is_ambiguous:
-            analysis.order_example = DateExample(row_number, text, readings.day_first, readings.month_first)
-        if analysis.century_example is None and not readings.has_century:
-            dates = [value for value in (readings.day_first, readings.month_first) if value]
-            if dates and min(dates) <= self.today:
-                analysis.century_example = DateExample(row_number, text, readings.day_first, readings.month_first)
-        return resolve_date(order=analysis.date_order, century=self.options.century)
+    def read_rows(self) -> None:
+        analysis = self.analysis
+        analysis.order_example = self.find_date_example(lambda readings: readings.is_ambiguous)
+        analysis.century_example = self.find_date_example(lambda readings: readings.fits_both_centuries(self.today))
+        columns = {
+            "full_name" if self.has_full_name else "last_name": _convert_cells(self.read_names(), cells.check_name),
+            "date_of_birth": _convert_cells(self.date_texts, self.resolve_date_of_birth),
+            "email": _convert_cells(self.read_column("email"), cells.parse_email),
+            "phone": _convert_cells(self.read_column("phone"), cells.parse_phone),
+            "death_date": _convert_cells(self.read_column("death_date"), partial(cells.parse_death, today=self.today)),
+            "archived": _convert_cells(self.read_column("archived"), cells.parse_flag),
+        }
+        for (row_number, _), values in zip(self.table.rows, zip(*columns.values(), strict=True), strict=True):
+            full_name, date_of_birth, email, phone, has_died, is_archived = values
+            if InvalidCell in map(type, values):
+                analysis.invalid_count += 1
+                analysis.errors += [
+                    self.build_error(row_number, field_name, value.message)
+                    for field_name, value in zip(columns, values, strict=True)
+                    if isinstance(value, InvalidCell)
+                ]
+            elif date_of_birth is None:
+                analysis.undecided_count += 1
+            else:
+                row = ValidRow(row_number, full_name, date_of_birth, email, phone, has_died or is_archived)
+                analysis.valid_rows.append(row)
+
+    def resolve_date_of_birth(self, text: str) -> date | None:
+        order, century = self.analysis.date_order, self.options.century
+        readings = self.readings_by_text[text]
+        return cells.resolve_date_of_birth(text, readings, order=order, century=century, today=self.today)
+
+    def find_date_example(self, is_example: Callable[[DateReadings], bool]) -> DateExample | None:
+        for text, readings in self.readings_by_text.items():
+            if is_example(readings):
+                row_number, _ = self.table.rows[self.date_texts.index(text)]
+                return DateExample(row_number, text, readings.day_first, readings.month_first)
+        return None
 
     def build_error(self, row_number: int, field_name: str, message: str) -> RowError:
         index = self.options.columns[field_name] or 0
         return RowError(row_number, get_column_letter(index + 1), shorten_text(self.table.headers[index]), message)
+
+
+def _convert_cells(texts: list[str], convert: Callable[[str], object]) -> list[Any]:
+    """Return the value or `InvalidCell` of each text. A text that repeats, as dates do, is converted once."""
+    values_by_text: dict[str, object] = {}
+    for text in set(texts):
+        try:
+            values_by_text[text] = convert(text)
+        except cells.CellError as error:
+            values_by_text[text] = InvalidCell(str(error))
+    return [values_by_text[text] for text in texts]
 
 
 def _mark_duplicates(rows: list[ValidRow], practice: Practice, *, keeps_namesakes: bool) -> None:
@@ -184,7 +199,7 @@ def _mark_duplicates(rows: list[ValidRow], practice: Practice, *, keeps_namesake
     known_counts = Counter(patients.values_list("normalized_name", "date_of_birth"))
     for row in rows:
         key = (get_normalized_name(row.full_name), row.date_of_birth)
-        if known_counts[key] > 0:
+        if known_counts.get(key, 0) > 0:
             row.outcome = Outcome.DUPLICATE
         if keeps_namesakes:
             known_counts[key] -= 1

@@ -14,8 +14,8 @@ from core.background import run_after_commit
 from core.database import get_or_raise_not_found, save_changes
 from core.errors import ConflictError, InvalidInputError
 from imports.columns import match_columns
-from imports.models import ImportStatus, PatientImport
-from imports.rows import Analysis, ImportOptions, analyze_table
+from imports.models import ErrorPage, ImportStatus, PatientImport
+from imports.rows import Analysis, ImportOptions, RowError, analyze_table, find_missing_fields
 from imports.tables import (
     ImportExpiredError,
     Table,
@@ -27,6 +27,7 @@ from imports.tables import (
 )
 from members.models import Member
 
+ERROR_PAGE_SIZE = 50
 DRAFT_LIFETIME = timedelta(hours=2)
 # How long a confirmed import waits for a worker that can finish it.
 RUN_LIFETIME = timedelta(hours=24)
@@ -54,47 +55,38 @@ def create_import(*, actor: Member, file_name: str, content: bytes) -> Preview:
         expires_at=timezone.now() + DRAFT_LIFETIME,
     )
     save_table(patient_import.id, table)
-    return Preview(patient_import, table, analyze_table(table, options, actor.practice))
-
-
-def get_preview(patient_import: PatientImport, options: ImportOptions) -> Preview:
-    if patient_import.status != ImportStatus.DRAFT:
-        raise ConflictError("This import has already started.", code="import_started")
-    if patient_import.expires_at <= timezone.now():
-        raise ImportExpiredError
-    table = load_table(patient_import.id)
-    for field_name, index in options.columns.items():
-        if index is not None and index >= len(table.headers):
-            raise InvalidInputError(fields={f"columns.{field_name}": "Choose one of the file’s columns."})
-    return Preview(patient_import, table, analyze_table(table, options, patient_import.practice))
+    return _build_preview(patient_import, table, options)
 
 
 @transaction.atomic
 def set_import_options(*, actor: Member, import_id: UUID, options: ImportOptions) -> Preview:
-    preview = get_preview(_lock_import(actor, import_id), options)
-    save_changes(preview.patient_import, {"options": asdict(options)})
-    return preview
+    patient_import = _lock_import(actor, import_id)
+    _check_is_draft(patient_import)
+    return _build_preview(patient_import, load_table(import_id), options)
+
+
+def get_error_page(patient_import: PatientImport, index: int) -> ErrorPage:
+    _check_is_draft(patient_import)
+    return patient_import.error_pages.filter(index=index).first() or ErrorPage(errors=[], is_last=True)
 
 
 @transaction.atomic
 def confirm_import(*, actor: Member, import_id: UUID, options: ImportOptions) -> PatientImport:
     """Start the import with the `options` of the preview that the admin saw. A repeat has no second effect."""
     patient_import = _lock_import(actor, import_id)
-    if patient_import.status != ImportStatus.DRAFT and patient_import.options == asdict(options):
+    has_same_options = patient_import.options == asdict(options)
+    if patient_import.status != ImportStatus.DRAFT and has_same_options:
         return patient_import
-    analysis = get_preview(patient_import, options).analysis
-    if analysis.missing_fields:
+    _check_is_draft(patient_import)
+    if not has_same_options:
+        _build_preview(patient_import, load_table(import_id), options)
+    if find_missing_fields(options.columns):
         raise InvalidInputError("Choose the columns for the name and the date of birth.", code="columns_required")
-    if not analysis.is_complete:
+    if not patient_import.is_complete:
         raise InvalidInputError("Choose how to read the dates of birth.", code="date_format_required")
-    changes = {
-        "status": ImportStatus.RUNNING,
-        "options": asdict(options),
-        "confirmed_by": actor,
-        "expires_at": timezone.now() + RUN_LIFETIME,
-        **get_counts(analysis),
-    }
+    changes = {"status": ImportStatus.RUNNING, "confirmed_by": actor, "expires_at": timezone.now() + RUN_LIFETIME}
     save_changes(patient_import, changes)
+    patient_import.error_pages.all().delete()
     run_after_commit(partial(queue_import_task, import_id))
     return patient_import
 
@@ -129,6 +121,39 @@ def purge_expired_imports() -> None:
     open_imports = PatientImport.objects.filter(status__in=[ImportStatus.DRAFT, ImportStatus.RUNNING])
     for import_id in stored_ids - set(open_imports.values_list("id", flat=True)):
         delete_table(import_id)
+
+
+def _check_is_draft(patient_import: PatientImport) -> None:
+    if patient_import.status != ImportStatus.DRAFT:
+        raise ConflictError("This import has already started.", code="import_started")
+    if patient_import.expires_at <= timezone.now():
+        raise ImportExpiredError
+
+
+@transaction.atomic
+def _build_preview(patient_import: PatientImport, table: Table, options: ImportOptions) -> Preview:
+    """Analyze `table`, and save what the confirmation and the error list need of the result."""
+    for field_name, index in options.columns.items():
+        if index is not None and index >= len(table.headers):
+            raise InvalidInputError(fields={f"columns.{field_name}": "Choose one of the file’s columns."})
+    analysis = analyze_table(table, options, patient_import.practice)
+    changes = {"options": asdict(options), "is_complete": analysis.is_complete, **get_counts(analysis)}
+    save_changes(patient_import, changes)
+    _replace_error_pages(patient_import, analysis.errors)
+    return Preview(patient_import, table, analysis)
+
+
+def _replace_error_pages(patient_import: PatientImport, errors: list[RowError]) -> None:
+    patient_import.error_pages.all().delete()
+    ErrorPage.objects.bulk_create(
+        ErrorPage(
+            patient_import=patient_import,
+            index=start_index // ERROR_PAGE_SIZE,
+            errors=[vars(error) for error in errors[start_index : start_index + ERROR_PAGE_SIZE]],
+            is_last=start_index + ERROR_PAGE_SIZE >= len(errors),
+        )
+        for start_index in range(0, len(errors), ERROR_PAGE_SIZE)
+    )
 
 
 def _lock_import(actor: Member, import_id: UUID) -> PatientImport:

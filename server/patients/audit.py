@@ -4,9 +4,16 @@ from collections.abc import Iterable
 from typing import Protocol
 from uuid import UUID
 
-from django.db import models
+from django.db import connection, models
+from django.utils import timezone
 
 from patients.models import AuditEntry
+
+# An import or export writes one entry per patient, and `bulk_create` would prepare each value of each entry.
+INSERT_ENTRIES_SQL = """
+    INSERT INTO patients_auditentry (practice_id, actor_id, actor_name, action, subject, created_at, patient_id)
+    SELECT %s, %s, %s, %s, %s, %s, unnest(%s::uuid[])
+"""
 
 
 class Actor(Protocol):
@@ -72,10 +79,9 @@ def record_audit_entries(
 ) -> None:
     if not actor.is_staff:
         return
-    values = {"practice_id": actor.practice_id, "actor_id": actor.id, "actor_name": actor.display_name}
-    AuditEntry.objects.bulk_create(
-        AuditEntry(patient_id=patient_id, action=action, subject=subject, **values) for patient_id in patient_ids
-    )
+    values = [actor.practice_id, actor.id, actor.display_name, action.value, subject.value, timezone.now()]
+    with connection.cursor() as cursor:
+        cursor.execute(INSERT_ENTRIES_SQL, [*values, list(patient_ids)])
 
 
 def describe_audit_entry(entry: AuditEntry) -> str:

@@ -7,9 +7,9 @@ from django.db import OperationalError
 from django.utils import timezone
 
 from core.models import OutboxEntry
-from imports import execution, tasks
+from imports import execution, services, tasks
 from imports.execution import run_import
-from imports.models import PatientImport
+from imports.models import ErrorPage, PatientImport
 from imports.services import purge_expired_imports
 from imports.tables import list_stored_import_ids
 from messaging.models import Message
@@ -73,6 +73,19 @@ def test_repeated_confirmation_and_task_keep_the_first_result(owner_client):
         run_import(preview["id"])
 
     assert [result["newCount"] for result in owner_client.get("/imports").json()["results"]] == [2]
+
+
+def test_confirming_the_previewed_options_does_not_read_the_file(owner_client, monkeypatch):
+    preview = upload_file(owner_client, CLEAN_CSV).json()
+    monkeypatch.setattr(services, "load_table", lambda import_id: pytest.fail("load_table was called"))
+
+    assert confirm_preview(owner_client, preview).json()["newCount"] == 2
+
+
+def test_confirming_deletes_the_errors_that_quote_cells(owner_client):
+    start_import(owner_client, f"{CLEAN_CSV}Ann Lee,1984-03-27,ann@,\n")
+
+    assert not ErrorPage.objects.exists()
 
 
 def test_interrupted_import_leaves_nothing_and_the_sweep_completes_it(
