@@ -10,8 +10,10 @@ const FIELD_LABELS = {
   dateOfBirth: 'Date of birth',
   email: 'Email',
   phone: 'Phone',
+  otherPhone: 'Phone, if the first is empty',
   deathDate: 'Date of death',
   archived: 'Archived',
+  status: 'Active or inactive',
 };
 const NAME_PARTS = ['firstName', 'middleName', 'lastName'];
 const ALWAYS_SHOWN_FIELDS = ['dateOfBirth', 'email', 'phone'];

@@ -20,7 +20,10 @@ def build_column_field() -> serializers.IntegerField:
 
 
 class ColumnMappingSerializer(BaseSerializer):
-    """The zero-based column index of each field. With `fullName`, the three name parts are not read."""
+    """The zero-based column index of each field.
+
+    With `fullName`, the three name parts are not read. `otherPhone` is read where `phone` is empty.
+    """
 
     full_name = build_column_field()
     first_name = build_column_field()
@@ -29,8 +32,10 @@ class ColumnMappingSerializer(BaseSerializer):
     date_of_birth = build_column_field()
     email = build_column_field()
     phone = build_column_field()
+    other_phone = build_column_field()
     death_date = build_column_field()
     archived = build_column_field()
+    status = build_column_field()
 
 
 class ImportOptionsSerializer(BaseSerializer):

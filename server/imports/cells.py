@@ -19,9 +19,6 @@ MIN_BIRTH_YEAR = 1900
 
 # What other systems write for "no value". Names are exempt: "Na" and "Null" are surnames.
 PLACEHOLDERS = {
-    "",
-    "-",
-    "--",
     "—",
     "–",
     "?",
@@ -33,14 +30,20 @@ PLACEHOLDERS = {
     "null",
     "\\n",
     "unknown",
-    "0000-00-00",
 }
+# An input mask that nobody filled in: "(   )    -", "  /  /    ", "000-000-0000" or "0000-00-00".
+EMPTY_MASK_PATTERN = re.compile(r"[0_ ()./-]*")
 TRUE_WORDS = {"true", "yes", "y", "1", "x", "t"}
 FALSE_WORDS = {"false", "no", "n", "0", "f"}
+ARCHIVED_BY_STATUS = {
+    **dict.fromkeys(["active", "current", "new", "established"], False),
+    **dict.fromkeys(["inactive", "archived", "deceased", "dead", "moved"], True),
+}
 NAME_SUFFIXES = {"jr", "sr", "ii", "iii", "iv", "md", "phd", "esq"}
 SERIAL_NUMBER_PATTERN = re.compile(r"[0-9]{5}(?:[.,][0-9]+)?")
 # The trunk prefix of "+44 (0)20" is not dialled, and "2075550100.0" went through a numeric column.
 UNDIALLED_DIGIT_PATTERN = re.compile(r"^(\+\d{1,3}) ?\(0\)|^(\d{5,})[.,]00?$")
+SCIENTIFIC_NOTATION_PATTERN = re.compile(r"[0-9](?:[.,][0-9]+)?[Ee]\+[0-9]+")
 INVISIBLE_PATTERN = re.compile("[\u200b\u200e\u200f\u2060\ufeff]")
 
 
@@ -49,14 +52,15 @@ class CellError(Exception):
 
 
 def clean_cell(text: str) -> str:
-    text = unescape_cell(text)
+    # Some reports write ="0207 555 0100", so that Excel keeps the leading zero.
+    text = text[2:-1] if text.startswith('="') and text.endswith('"') else unescape_cell(text)
     if not text.isascii():
         text = unicodedata.normalize("NFC", INVISIBLE_PATTERN.sub("", text))
     return collapse_whitespace(text)
 
 
 def is_placeholder(text: str) -> bool:
-    return text.lower() in PLACEHOLDERS
+    return text.lower() in PLACEHOLDERS or bool(EMPTY_MASK_PATTERN.fullmatch(text))
 
 
 def reorder_name(name: str) -> str:
@@ -87,7 +91,7 @@ def check_name(name: str) -> str:
 def parse_email(text: str) -> str:
     if is_placeholder(text):
         return ""
-    address = text.lower().removeprefix("mailto:")
+    address = text.lower().removeprefix("mailto:").rstrip(";,")
     try:
         validate_email(address)
     except ValidationError:
@@ -102,6 +106,8 @@ def parse_phone(text: str) -> str:
         return ""
     digits = UNDIALLED_DIGIT_PATTERN.sub(lambda match: match[1] or match[2], text.removeprefix("'"))
     phone = normalize_phone(digits.replace("/", ""))
+    if phone is None and SCIENTIFIC_NOTATION_PATTERN.fullmatch(text):
+        raise CellError(f"{quote_cell(text)} has lost digits. Format the column as text and save the file again.")
     if phone is None:
         raise CellError(f"{quote_cell(text)} isn’t a phone number of 5 to 15 digits.")
     return phone
@@ -113,6 +119,13 @@ def parse_flag(text: str) -> bool:
     if is_placeholder(text) or text.lower() in FALSE_WORDS:
         return False
     raise CellError(f"{quote_cell(text)} isn’t yes or no.")
+
+
+def parse_status(text: str) -> bool:
+    """Return whether the patient is archived. "1" and "0" could mean either in this column, so they are errors."""
+    if text and text.lower() not in PLACEHOLDERS and text.lower() not in ARCHIVED_BY_STATUS:
+        raise CellError(f"{quote_cell(text)} isn’t a status such as Active, Inactive or Deceased.")
+    return ARCHIVED_BY_STATUS.get(text.lower(), False)
 
 
 def parse_death(text: str, *, today: date) -> bool:

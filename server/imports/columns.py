@@ -8,6 +8,10 @@ from core.text import split_normalized_words
 HEADER_SEARCH_ROW_COUNT = 30
 EXPORT_HEADERS = ["id", "fullName", "dateOfBirth", "email", "phone", "archived", "createdAt"]
 
+PHONE_HEADERS = (
+    "mobile mobilephone phonemobile cell cellphone phonecell cellular phone telephone tel contactphone "
+    "homephone phonehome hometelephone contactnumber daytimephone workphone parentphone guardianphone"
+)
 # Each field's headers in the form of `normalize_header`, best match first.
 FIELD_HEADERS = {
     "full_name": "fullname name displayname lastfirst lastnamefirstname namelastfirst patient client",
@@ -16,12 +20,11 @@ FIELD_HEADERS = {
     "last_name": "lastname last lname surname familyname family namelast",
     "date_of_birth": "dateofbirth dob birthdate birthday born birth datebirth bdate birthdt",
     "email": "email emailaddress mail emailaddr contactemail homeemail personalemail parentemail guardianemail",
-    "phone": (
-        "mobile mobilephone phonemobile cell cellphone phonecell cellular phone telephone tel contactphone "
-        "homephone phonehome hometelephone contactnumber daytimephone workphone parentphone guardianphone"
-    ),
+    "phone": PHONE_HEADERS,
+    "other_phone": PHONE_HEADERS,
     "death_date": "dateofdeath deathdate deceaseddate datedeceased dod deceased died death",
     "archived": "archived inactive",
+    "status": "status",
 }
 NAME_PART_FIELDS = ["first_name", "middle_name", "last_name"]
 IGNORED_WORDS = {"patient", "patients", "pt", "pat", "client", "child", "childs", "legal", "primary", "s", "1"}
@@ -41,10 +44,10 @@ def normalize_header(header: str) -> str:
 def match_columns(headers: list[str]) -> ColumnMapping:
     """Return the column index of each field, or None for a field that no header names."""
     keys = [normalize_header(header[:100]) for header in headers]
-    columns = {
-        field_name: next((keys.index(key) for key in known_keys.split() if key in keys), None)
-        for field_name, known_keys in FIELD_HEADERS.items()
-    }
+    columns: ColumnMapping = {}
+    for field_name, known_keys in FIELD_HEADERS.items():
+        indexes = (keys.index(key) for key in known_keys.split() if key in keys)
+        columns[field_name] = next((index for index in indexes if index not in columns.values()), None)
     if columns["first_name"] is not None and columns["last_name"] is not None:
         columns["full_name"] = None
     elif columns["full_name"] is not None and keys[columns["full_name"]] == "name":

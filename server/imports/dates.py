@@ -13,6 +13,8 @@ MAX_DATE_LENGTH = 50
 YEAR_LAST_PATTERN = re.compile(
     r"([0-9]{1,2})[./\- ]+([0-9]{1,2})[./\- ]+([0-9]{4}|[0-9]{2})\.?(?:,? \d\d?:[\d:. apmAPM]+)?"
 )
+# No month is 19 or 20, so this never matches a year-first date such as 19840327.
+COMPACT_YEAR_LAST_PATTERN = re.compile(r"([0-9]{2})([0-9]{2})((?:19|20)[0-9]{2})")
 YEAR_FIRST_OR_MONTH_NAME_PATTERN = re.compile(r"^[0-9]{4}[./\- ]|^[0-9]{8}$|[A-Za-z]{3}")
 ISO_PATTERN = re.compile(r"[0-9]{4}-[0-9]{2}-[0-9]{2}")
 # dateutil takes a missing part from its default, which two different defaults reveal.
@@ -54,7 +56,7 @@ class DateReadings:
 
 
 def parse_date_readings(text: str) -> DateReadings:
-    if match := YEAR_LAST_PATTERN.fullmatch(text):
+    if match := YEAR_LAST_PATTERN.fullmatch(text) or COMPACT_YEAR_LAST_PATTERN.fullmatch(text):
         first, second, year = map(int, match.groups())
         has_century = len(match[3]) == 4
         year += 0 if has_century else 2000

@@ -133,20 +133,28 @@ class RowReader:
             return names if self.table.is_fovea_export else [cells.reorder_name(name) for name in names]
         return list(map(cells.join_name_parts, *map(self.read_column, NAME_PART_FIELDS)))
 
+    def read_fallback_phones(self, phone_texts: list[str]) -> list[str]:
+        """A record holds one number, so the second is read only where the first is empty."""
+        pairs = zip(phone_texts, self.read_column("other_phone"), strict=True)
+        return [other_text if other_text and cells.is_placeholder(text) else "" for text, other_text in pairs]
+
     def read_rows(self) -> None:
         analysis = self.analysis
         analysis.order_example = self.find_date_example(lambda readings: readings.is_ambiguous)
         analysis.century_example = self.find_date_example(lambda readings: readings.fits_both_centuries(self.today))
+        phone_texts = self.read_column("phone")
         columns = {
             "full_name" if self.has_full_name else "last_name": _convert_cells(self.read_names(), cells.check_name),
             "date_of_birth": _convert_cells(self.date_texts, self.resolve_date_of_birth),
             "email": _convert_cells(self.read_column("email"), cells.parse_email),
-            "phone": _convert_cells(self.read_column("phone"), cells.parse_phone),
+            "phone": _convert_cells(phone_texts, cells.parse_phone),
+            "other_phone": _convert_cells(self.read_fallback_phones(phone_texts), cells.parse_phone),
             "death_date": _convert_cells(self.read_column("death_date"), partial(cells.parse_death, today=self.today)),
             "archived": _convert_cells(self.read_column("archived"), cells.parse_flag),
+            "status": _convert_cells(self.read_column("status"), cells.parse_status),
         }
         for (row_number, _), values in zip(self.table.rows, zip(*columns.values(), strict=True), strict=True):
-            full_name, date_of_birth, email, phone, has_died, is_archived = values
+            full_name, date_of_birth, email, phone, other_phone, *archival_flags = values
             if InvalidCell in map(type, values):
                 analysis.invalid_count += 1
                 analysis.errors += [
@@ -157,7 +165,7 @@ class RowReader:
             elif date_of_birth is None:
                 analysis.undecided_count += 1
             else:
-                row = ValidRow(row_number, full_name, date_of_birth, email, phone, has_died or is_archived)
+                row = ValidRow(row_number, full_name, date_of_birth, email, phone or other_phone, any(archival_flags))
                 analysis.valid_rows.append(row)
 
     def resolve_date_of_birth(self, text: str) -> date | None:

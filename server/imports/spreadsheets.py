@@ -23,7 +23,18 @@ MAX_COLUMN_COUNT = 256
 MAX_ROW_NUMBER = 1_048_576
 MAX_CELL_COUNT = 10_000_000
 
-ENCODINGS = ["utf-8", "utf-8-sig", "utf-16", "utf-16-le", "utf-16-be", "cp1252", "cp1250", "cp1251", "cp1254"]
+ENCODINGS = [
+    "utf-8",
+    "utf-8-sig",
+    "utf-16",
+    "utf-16-le",
+    "utf-16-be",
+    "cp1252",
+    "cp1250",
+    "cp1251",
+    "cp1254",
+    "mac-roman",
+]
 DELIMITERS = [",", ";", "\t", "|"]
 SNIFFED_CHARACTER_COUNT = 20_000
 ZIP_SIGNATURE = b"PK\x03\x04"
@@ -70,7 +81,7 @@ def _read_csv(text: str) -> Iterator[list[str]]:
             row_count += 1
             yield cells
     except csv.Error as error:
-        message = f"Row {row_count + 1} has a quotation mark without its pair. Remove it and try again."
+        message = f"Row {row_count + 1} has a quotation mark that is unpaired or out of place. Remove it and try again."
         raise UnreadableFileError(message) from error
 
 

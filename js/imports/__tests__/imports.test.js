@@ -17,8 +17,10 @@ const COLUMNS = {
   dateOfBirth: 1,
   email: null,
   phone: null,
+  otherPhone: null,
   deathDate: null,
   archived: null,
+  status: null,
 };
 const COUNTS = {newCount: 2, duplicateCount: 0, invalidCount: 0};
 const PREVIEW = {

@@ -27,6 +27,7 @@ SAVED_FILES = {
     "tabs in UTF-16": CLEAN_CSV.replace(",", "\t").encode("utf-16"),
     "byte-order mark": CLEAN_CSV.encode("utf-8-sig"),
     "Windows-1252": CLEAN_CSV.replace("\n", "\r\n").encode("cp1252"),
+    "Mac Roman": CLEAN_CSV.encode("mac-roman"),
     "carriage returns": CLEAN_CSV.replace("\n", "\r"),
     "title": "Patients, by name\nPrinted 01/02/2024\n\n" + CLEAN_CSV.replace(",", ";"),
     "empty rows": CLEAN_CSV.replace("\n", "\n\n,,,\n"),
@@ -34,6 +35,12 @@ SAVED_FILES = {
     "letter case": CLEAN_CSV.replace("Name,Date of birth", "NAME,date OF birth").replace("marie@", "Marie@"),
     "formatted phones": CLEAN_CSV.replace("+12075550101", "+1 (207) 555-0101").replace("2075550102", "207.555.0102"),
     "placeholders": CLEAN_CSV.replace(",,", ",N/A,"),
+    "empty input mask": CLEAN_CSV.replace("Phone\n", "Phone,Date of death\n").replace("01\n", "01,  /  /    \n"),
+    "second phone column": CLEAN_CSV.replace("Phone\n", "Mobile,Home phone\n")
+    .replace("0101", "0101,ask at the desk")
+    .replace(",2075550102", ",(   )    -,2075550102"),
+    "text formula": CLEAN_CSV.replace(",2075550102", ',="2075550102"'),
+    "dates without separators": CLEAN_CSV.replace("1984-03-27", "03271984").replace("1990-01-02", "01021990"),
     "last name first": CLEAN_CSV.replace("Marie Bélanger", '"Bélanger, Marie"'),
     "day first": CLEAN_CSV.replace("1984-03-27", "27.03.1984").replace("1990-01-02", "02.01.1990"),
     "month first": CLEAN_CSV.replace("1984-03-27", "3/27/84").replace("1990-01-02", "1/2/90"),
@@ -63,7 +70,7 @@ def test_file_gives_the_same_patients_however_it_was_saved(owner_client, practic
         ),
         ("lastName,firstName,birthday", "last_name first_name date_of_birth"),
         ("Name,Surname,D.O.B. (dd/mm/yyyy)", "first_name last_name date_of_birth"),
-        ("Patient’s name,Home phone,Phone (mobile),Emergency phone", "full_name - phone -"),
+        ("Patient’s name,Home phone,Phone (mobile),Emergency phone", "full_name other_phone phone -"),
         ("PARENT_1_NAME,CHILD_FIRST_NAME,CHILD_LAST_NAME,BIRTHPLACE", "- first_name last_name -"),
     ],
 )

@@ -127,6 +127,21 @@ def test_column_outside_the_file_is_refused(owner_client):
     assert list(response.json()["fields"]) == ["columns.email"]
 
 
+def test_status_column_archives_inactive_and_deceased_patients(owner_client, practice):
+    rows = ["Ann,1984-03-27,Active", "Bo,1984-03-27,INACTIVE", "Cy,1984-03-27,Deceased", "Di,1984-03-27,1"]
+
+    result = import_file(owner_client, "\n".join(["Name,DOB,Patient status", *rows]))
+
+    assert dict(practice.patients.values_list("full_name", "archived")) == {"Ann": False, "Bo": True, "Cy": True}
+    assert result["invalidCount"] == 1
+
+
+def test_phone_in_scientific_notation_names_the_cause(owner_client):
+    [error] = upload_file(owner_client, "Name,DOB,Phone\nAnn Lee,1984-03-27,2.07555E+09").json()["firstErrors"]
+
+    assert "Format the column as text" in error["message"]
+
+
 def test_row_with_a_death_date_arrives_archived(owner_client, practice):
     content = "Name,DOB,Deceased\nA,1930-01-01,02/01/2020\nB,1930-01-01,\nC,1930-01-01,Y\nD,1930-01-01,9999-12-31\n"
 
