@@ -369,8 +369,8 @@ paths:
   /duplicates:
     get:
       operationId: listDuplicates
-      description: The records that repeat the name and date of birth of an older
-        one, by name.
+      description: For each name and date of birth, the first record that repeats
+        an older one. Ordered by name.
       parameters:
       - in: query
         name: cursor
@@ -3469,8 +3469,10 @@ components:
       - email
     ColumnMapping:
       type: object
-      description: The zero-based column index of each field. With `fullName`, the
-        three name parts are not read.
+      description: |-
+        The zero-based column index of each field.
+
+        With `fullName`, the three name parts are not read. `otherPhone` is read where `phone` is empty.
       properties:
         fullName:
           type: integer
@@ -3500,11 +3502,19 @@ components:
           type: integer
           minimum: 0
           nullable: true
+        otherPhone:
+          type: integer
+          minimum: 0
+          nullable: true
         deathDate:
           type: integer
           minimum: 0
           nullable: true
         archived:
+          type: integer
+          minimum: 0
+          nullable: true
+        status:
           type: integer
           minimum: 0
           nullable: true
@@ -3517,11 +3527,15 @@ components:
       - fullName
       - lastName
       - middleName
+      - otherPhone
       - phone
+      - status
     ColumnMappingRequest:
       type: object
-      description: The zero-based column index of each field. With `fullName`, the
-        three name parts are not read.
+      description: |-
+        The zero-based column index of each field.
+
+        With `fullName`, the three name parts are not read. `otherPhone` is read where `phone` is empty.
       properties:
         fullName:
           type: integer
@@ -3551,11 +3565,19 @@ components:
           type: integer
           minimum: 0
           nullable: true
+        otherPhone:
+          type: integer
+          minimum: 0
+          nullable: true
         deathDate:
           type: integer
           minimum: 0
           nullable: true
         archived:
+          type: integer
+          minimum: 0
+          nullable: true
+        status:
           type: integer
           minimum: 0
           nullable: true
@@ -3568,7 +3590,9 @@ components:
       - fullName
       - lastName
       - middleName
+      - otherPhone
       - phone
+      - status
     Comparison:
       type: object
       description: Describes one request or response shape. Serializers validate and
@@ -3696,7 +3720,7 @@ components:
         originalId:
           type: string
           format: uuid
-          description: The oldest record with this name and date of birth.
+          description: The older record with this name and date of birth.
       required:
       - archived
       - dateOfBirth

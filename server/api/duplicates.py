@@ -13,14 +13,15 @@ from api.common.serializers import BaseSerializer, serialize_instance
 from api.common.views import ApiView
 from api.patients import PatientSerializer, PatientSummarySerializer
 from core.text import to_camel_case
-from duplicates.selectors import get_later_duplicates, summarize_record
+from duplicates.pairs import get_unresolved_groups, list_pairs
+from duplicates.selectors import summarize_record
 from duplicates.services import CHOOSABLE_FIELDS, MERGED_RESOURCES, get_pair, mark_as_distinct, merge_patients
 from members.access import get_accessible_patients
 from patients.audit import AuditAction, AuditSubject, record_audit_entries
 
 
 class DuplicateSerializer(PatientSummarySerializer):
-    original_id = serializers.UUIDField(help_text="The oldest record with this name and date of birth.")
+    original_id = serializers.UUIDField(help_text="The older record with this name and date of birth.")
 
 
 DuplicatePageSerializer = build_page_serializer(DuplicateSerializer)
@@ -61,10 +62,11 @@ class DuplicateListView(ApiView):
         responses=DuplicatePageSerializer,
     )
     def get(self, request: Request) -> Response:
-        """The records that repeat the name and date of birth of an older one, by name."""
+        """For each name and date of birth, the first record that repeats an older one. Ordered by name."""
         cursor = self.validate_query(PageQuerySerializer).get("cursor")
-        duplicates = get_later_duplicates(get_accessible_patients(self.member))
-        return Response(DuplicatePageSerializer(get_page(duplicates, order_by="normalized_name", cursor=cursor)).data)
+        page = get_page(get_unresolved_groups(self.member.practice_id), order_by="normalized_name", cursor=cursor)
+        pairs = list_pairs(get_accessible_patients(self.member), page.results)
+        return Response(serialize_instance(DuplicatePageSerializer, {"results": pairs, "next": page.next}))
 
 
 class DuplicateView(ApiView):

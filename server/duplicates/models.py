@@ -34,9 +34,6 @@ class NamesakeGroup(models.Model):
     date_of_birth = models.DateField()
     patient_count = models.IntegerField()
 
-    # Annotated by `duplicates.pairs.get_unresolved_groups`.
-    pair_ids: list[UUID]
-
     class Meta:
         constraints = [models.UniqueConstraint(fields=NAMESAKE_KEY, name="namesake_group_once")]
         indexes = [models.Index(fields=NAMESAKE_KEY, condition=Q(patient_count__gt=1), name="namesake_group_repeated")]

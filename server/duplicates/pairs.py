@@ -1,6 +1,7 @@
 """The pairs of possible duplicates that an admin has yet to merge or rule out."""
 
 from collections.abc import Iterable
+from typing import Any
 from uuid import UUID
 
 from django.contrib.postgres.fields import ArrayField
@@ -33,8 +34,8 @@ def get_unresolved_groups(practice_id: UUID) -> QuerySet[NamesakeGroup]:
     return groups.annotate(pair_ids=pair_ids).filter(pair_ids__isnull=False)
 
 
-def list_pairs(patients: QuerySet[Patient], groups: Iterable[NamesakeGroup]) -> list[dict[str, object]]:
-    """Return the fields of each pair's later record, with the `original_id` of the earlier one."""
+def list_pairs(patients: QuerySet[Patient], groups: Iterable[Any]) -> list[dict[str, object]]:
+    """Return the later record of each of the `get_unresolved_groups` rows, with the earlier one's `original_id`."""
     pairs = [group.pair_ids for group in groups]
     duplicates = patients.filter(id__in=[duplicate_id for _, duplicate_id in pairs]).values()
     duplicates_by_id = {duplicate["id"]: duplicate for duplicate in duplicates}

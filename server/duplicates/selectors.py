@@ -6,7 +6,7 @@ from typing import Any
 from uuid import UUID
 
 from django.db import connection
-from django.db.models import Count, QuerySet, UUIDField
+from django.db.models import UUIDField
 from django.db.models.expressions import RawSQL
 from django.utils import timezone
 
@@ -21,7 +21,6 @@ OLDEST_DUPLICATE_SQL = """
     WHERE (practice_id, date_of_birth, normalized_name)
             = (patients_patient.practice_id, patients_patient.date_of_birth, patients_patient.normalized_name)
         AND id <> patients_patient.id
-        AND (NOT %s OR (created_at, id) < (patients_patient.created_at, patients_patient.id))
         AND NOT EXISTS (
             SELECT FROM duplicates_distinctpatient WHERE patient_id = other.id AND other_id = patients_patient.id
         )
@@ -56,21 +55,9 @@ class RecordSummary:
     prescription_count: int
 
 
-def select_oldest_duplicate(*, only_older: bool = False) -> RawSQL:
+def select_oldest_duplicate() -> RawSQL:
     """Return an annotation for a patient query: the id of the oldest possible duplicate."""
-    return RawSQL(OLDEST_DUPLICATE_SQL, [only_older], output_field=UUIDField())
-
-
-def get_later_duplicates(patients: QuerySet[Patient]) -> QuerySet[Patient]:
-    """Return those of one practice's `patients` who repeat an older record, with that record's `original_id`."""
-    # One pass over an index finds the few repeated keys, so that the subquery is not evaluated for every patient.
-    keys = patients.values("date_of_birth", "normalized_name").annotate(count=Count("*")).filter(count__gt=1)
-    repeated_keys = list(keys.values_list("date_of_birth", "normalized_name"))
-    candidates = patients.filter(
-        date_of_birth__in={date_of_birth for date_of_birth, _ in repeated_keys},
-        normalized_name__in={name for _, name in repeated_keys},
-    )
-    return candidates.annotate(original_id=select_oldest_duplicate(only_older=True)).filter(original_id__isnull=False)
+    return RawSQL(OLDEST_DUPLICATE_SQL, [], output_field=UUIDField())
 
 
 def get_audited_ids(patient_id: UUID) -> list[UUID]:

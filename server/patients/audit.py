@@ -79,7 +79,7 @@ def record_audit_entries(
 ) -> None:
     if not actor.is_staff:
         return
-    values = [actor.practice_id, actor.id, actor.display_name, action.value, subject.value, timezone.now()]
+    values = (actor.practice_id, actor.id, actor.display_name, action.value, subject.value, timezone.now())
     with connection.cursor() as cursor:
         cursor.execute(INSERT_ENTRIES_SQL, [*values, list(patient_ids)])
 

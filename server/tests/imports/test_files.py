@@ -27,7 +27,6 @@ SAVED_FILES = {
     "tabs in UTF-16": CLEAN_CSV.replace(",", "\t").encode("utf-16"),
     "byte-order mark": CLEAN_CSV.encode("utf-8-sig"),
     "Windows-1252": CLEAN_CSV.replace("\n", "\r\n").encode("cp1252"),
-    "Mac Roman": CLEAN_CSV.encode("mac-roman"),
     "carriage returns": CLEAN_CSV.replace("\n", "\r"),
     "title": "Patients, by name\nPrinted 01/02/2024\n\n" + CLEAN_CSV.replace(",", ";"),
     "empty rows": CLEAN_CSV.replace("\n", "\n\n,,,\n"),
@@ -79,6 +78,15 @@ def test_headers_are_matched(headers, expected_fields):
 
     expected = {name: index for index, name in enumerate(expected_fields.split()) if name != "-"}
     assert {name: index for name, index in columns.items() if index is not None} == expected
+
+
+def test_mac_roman_file_keeps_its_accents(owner_client):
+    names = ["Marie Bélanger", "Seán O’Grady", "Jürgen Müller", "Renée Côté"]
+    content = "Name,DOB\r" + "".join(f"{name},1984-03-27\r" for name in names)
+
+    preview = upload_file(owner_client, content.encode("mac-roman")).json()
+
+    assert [row["fullName"] for row in preview["firstRows"]] == names
 
 
 def test_file_without_a_header_keeps_its_first_row(owner_client):
