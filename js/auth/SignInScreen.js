@@ -30,7 +30,7 @@ export function SignInScreen({navigation}) {
     <BrandScreen
       title="Fovea"
       titleVariant="display"
-      message={'Your eye appointments and care,\nin one place.'}
+      message={'Your eye appointments and care, in\u00a0one\u00a0place.'}
       isFocused={isFocused}
       footer={
         <Row wrap justify="center" gap="xs">

@@ -1,5 +1,5 @@
 import {Column, Screen, StepProgress, Text} from '../components';
-import {createStyles} from '../theme';
+import {createStyles, MAX_BAR_FONT_SCALE} from '../theme';
 
 export const STEPS = {service: 1, optometrist: 2, time: 3, confirm: 4};
 
@@ -10,7 +10,7 @@ export function BookingStep({as: Container = Screen, step, heading, subheading, 
     <Container
       title="Book an appointment"
       action={
-        <Text variant="secondary" aria-hidden maxFontSizeMultiplier={1.4} style={styles.counter}>
+        <Text variant="secondary" aria-hidden maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.counter}>
           {step} of {STEPS.confirm}
         </Text>
       }

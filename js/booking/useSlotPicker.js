@@ -50,13 +50,13 @@ export function useSlotPicker({serviceId, optometristId, excludeAppointmentId, f
     {serviceId, excludeAppointmentId, fromDate},
     {skip: isSkipped || selection.date !== null},
   );
+  const initialDate = getInitialDate(openingsQuery.currentData ?? {openings: []}, {optometristId, fromDate, timeZone});
   if (!isSkipped && !selection.date && !openingsQuery.isFetching && !openingsQuery.isUninitialized) {
     // Stored once, so that a later refetch cannot change the date on screen.
-    const date = getInitialDate(openingsQuery.currentData ?? {openings: []}, {optometristId, fromDate, timeZone});
-    setSelection({...selection, date});
+    setSelection({...selection, date: initialDate});
   }
-  // The likeliest date loads alongside the openings.
-  const requestedDate = selection.date ?? fromDate ?? getToday(timeZone);
+  // The likeliest date, by the cached openings if there are any, loads alongside the current openings.
+  const requestedDate = selection.date ?? initialDate;
   const slotsQuery = useLiveSlotQuery(useListSlotsQuery, {...visit, date: requestedDate}, {skip: isSkipped});
 
   const {slots, cutoffBoundary} = slotsQuery.currentData ?? {};

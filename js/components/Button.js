@@ -1,10 +1,13 @@
-import {ActivityIndicator} from 'react-native';
+import {ActivityIndicator, useWindowDimensions} from 'react-native';
 import {createStyles, useTheme} from '../theme';
 import {useConnection} from '../utilities/ConnectionContext';
 import {usePendingCallback} from '../utilities/usePendingCallback';
 import {Icon} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
+
+// Above this scale a label needs the icon's room, and an icon would stand apart from a wrapped label.
+const MAX_FONT_SCALE_WITH_ICON = 1.5;
 
 const DISABLED_FILLED = {color: 'textDisabled', fill: 'neutralTint'};
 const DISABLED_TEXT = {color: 'textDisabled'};
@@ -40,6 +43,7 @@ function useButton({variant, onPress, busy = false, disabled = false, requiresCo
 export function Button({label, icon, variant = 'primary', compact = false, style, ...props}) {
   const styles = useStyles();
   const {color, fillStyle, spinner, touchableProps} = useButton({variant, ...props});
+  const hasIcon = useWindowDimensions().fontScale <= MAX_FONT_SCALE_WITH_ICON && Boolean(icon);
   const isInline = compact && !VARIANTS[variant].fill;
   const isProminent = variant === 'primary' && !compact;
   return (
@@ -48,7 +52,7 @@ export function Button({label, icon, variant = 'primary', compact = false, style
       style={[styles.button, compact && styles.compact, isInline && styles.inline, fillStyle, style]}
       {...touchableProps}
     >
-      {spinner ?? (icon ? <Icon name={icon} size={compact ? 20 : 24} color={color} /> : null)}
+      {spinner ?? (hasIcon ? <Icon name={icon} size={compact ? 20 : 24} color={color} /> : null)}
       <Text variant={isProminent ? 'rowTitle' : 'bodyStrong'} color={color} align="center" style={styles.label}>
         {label}
       </Text>

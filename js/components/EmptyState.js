@@ -1,8 +1,11 @@
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {createStyles} from '../theme';
 import {Avatar} from './Avatar';
 import {Button} from './Button';
 import {Text} from './Text';
+
+// In a shorter window, divided by the font scale, the rings would push the action out of view.
+const MIN_HEIGHT_FOR_RINGS = 700;
 
 /** `action` and `secondaryAction` hold the props of a Button. `compact` omits the rings, for use inside a card or a sheet. */
 export function EmptyState({
@@ -15,9 +18,11 @@ export function EmptyState({
   compact = false,
 }) {
   const styles = useStyles();
+  const {height, fontScale} = useWindowDimensions();
+  const hasRings = !compact && height / fontScale >= MIN_HEIGHT_FOR_RINGS;
   return (
-    <View style={[styles.container, !compact && styles.fullHeight]}>
-      {compact ? (
+    <View style={[styles.container, !compact && styles.fullHeight, hasRings && styles.raised]}>
+      {!hasRings ? (
         <Avatar icon={icon} tone={tone} size={56} />
       ) : (
         <View style={styles.outerRing}>
@@ -54,7 +59,8 @@ export function ErrorState({error, onRetry, title = 'Couldn’t load this', comp
 
 const useStyles = createStyles(({colors, radius, spacing}) => ({
   container: {alignItems: 'center', justifyContent: 'center', gap: spacing.sm, padding: spacing.lg},
-  fullHeight: {flexGrow: 1, paddingBottom: 2 * spacing.xxl},
+  fullHeight: {flexGrow: 1},
+  raised: {paddingBottom: 2 * spacing.xxl},
   outerRing: {
     width: 178,
     height: 178,

@@ -1,5 +1,5 @@
 import {View} from 'react-native';
-import {createStyles} from '../theme';
+import {createStyles, MAX_BAR_FONT_SCALE} from '../theme';
 import {useConnection} from '../utilities/ConnectionContext';
 import {formatRelativeDateTime, getDeviceTimeZone} from '../utilities/DateTime';
 import {useSession} from '../utilities/SessionContext';
@@ -19,11 +19,11 @@ export function OfflineBanner() {
       <Row>
         <Icon name="cloud-off-outline" size={18} color="warning" />
         <View style={styles.content}>
-          <Text variant="label" color="warning">
+          <Text variant="label" color="warning" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             Offline — changes disabled
           </Text>
           {lastUpdatedAt ? (
-            <Text variant="caption" color="warning">
+            <Text variant="caption" color="warning" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
               Last updated {formatRelativeDateTime(lastUpdatedAt, timeZone ?? getDeviceTimeZone())}
             </Text>
           ) : null}

@@ -1,13 +1,10 @@
 import {NavigationContext} from '@react-navigation/native';
 import {useContext} from 'react';
 import {View} from 'react-native';
-import {createStyles} from '../theme';
+import {createStyles, MAX_BAR_FONT_SCALE} from '../theme';
 import {IconButton} from './Button';
 import {Row} from './Layout';
 import {Text} from './Text';
-
-// Headers do not scroll, so their text scales less than content to leave room for it.
-const MAX_FONT_SCALE = 1.4;
 
 export function LargeHeader({title, eyebrow, subtitle, action}) {
   const styles = useStyles();
@@ -15,15 +12,15 @@ export function LargeHeader({title, eyebrow, subtitle, action}) {
     <Row style={styles.large}>
       <View style={styles.titles}>
         {eyebrow ? (
-          <Text variant="secondary" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <Text variant="secondary" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             {eyebrow}
           </Text>
         ) : null}
-        <Text variant="title" role="heading" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <Text variant="title" role="heading" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="secondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <Text variant="secondary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             {subtitle}
           </Text>
         ) : null}
@@ -38,13 +35,13 @@ export function BackHeader({title, action, onBack}) {
   const navigation = useContext(NavigationContext);
   const goBack = onBack ?? (navigation?.canGoBack() ? () => navigation.goBack() : null);
   return (
-    <Row gap="none" style={[styles.back, !goBack && styles.withoutBackButton]}>
+    <Row gap="none" style={[styles.back, !goBack && styles.withoutBackButton, !action && styles.withoutAction]}>
       {goBack ? <IconButton icon="arrow-left" label="Back" onPress={goBack} /> : null}
       <Text
         variant="rowTitle"
         role={title ? 'heading' : undefined}
         numberOfLines={2}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         style={styles.titles}
       >
         {title}
@@ -62,6 +59,7 @@ const useStyles = createStyles(({spacing}) => ({
   large: {paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.sm},
   back: {minHeight: 56, paddingHorizontal: spacing.xs},
   withoutBackButton: {paddingLeft: spacing.lg},
+  withoutAction: {paddingRight: spacing.lg},
   titles: {flex: 1},
   textAction: {paddingLeft: spacing.sm, paddingRight: spacing.md},
 }));

@@ -1,5 +1,5 @@
 import {ScrollView, View} from 'react-native';
-import {createStyles} from '../theme';
+import {createStyles, MAX_BAR_FONT_SCALE} from '../theme';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
@@ -20,7 +20,11 @@ export function Tabs({options, value, onChange}) {
                 onPress={() => onChange(option.value)}
                 style={[styles.tab, isSelected && styles.selected]}
               >
-                <Text variant="bodyStrong" color={isSelected ? 'primary' : 'textSecondary'}>
+                <Text
+                  variant="bodyStrong"
+                  color={isSelected ? 'primary' : 'textSecondary'}
+                  maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                >
                   {option.label}
                 </Text>
               </Touchable>

@@ -1,4 +1,4 @@
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {Card, Column, Divider, Icon, Row, Text, Touchable} from '../components';
 import {createStyles} from '../theme';
 import {getDateInZone} from '../utilities/DateTime';
@@ -6,6 +6,9 @@ import {formatCount} from '../utilities/Formatting';
 import {formatPhoneNumber} from '../utilities/PhoneNumbers';
 import {formatDate} from '../utilities/PlainDate';
 import {useSession} from '../utilities/SessionContext';
+
+// With less room than this, times the font scale, the two choices stack.
+const MIN_CHOICE_WIDTH = 150;
 
 export const SIDES = ['record', 'duplicate'];
 export const SIDE_LABELS = {record: 'Record A', duplicate: 'Record B'};
@@ -19,12 +22,13 @@ export const DETAIL_FIELDS = [
 
 function DetailChoice({text, groupedText, side, isSelected, onPress}) {
   const styles = useStyles();
+  const flexBasis = MIN_CHOICE_WIDTH * useWindowDimensions().fontScale;
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
       aria-label={`${SIDE_LABELS[side]}: ${text}`}
-      style={[styles.side, styles.choice, isSelected && styles.selectedChoice]}
+      style={[styles.choice, {flexBasis}, isSelected && styles.selectedChoice]}
       onPress={onPress}
     >
       <Icon
@@ -59,7 +63,7 @@ export function DetailChoices({comparison, selection, onSelect}) {
             {texts[0] === texts[1] ? (
               <Text>{group(texts[0])}</Text>
             ) : (
-              <Row align="stretch" role="radiogroup" aria-label={label}>
+              <Row wrap align="stretch" role="radiogroup" aria-label={label}>
                 {SIDES.map((side, index) => (
                   <DetailChoice
                     key={side}
@@ -129,6 +133,8 @@ export function RecordContents({comparison}) {
 const useStyles = createStyles(({colors, radius, sizes, spacing}) => ({
   side: {flex: 1, minWidth: 0},
   choice: {
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,

@@ -1,5 +1,6 @@
 import {useState} from 'react';
-import {IconButton, Row, Screen, Tabs} from '../components';
+import {Button, IconButton, Row, Screen, Tabs} from '../components';
+import {createStyles} from '../theme';
 import {useSession} from '../utilities/SessionContext';
 import {AddPatientSheet} from './AddPatientSheet';
 import {PatientSearch} from './PatientSearch';
@@ -8,6 +9,22 @@ const FILTERS = [
   {value: 'current', label: 'Current'},
   {value: 'archived', label: 'Archived'},
 ];
+
+const LINKS = [
+  {route: 'Recalls', label: 'Recalls', icon: 'calendar-refresh-outline'},
+  {route: 'Waitlist', label: 'Waitlist', icon: 'bell-outline'},
+];
+
+function ListLinks({onOpen}) {
+  const styles = useStyles();
+  return (
+    <Row wrap>
+      {LINKS.map(({route, ...props}) => (
+        <Button key={route} compact variant="tonal" style={styles.link} onPress={() => onOpen(route)} {...props} />
+      ))}
+    </Row>
+  );
+}
 
 export function PatientsScreen({navigation}) {
   const {isAdmin} = useSession();
@@ -21,22 +38,19 @@ export function PatientsScreen({navigation}) {
       title="Patients"
       scroll={false}
       action={
-        <Row gap="none">
-          <IconButton icon="calendar-refresh-outline" label="Recalls" onPress={() => navigation.navigate('Recalls')} />
-          <IconButton icon="bell-outline" label="Waitlist" onPress={() => navigation.navigate('Waitlist')} />
-          <IconButton
-            variant="primary"
-            icon="plus"
-            label="Add patient"
-            requiresConnection
-            onPress={() => setIsAdding(true)}
-          />
-        </Row>
+        <IconButton
+          variant="primary"
+          icon="plus"
+          label="Add patient"
+          requiresConnection
+          onPress={() => setIsAdding(true)}
+        />
       }
     >
       <PatientSearch
         archived={filter === 'archived'}
         filter={<Tabs options={FILTERS} value={filter} onChange={setFilter} />}
+        header={filter === 'current' && <ListLinks onOpen={(route) => navigation.navigate(route)} />}
         onSelect={openRecord}
         onImport={isAdmin ? () => navigation.navigate('ImportPatients') : undefined}
       />
@@ -44,3 +58,5 @@ export function PatientsScreen({navigation}) {
     </Screen>
   );
 }
+
+const useStyles = createStyles(() => ({link: {flexGrow: 1}}));

@@ -1,6 +1,7 @@
 import {useListReassignmentCandidatesQuery, useUpdateAppointmentMutation} from '../api/generatedApi';
 import {Chip, EmptyState, ListRow, QueryState, Sheet, SkeletonList, Text, useMutationFeedback} from '../components';
 import {OptometristAvatar} from '../practice/optometrists/OptometristAvatar';
+import {useConnection} from '../utilities/ConnectionContext';
 import {formatDateTime} from '../utilities/DateTime';
 import {joinDetails} from '../utilities/Formatting';
 import {useSession} from '../utilities/SessionContext';
@@ -16,6 +17,7 @@ const CANDIDATE_STATES = {
 /** Gives `appointment` to another optometrist at the same time. */
 export function ReassignSheet({appointment, onClose, onReassign = onClose}) {
   const {timeZone} = useSession();
+  const {isOffline} = useConnection();
   const appointmentId = appointment.id;
   const query = useListReassignmentCandidatesQuery({appointmentId});
   const [updateAppointment] = useUpdateAppointmentMutation();
@@ -56,7 +58,7 @@ export function ReassignSheet({appointment, onClose, onReassign = onClose}) {
               title={candidate.optometristName}
               leading={<OptometristAvatar optometristId={candidate.optometristId} name={candidate.optometristName} />}
               trailing={<Chip {...CANDIDATE_STATES[candidate.state]} />}
-              disabled={isSaving || candidate.state === 'busy'}
+              disabled={isOffline || isSaving || candidate.state === 'busy'}
               onPress={() => reassignVisit(candidate)}
             />
           ))

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {View} from 'react-native';
 import {Icon, Sheet, Text, Touchable} from '../components';
-import {createStyles} from '../theme';
+import {createStyles, MAX_BAR_FONT_SCALE} from '../theme';
 import {formatTime} from '../utilities/DateTime';
 import {formatCount, joinDetails} from '../utilities/Formatting';
 import {useSession} from '../utilities/SessionContext';
@@ -13,7 +13,7 @@ function BarButton({icon, label, onPress}) {
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.button}>
       <Icon name={icon} size={18} />
-      <Text variant="label" color="textSecondary" maxFontSizeMultiplier={1.4} style={styles.label}>
+      <Text variant="label" color="textSecondary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.label}>
         {label}
       </Text>
       <Icon name="chevron-up" size={20} />

@@ -4,6 +4,9 @@ export const radius = {sm: 8, field: 12, day: 16, card: 20, sheet: 28, pill: 999
 
 export const sizes = {touchTarget: 48, control: 52};
 
+// Text in a bar that does not scroll scales less than content, to leave room for it.
+export const MAX_BAR_FONT_SCALE = 1.4;
+
 // Each weight is a family of its own: with `fontWeight`, Android falls back to the system font.
 export const fonts = {
   regular: 'AtkinsonHyperlegibleNext-Regular',

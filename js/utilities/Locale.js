@@ -16,7 +16,8 @@ export function getLocaleFormats(locale) {
   return {
     is24Hour,
     dateOrder: Object.keys(offsets).sort((first, second) => offsets[first] - offsets[second]),
-    time: is24Hour ? 'HH:mm' : 'h:mm A',
+    // The no-break space keeps AM or PM on the line of its time.
+    time: is24Hour ? 'HH:mm' : 'h:mm\u00a0A',
     hour: is24Hour ? 'HH:mm' : 'h A',
     monthDay: isDayFirst ? 'D MMM' : 'MMM D',
     date: isDayFirst ? 'D MMM YYYY' : 'MMM D, YYYY',

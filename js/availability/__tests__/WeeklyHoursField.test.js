@@ -89,7 +89,9 @@ test('ranges of one day may touch and may not overlap', () => {
 
   expect(getRangeError([morning, buildRange(0, '12:00', '13:00')], 1)).toBeUndefined();
   expect(getRangeError([morning, buildRange(1, '11:00', '13:00')], 1)).toBeUndefined();
-  expect(getRangeError([morning, buildRange(0, '11:55', '13:00')], 1)).toBe('These hours overlap 9:00 AM – 12:00 PM');
+  expect(getRangeError([morning, buildRange(0, '11:55', '13:00')], 1)).toBe(
+    'These hours overlap 9:00\u00a0AM – 12:00\u00a0PM',
+  );
 });
 
 test('any sequence of added breaks and hours keeps a day valid', () => {

@@ -19,8 +19,8 @@ test('a whole day without a midnight is still read back as a whole day', () => {
 test.each([
   ['2027-02-03T05:00:00Z', '2027-02-04T05:00:00Z', 'Wed, Feb 3'],
   ['2027-02-03T05:00:00Z', '2027-02-06T05:00:00Z', 'Feb 3 – Feb 5'],
-  ['2027-02-03T15:00:00Z', '2027-02-03T16:00:00Z', 'Wed, Feb 3 · 10:00 – 11:00 AM'],
-  ['2027-02-03T19:00:00Z', '2027-02-04T14:00:00Z', 'Feb 3, 2:00 PM – Feb 4, 9:00 AM'],
+  ['2027-02-03T15:00:00Z', '2027-02-03T16:00:00Z', 'Wed, Feb 3 · 10:00 – 11:00\u00a0AM'],
+  ['2027-02-03T19:00:00Z', '2027-02-04T14:00:00Z', 'Feb 3, 2:00\u00a0PM – Feb 4, 9:00\u00a0AM'],
   ['2027-12-30T05:00:00Z', '2028-01-03T05:00:00Z', 'Dec 30, 2027 – Jan 2, 2028'],
 ])('formatTimeOff from %s to %s gives "%s"', (startAt, endAt, expectedText) => {
   expect(formatTimeOff({startAt, endAt}, '2027-01-14', TIME_ZONE)).toBe(expectedText);

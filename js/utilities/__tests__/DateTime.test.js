@@ -10,7 +10,7 @@ test('the bundled time zone data lasts at least two more years', () => {
 });
 
 test('an instant is shown in the practice time zone', () => {
-  expect(formatDateTime('2027-12-16T22:00:00Z', 'Australia/Melbourne')).toBe('Fri, Dec 17 · 9:00 AM');
+  expect(formatDateTime('2027-12-16T22:00:00Z', 'Australia/Melbourne')).toBe('Fri, Dec 17 · 9:00\u00a0AM');
 });
 
 test('today is the date in the given time zone', () => {
@@ -23,7 +23,7 @@ test('today is the date in the given time zone', () => {
 test('a relative day is counted in the given time zone', () => {
   jest.setSystemTime(new Date('2027-06-28T03:00:00Z'));
 
-  expect(formatRelativeDateTime('2027-06-28T16:00:00Z', 'America/Los_Angeles')).toBe('tomorrow, 9:00 AM');
+  expect(formatRelativeDateTime('2027-06-28T16:00:00Z', 'America/Los_Angeles')).toBe('tomorrow, 9:00\u00a0AM');
 });
 
 test.each([
@@ -34,8 +34,8 @@ test.each([
 });
 
 test.each([
-  ['10:30', '11:00', '10:30 – 11:00 AM'],
-  ['11:30', '12:00', '11:30 AM – 12:00 PM'],
+  ['10:30', '11:00', '10:30 – 11:00\u00a0AM'],
+  ['11:30', '12:00', '11:30\u00a0AM – 12:00\u00a0PM'],
 ])('the range from %s to %s names each meridiem once', (start, end, expected) => {
   expect(formatTimeRange(`2027-01-14T${start}Z`, `2027-01-14T${end}Z`, 'Europe/London')).toBe(expected);
 });
