@@ -41,7 +41,7 @@ class Seed:
 def create_seed() -> Seed:
     practice = Practice.objects.create(name="Harbor Eye Care", time_zone="UTC")
     owner_account = Account.objects.create(email="owner@example.com")
-    owner = practice.members.create(account=owner_account, role=Role.ADMIN, is_owner=True)
+    practice.members.create(account=owner_account, role=Role.ADMIN, is_owner=True)
     service = practice.services.create(name="Eye exam", duration_min=VISIT_DURATION // timedelta(minutes=1))
     optometrists = [
         create_optometrist(practice=practice, values={"display_name": f"Dr. {index}", "service_ids": [service.id]})
