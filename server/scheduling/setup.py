@@ -20,12 +20,12 @@ def get_setup_progress(practice: Practice) -> SetupProgress:
     bookable_optometrists = practice.optometrists.filter(
         active=True, service_ids__overlap=service_ids, weekly_hours__isnull=False
     )
+    # first() orders by an index. With exists(), PostgreSQL can scan the rows of all other practices before these.
     return SetupProgress(
         has_service=bool(service_ids),
         optometrist_id=practice.optometrists.filter(active=True).values_list("id", flat=True).first(),
         is_bookable=bookable_optometrists.exists(),
-        has_invited_patient=practice.members.filter(role=Role.PATIENT).exists()
+        has_invited_patient=practice.members.filter(role=Role.PATIENT).values("id").first() is not None
         or filter_pending(practice.invites.filter(role=Role.PATIENT)).exists(),
-        # The order makes PostgreSQL use the index. With exists(), it can scan the rows of other practices first.
         has_patients=practice.patients.order_by("date_of_birth").values("date_of_birth").first() is not None,
     )
