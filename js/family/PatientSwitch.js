@@ -4,7 +4,7 @@ import {useGetUnreadCountQuery} from '../api/generatedApi';
 import {Avatar, Chip, Icon, ListRow, Notice, Row, Sheet, Text, Touchable} from '../components';
 import {createStyles} from '../theme';
 import {getToday} from '../utilities/DateTime';
-import {formatAge, formatCount} from '../utilities/Formatting';
+import {formatAge} from '../utilities/Formatting';
 import {useSession} from '../utilities/SessionContext';
 import {useDependant, usePatientId} from '../utilities/usePatientId';
 
@@ -72,7 +72,7 @@ export function PatientSwitch({showsUnreadCounts = false}) {
       {otherUnreadCount > 0 && (
         <Notice
           icon="email-outline"
-          message={`${formatCount(otherUnreadCount, 'unread message')} for someone else on your account.`}
+          message={`${otherUnreadCount} unread for someone else`}
           action={{label: 'See who', onPress: () => setIsOpen(true)}}
         />
       )}
