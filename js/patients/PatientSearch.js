@@ -82,10 +82,18 @@ function NoStoredPatients() {
 
 /**
  * A search field above the matching patients, for a Screen or Sheet with `scroll={false}`. `onSelect(patient)` gets
- * the tapped or newly added patient. `filter` is drawn under the field.
+ * the tapped or newly added patient. `filter` is drawn under the field, and `header` above the rows until a search.
  * With `onImport`, a practice without patients is also offered the import.
  */
-export function PatientSearch({onSelect, archived = false, canAdd = !archived, autoFocus = false, filter, onImport}) {
+export function PatientSearch({
+  onSelect,
+  archived = false,
+  canAdd = !archived,
+  autoFocus = false,
+  filter,
+  header,
+  onImport,
+}) {
   const styles = useStyles();
   const today = getToday(useSession().timeZone);
   const [text, setText] = useState('');
@@ -126,6 +134,7 @@ export function PatientSearch({onSelect, archived = false, canAdd = !archived, a
       </Column>
       <PagedList
         {...listProps}
+        header={searchText ? null : header}
         skeleton={<SkeletonList rowCount={6} hasAvatar />}
         renderItem={(patient) => (
           <ListRow

@@ -46,6 +46,13 @@ test('the forms have the limits of the API', () => {
   expectFormLimitsToMatchApi(deletionSchema, 'PatientDeletionRequest');
 });
 
+test.each(['Recalls', 'Waitlist'])('the patient list leads to %s', async (name) => {
+  const stubs = {listPatients: buildList([buildPatient()])};
+  const {navigation} = await renderScreen(PatientsScreen, {role: 'optometrist', routeNames: [name], stubs});
+  await pressButton(name);
+  expect(navigation.getCurrentRoute().name).toBe(name);
+});
+
 describe('Patients, offline after a restart', () => {
   async function restartOffline() {
     const options = {role: 'optometrist', features: [patients]};
