@@ -20,7 +20,7 @@ test('an optometrist checks a patient in and completes the visit', async ({pract
 
   await getButton(phone, /^Maya Chen, 10:00 – 10:30 AM.*Booked$/).click();
   await getButton(phone, 'Check in').click();
-  await expect(phone.getByText(/1 visit · 1 waiting/)).toBeVisible();
+  await expect(phone.getByText('1 visit · 1 waiting')).toBeVisible();
   await getButton(phone, /^Maya Chen.*Checked in$/).click();
   await getButton(phone, 'Complete').click();
   await getButton(phone, 'Complete visit').click();

@@ -17,9 +17,13 @@ async function openRecordTab(phone, name) {
   await phone.getByRole('tab', {name}).click();
 }
 
-async function chooseRecordAction(phone, name) {
+async function openRecordMenu(phone) {
   await openRecord(phone);
   await pressButton(phone, 'More actions');
+}
+
+async function chooseRecordAction(phone, name) {
+  await openRecordMenu(phone);
   await pressButton(phone, name);
 }
 
@@ -67,6 +71,7 @@ const scenarios = [
     },
   },
   {name: 'visits', steps: (phone) => openRecordTab(phone, 'Visits')},
+  {name: 'record-menu', role: 'admin', steps: openRecordMenu},
   {name: 'deletion', role: 'admin', steps: (phone) => chooseRecordAction(phone, 'Delete patient')},
   {name: 'audit-log', role: 'admin', steps: (phone) => chooseRecordAction(phone, 'Audit log')},
   {name: 'exam-form', steps: openExamForm},

@@ -131,7 +131,7 @@ export function MyAppointmentsScreen({navigation, route}) {
             <WaitlistOffers entries={waitlistEntries} />
             {renderNextVisit()}
             {bookedVisit && <EarlierTimePrompt appointment={bookedVisit} entries={waitlistEntries} />}
-            <WaitlistStatus entries={waitlistEntries} />
+            {upcoming && <WaitlistStatus entries={waitlistEntries} />}
           </>
         }
         skeleton={<ListSkeleton hasNextVisit={!upcoming} />}

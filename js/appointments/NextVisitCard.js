@@ -1,4 +1,3 @@
-import {useWindowDimensions} from 'react-native';
 import {Button, Card, Column, Icon, IconButton, Row, Text, Touchable} from '../components';
 import {OptometristAvatar} from '../practice/optometrists/OptometristAvatar';
 import {createStyles} from '../theme';
@@ -10,27 +9,22 @@ import {useCalendarAction} from './calendar/useCalendarAction';
 import {useAppointmentActions} from './useAppointmentActions';
 import {useAttendanceAction} from './useAttendanceAction';
 
-// With less room than this, times the font scale, a button moves to the next line.
-const MIN_BUTTON_WIDTH = 120;
-
 function Actions({appointment}) {
   const styles = useStyles();
-  const {fontScale} = useWindowDimensions();
   const {rescheduleProps, cancelProps} = useAppointmentActions(appointment);
   const calendarProps = useCalendarAction(appointment);
   const attendanceProps = useAttendanceAction(appointment);
-  const buttonStyle = [styles.button, {flexBasis: MIN_BUTTON_WIDTH * fontScale}];
   return (
     <Row wrap>
       {attendanceProps && <Button compact variant="onPrimary" style={styles.fullWidth} {...attendanceProps} />}
       <Button
         compact
         variant={attendanceProps ? 'onPrimaryTonal' : 'onPrimary'}
-        style={buttonStyle}
+        style={styles.button}
         {...rescheduleProps}
       />
-      <Row style={[styles.button, {flexBasis: (MIN_BUTTON_WIDTH + 56) * fontScale}]}>
-        <Button compact variant="onPrimaryTonal" style={buttonStyle} {...cancelProps} />
+      <Row style={styles.cancelGroup}>
+        <Button compact variant="onPrimaryTonal" style={styles.button} {...cancelProps} />
         {calendarProps && <IconButton variant="onPrimaryTonal" {...calendarProps} />}
       </Row>
     </Row>
@@ -73,4 +67,6 @@ const useStyles = createStyles(({spacing}) => ({
   name: {flex: 1},
   fullWidth: {width: '100%'},
   button: {flexGrow: 1, flexShrink: 1},
+  // The shorter label takes more of the spare room, which evens out the two buttons.
+  cancelGroup: {flexGrow: 2, flexShrink: 1},
 }));

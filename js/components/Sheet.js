@@ -122,5 +122,5 @@ const useStyles = createStyles(({colors, radius}) => ({
   header: {paddingLeft: spacing.lg, paddingRight: spacing.xs, paddingBottom: spacing.xs},
   scroll: {flexGrow: 0},
   content: {gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg},
-  footer: {gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.md},
+  footer: {gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.md},
 }));

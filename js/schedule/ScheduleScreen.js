@@ -31,7 +31,7 @@ function formatSummary(date, today, visits) {
   return joinDetails(
     formatWeekdayDate(date) + (today.startsWith(year) ? '' : `, ${year}`),
     visits && (visits.length > 0 ? formatCount(visits.length, 'visit') : 'No visits'),
-    waitingCount && `${waitingCount} waiting`,
+    waitingCount && `${waitingCount}\u00a0waiting`,
   );
 }
 

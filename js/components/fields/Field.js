@@ -15,7 +15,7 @@ export function FieldError({message}) {
     return null;
   }
   return (
-    <Row role="alert" aria-live="polite" gap="xs" align="flex-start">
+    <Row role="alert" aria-live="polite" gap="xs">
       <Icon name="alert-circle-outline" size={18} color="error" />
       <Text variant="secondary" color="error" style={styles.message}>
         {message}

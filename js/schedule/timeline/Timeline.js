@@ -11,7 +11,7 @@ import {TimelineColumn} from './TimelineColumn';
 const GUTTER_WIDTH = 52;
 const PREFERRED_COLUMN_WIDTH = 150;
 // The part of a third column that shows tells the user that the timeline scrolls sideways.
-const MIN_VISIBLE_COLUMN_COUNT = 2.2;
+const MIN_VISIBLE_COLUMN_COUNT = 2.1;
 const HEIGHT_ABOVE_INITIAL_TIME = 130;
 
 function getColumnWidth(availableWidth, columnCount) {
@@ -88,7 +88,7 @@ export function Timeline({date, timeZone, now, columns, onOpenVisit, onBook, onO
             keyExtractor={(column) => column.optometristId}
             getItemLayout={(_, index) => ({length: width, offset: width * index, index})}
             renderItem={({item}) => (
-              <TimelineColumn column={item} {...{axis, width, date, timeZone, onOpenVisit, onBook}} />
+              <TimelineColumn column={item} {...{axis, nowOffset, width, date, timeZone, onOpenVisit, onBook}} />
             )}
             initialNumToRender={3}
             windowSize={5}
@@ -98,9 +98,7 @@ export function Timeline({date, timeZone, now, columns, onOpenVisit, onBook, onO
             showsHorizontalScrollIndicator={false}
           />
           {nowOffset !== null && (
-            <View testID="now-line" style={[styles.nowLine, {top: nowOffset, left: gutterWidth}]}>
-              <View style={styles.nowDot} />
-            </View>
+            <View testID="now-line" style={[styles.nowDot, {top: nowOffset, left: gutterWidth}]} />
           )}
         </View>
       </ScrollView>
@@ -115,8 +113,9 @@ const useStyles = createStyles(({colors, radius, spacing}) => ({
   headerViewport: {overflow: 'hidden'},
   content: {paddingTop: spacing.md, paddingBottom: spacing.xl},
   hourLabel: {position: 'absolute', right: 6, marginTop: -spacing.sm},
-  nowLine: {position: 'absolute', right: 0, height: 2, backgroundColor: colors.error, pointerEvents: 'none'},
   nowDot: {
+    position: 'absolute',
+    pointerEvents: 'none',
     width: 8,
     height: 8,
     marginTop: -3,

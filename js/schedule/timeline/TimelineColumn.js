@@ -10,7 +10,7 @@ import {VisitBlock} from './VisitBlock';
 
 const MIN_FREE_CELL_HEIGHT = 24;
 
-function Background({column, axis}) {
+function Background({column, axis, nowOffset}) {
   const styles = useStyles();
   return (
     <>
@@ -20,6 +20,8 @@ function Background({column, axis}) {
       {axis.hourMarks.map(({time}) => (
         <View key={time} style={[styles.layer, styles.hourLine, {top: axis.getOffset(time)}]} />
       ))}
+      {/* Behind the visits, where it cannot strike through their text. */}
+      {nowOffset !== null && <View style={[styles.layer, styles.nowLine, {top: nowOffset}]} />}
       {column.working.length === 0 && column.timeOff.length === 0 && (
         <Text variant="caption" style={styles.closedLabel}>
           Not working
@@ -43,7 +45,16 @@ function FreeCell({label, frame, onPress}) {
   );
 }
 
-export const TimelineColumn = memo(function Column({column, axis, width, date, timeZone, onOpenVisit, onBook}) {
+export const TimelineColumn = memo(function Column({
+  column,
+  axis,
+  nowOffset,
+  width,
+  date,
+  timeZone,
+  onOpenVisit,
+  onBook,
+}) {
   const styles = useStyles();
   const {optometristId, optometristName} = column;
   const placedVisits = assignLanes(column.visits);
@@ -79,7 +90,7 @@ export const TimelineColumn = memo(function Column({column, axis, width, date, t
 
   return (
     <View role="group" aria-label={optometristName} style={[styles.column, {width, height: axis.height}]}>
-      <Background column={column} axis={axis} />
+      <Background column={column} axis={axis} nowOffset={nowOffset} />
       <View style={styles.items}>
         {column.timeOff.map(renderTimeOff)}
         {items.map(renderItem)}
@@ -99,6 +110,7 @@ const useStyles = createStyles(({colors, isDark, radius}) => ({
   layer: {position: 'absolute', left: 0, right: 0},
   working: {backgroundColor: colors.surface},
   hourLine: {height: 1, backgroundColor: colors.divider},
+  nowLine: {height: 2, backgroundColor: colors.error},
   closedLabel: {position: 'absolute', top: spacing.sm, left: spacing.md},
   pressedCell: {borderRadius: radius.sm, backgroundColor: colors.primaryTint},
 }));
