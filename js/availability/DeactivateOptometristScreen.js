@@ -41,7 +41,7 @@ function ReassignAllButton({optometristId}) {
     );
   }
 
-  return <Button label="Reassign all" icon="account-switch-outline" requiresConnection onPress={reassignAll} />;
+  return <Button label="Reassign all" icon="swap-horizontal" requiresConnection onPress={reassignAll} />;
 }
 
 export function DeactivateOptometristScreen({navigation, route}) {

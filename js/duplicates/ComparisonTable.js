@@ -36,9 +36,12 @@ function DetailChoice({text, groupedText, side, isSelected, onPress}) {
         size={20}
         color={isSelected ? 'primary' : 'textSecondary'}
       />
-      <Text variant="secondary" color="text" style={styles.side}>
-        {groupedText}
-      </Text>
+      <View style={styles.side}>
+        <Text variant="caption">{SIDE_LABELS[side]}</Text>
+        <Text variant="secondary" color="text">
+          {groupedText}
+        </Text>
+      </View>
     </Touchable>
   );
 }

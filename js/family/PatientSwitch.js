@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {View} from 'react-native';
 import {useGetUnreadCountQuery} from '../api/generatedApi';
 import {Avatar, Chip, Icon, ListRow, Notice, Row, Sheet, Text, Touchable} from '../components';
-import {createStyles} from '../theme';
+import {createStyles, MAX_BAR_FONT_SCALE} from '../theme';
 import {getToday} from '../utilities/DateTime';
 import {formatAge} from '../utilities/Formatting';
 import {useSession} from '../utilities/SessionContext';
@@ -64,7 +64,7 @@ export function PatientSwitch({showsUnreadCounts = false}) {
     <>
       <Touchable aria-label={`${label}, change person`} style={styles.pill} onPress={() => setIsOpen(true)}>
         <PersonAvatar dependant={dependant} size={36} />
-        <Text variant="bodyStrong" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.label}>
+        <Text variant="bodyStrong" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.label}>
           {label}
         </Text>
         <Icon name="chevron-down" />
