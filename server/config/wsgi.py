@@ -1,15 +1,13 @@
 import os
-import re
 from collections.abc import Iterable
 from wsgiref.types import StartResponse, WSGIEnvironment
 
 from django.core.wsgi import get_wsgi_application
 from django.urls import get_resolver
 
-os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
+from config.content_type import remove_unused_parameters
 
-# Every Content-Type parameter but the multipart boundary.
-UNUSED_PARAMETER_PATTERN = re.compile(r";(?!\s*boundary=)[^;]*", re.IGNORECASE)
+os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 
 django_application = get_wsgi_application()
 
@@ -18,7 +16,6 @@ get_resolver().check()
 
 
 def application(environ: WSGIEnvironment, start_response: StartResponse) -> Iterable[bytes]:
-    # The API reads only UTF-8, and Django raises an error before any middleware runs if a parameter names a bad codec.
     if "CONTENT_TYPE" in environ:
-        environ["CONTENT_TYPE"] = UNUSED_PARAMETER_PATTERN.sub("", environ["CONTENT_TYPE"])
+        environ["CONTENT_TYPE"] = remove_unused_parameters(environ["CONTENT_TYPE"])
     return django_application(environ, start_response)

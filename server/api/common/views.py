@@ -17,7 +17,7 @@ from api.common.camel_case import to_snake_case
 from api.common.permissions import AccessCheck
 from api.common.serializers import BaseSerializer
 from core.database import ModelT, get_or_raise_not_found
-from core.errors import NotAllowedError, NotAuthenticatedError
+from core.errors import InvalidInputError, NotAllowedError, NotAuthenticatedError
 from core.idempotency import claim_client_id
 from members.models import Member
 from members.sessions import find_member
@@ -34,6 +34,9 @@ class BaseView(APIView):
         return response
 
     def validate_body(self, serializer_class: type[BaseSerializer]) -> dict[str, Any]:
+        # Django reads a chunked body as empty, so a PATCH would return 200 without saving anything.
+        if "HTTP_TRANSFER_ENCODING" in self.request.META:
+            raise InvalidInputError("The request body needs a Content-Length header.")
         return _validate_data(serializer_class, self.request.data, partial=self.request.method == "PATCH")
 
     def validate_query(self, serializer_class: type[BaseSerializer]) -> dict[str, Any]:

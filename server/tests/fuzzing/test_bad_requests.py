@@ -4,11 +4,12 @@ from contextlib import closing
 from unittest.mock import Mock
 
 import pytest
+from channels.testing import HttpCommunicator
 from django.conf import settings as django_settings
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
-from config.wsgi import application
+from config import asgi, wsgi
 from tests.fuzzing.targets import JSON_CONTENT_TYPE, Target, get_request_content, list_callers, list_fields
 from tests.fuzzing.values import WRONG_TYPES, build_value_strategy, list_edge_values
 from tests.permissions.test_route_permissions import ROUTES
@@ -39,6 +40,7 @@ MALFORMED_MULTIPART_BODIES = [
     (PART_START + b'name="field"\r\n\r\n\r\n') * 2000 + PART_END,
     encode_upload(b"", "empty.csv"),
 ]
+BAD_CODEC_PARAMETERS = ["charset=rot13", "name*=unknown''%ff"]
 UNREADABLE_FILES = [b"\x00" * 100, b"\xff\xd8\xff\xe0", b"PK\x03\x04", b"\xed\xa0\x80,\x00\n1,2"]
 
 
@@ -99,6 +101,15 @@ def test_unreadable_json_body_is_refused(target):
     assert send_body(b"a=1", content_type="application/x-www-form-urlencoded") == 415
 
 
+def test_chunked_patch_is_refused_instead_of_read_as_empty(patient_client):
+    environ = {"HTTP_TRANSFER_ENCODING": "chunked", "CONTENT_LENGTH": ""}
+
+    response = patient_client.generic("PATCH", "/me", '{"pushEnabled": false}', JSON_CONTENT_TYPE, **environ)
+
+    assert response.status_code == 400
+    assert "Content-Length" in response.json()["message"]
+
+
 @parametrize_targets(accepts_upload)
 def test_malformed_upload_is_refused(target):
     def send_body(body, **options):
@@ -140,10 +151,22 @@ def test_malformed_header_is_refused(owner_client, environ):
 
 
 @pytest.mark.django_db(transaction=True)
-@pytest.mark.parametrize("parameter", ["charset=rot13", "name*=unknown''%ff"])
-def test_content_type_parameter_with_a_bad_codec_is_ignored(rf, parameter):
+@pytest.mark.parametrize("parameter", BAD_CODEC_PARAMETERS)
+def test_wsgi_ignores_a_content_type_parameter_with_a_bad_codec(rf, parameter):
     # The test client would bypass the WSGI application.
     environ = rf.post("/auth/code?a=%41", {"email": "maya@example.com"}, JSON_CONTENT_TYPE).environ
 
-    with closing(application({**environ, "CONTENT_TYPE": f"application/json; {parameter}"}, Mock())) as response:
+    with closing(wsgi.application({**environ, "CONTENT_TYPE": f"application/json; {parameter}"}, Mock())) as response:
         assert response.status_code == 202
+
+
+@pytest.mark.django_db(transaction=True)
+@pytest.mark.parametrize("parameter", BAD_CODEC_PARAMETERS)
+async def test_asgi_ignores_a_content_type_parameter_with_a_bad_codec(parameter):
+    headers = [(b"host", b"testserver"), (b"content-type", f"application/json; {parameter}".encode())]
+    communicator = HttpCommunicator(asgi.application, "GET", "/me?a=%41", headers=headers)
+
+    response = await communicator.get_response(timeout=30)
+    await communicator.wait(timeout=30)
+
+    assert response["status"] == 401
