@@ -1,11 +1,11 @@
 """The one representation of an appointment in responses."""
 
+from collections import namedtuple
 from collections.abc import Iterable
 from operator import attrgetter
 from typing import Any
 
 from django.db.models import F, QuerySet
-from django.db.models.utils import create_namedtuple_class
 from django.utils import timezone
 from rest_framework import serializers
 
@@ -16,28 +16,36 @@ from scheduling.models import Appointment, AppointmentStatus
 from scheduling.notices import NOTICE_STATUS
 from scheduling.policy import can_confirm, can_move, get_next_statuses
 
-OWN_FIELDS = [
-    "pk",
-    "patient_id",
-    "optometrist_id",
-    "service_id",
-    "start_at",
-    "end_at",
-    "status",
-    "reason",
-    "created_by_id",
-    "reminder_sent_at",
-    "confirmed_at",
-    "revision",
-    "updated_at",
-]
+# A row from `select_appointment_rows`.
+AppointmentRow = namedtuple(
+    "AppointmentRow",
+    [
+        "pk",
+        "patient_id",
+        "optometrist_id",
+        "service_id",
+        "start_at",
+        "end_at",
+        "status",
+        "reason",
+        "created_by_id",
+        "reminder_sent_at",
+        "confirmed_at",
+        "revision",
+        "updated_at",
+        "patient_name",
+        "patient_phone",
+        "optometrist_name",
+        "service_name",
+        "notice_status",
+    ],
+)
 RELATED_LOOKUPS = {
     "patient_name": "patient__full_name",
     "patient_phone": "patient__phone",
     "optometrist_name": "optometrist__display_name",
     "service_name": "service__name",
 }
-ROW_FIELDS = [*OWN_FIELDS, *RELATED_LOOKUPS, "notice_status"]
 
 
 class AppointmentSerializer(BaseSerializer):
@@ -75,14 +83,18 @@ class AppointmentSerializer(BaseSerializer):
 def select_appointment_rows(appointments: QuerySet[Appointment]) -> QuerySet[Appointment, Any]:
     """Select named tuples: for a whole day, model instances and a serializer cost several times the query."""
     related_values = {name: F(lookup) for name, lookup in RELATED_LOOKUPS.items()}
-    return appointments.annotate(**related_values, notice_status=NOTICE_STATUS).values_list(*ROW_FIELDS, named=True)
+    annotated_appointments = appointments.annotate(**related_values, notice_status=NOTICE_STATUS)
+    return annotated_appointments.values_list(*AppointmentRow._fields, named=True)
 
 
 def format_new_appointment(appointment: Appointment, member: Member) -> dict[str, Any]:
     """Format an appointment with revision 0, which has no notice status, without reading it again."""
-    paths = [*OWN_FIELDS, *(lookup.replace("__", ".") for lookup in RELATED_LOOKUPS.values())]
-    row = create_namedtuple_class(*ROW_FIELDS)(*attrgetter(*paths)(appointment), notice_status=None)
-    return format_appointments([row], member)[0]
+    values = {
+        name: attrgetter(RELATED_LOOKUPS.get(name, name).replace("__", "."))(appointment)
+        for name in AppointmentRow._fields
+        if name != "notice_status"
+    }
+    return format_appointments([AppointmentRow(**values, notice_status=None)], member)[0]
 
 
 def format_appointments(rows: Iterable[Any], member: Member) -> list[dict[str, Any]]:
