@@ -35,9 +35,8 @@ def run_export(export_id: UUID) -> None:
             return
         try:
             size_bytes = _store_archive(export.requested_by, file_id)
-        except Exception as error:
-            # The error's text can quote a patient's details, so only its type is logged.
-            logger.error("Export export_id=%s failed with %s", export_id, type(error).__name__)
+        except Exception:
+            logger.exception("Export export_id=%s failed", export_id)
             default_storage.delete(get_file_path(file_id))
             return
         is_current = PracticeExport.objects.filter(id=export_id, file_id=file_id).update(

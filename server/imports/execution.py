@@ -40,9 +40,8 @@ def run_import(import_id: UUID) -> None:
     except (OperationalError, InterfaceError, OSError):
         # An outage of the database or the file storage passes, so the import stays due.
         raise
-    except Exception as error:
-        # The error's text can quote a patient's details, so only its type is logged.
-        logger.error("Import import_id=%s failed with %s", import_id, type(error).__name__)
+    except Exception:
+        logger.exception("Import import_id=%s failed", import_id)
         running_imports.update(status=ImportStatus.FAILED)
     delete_table_after_commit(import_id)
     publish_change([get_staff_group(practice_id)], ["imports", "invitations", "patients"])

@@ -6,6 +6,7 @@ import pytest
 import time_machine
 from django.utils import timezone
 
+from config.logs import JsonFormatter
 from exports import archive, execution, tasks
 from exports.execution import MAX_ATTEMPT_COUNT, run_export
 from exports.files import list_file_paths
@@ -137,6 +138,17 @@ def test_export_fails_after_the_attempt_limit(owner_client, monkeypatch):
         run_export(export_id)
 
     assert get_latest_export(owner_client)["status"] == "failed"
+
+
+def test_failed_export_is_logged_with_its_stack_and_without_the_exception_text(owner_client, monkeypatch, caplog):
+    monkeypatch.setattr(caplog.handler, "formatter", JsonFormatter())
+    monkeypatch.setattr(execution, "write_archive", Mock(side_effect=ValueError("Zofia")))
+
+    run_export(start_export(owner_client))
+
+    assert "builtins.ValueError" in caplog.text
+    assert "_store_archive" in caplog.text
+    assert "Zofia" not in caplog.text
 
 
 def test_export_expires_and_is_purged(owner_client):
