@@ -47,6 +47,7 @@ def find_failures(
         *check_writes(seed, acknowledged),
         *check_overlaps(),
         *check_notices(acknowledged, emails),
+        *check_repeated_notices(emails),
         *check_reminders(seed, emails),
         *check_logs(stack, seed),
     ]
@@ -94,6 +95,14 @@ def check_notices(acknowledged: Acknowledged, emails: list[ReceivedEmail]) -> It
             yield f"appointment {key}: no push for revision {state.revision}"
 
 
+def check_repeated_notices(emails: list[ReceivedEmail]) -> Iterator[str]:
+    """A repeated delivery keeps its Message-ID. A second Message-ID means that the notice was stored twice."""
+    distinct_notices = {email for email in emails if email.appointment_id}
+    for (key, revision), count in Counter((email.appointment_id, email.revision) for email in distinct_notices).items():
+        if count > 1:
+            yield f"appointment {key}: revision {revision} was emailed under {count} Message-IDs"
+
+
 def check_reminders(seed: Seed, emails: list[ReceivedEmail]) -> Iterator[str]:
     actual_counts = {
         "emails": len({email.message_id for email in emails if email.subject == "Appointment reminder"}),
@@ -112,6 +121,8 @@ def check_logs(stack: Stack, seed: Seed) -> Iterator[str]:
         log_text = stack.processes[name].log_path.read_text()
         if any(value in log_text for value in private_values):
             yield f"the {name} log holds a patient's name or id, or a token"
+        if '"message":"Request failed"' in log_text:
+            yield f"the {name} log reports an unhandled exception in a request"
         for line in log_text.splitlines():
             try:
                 json.loads(line)
