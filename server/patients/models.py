@@ -97,7 +97,7 @@ def get_normalized_name(full_name: str) -> str:
 def derive_search_data(patient: Patient) -> list[SearchWord]:
     """Set `patient.normalized_name` and return the patient's unsaved search words."""
     patient.normalized_name = get_normalized_name(patient.full_name)
-    name_words = " ".join([patient.normalized_name, *_get_alternative_words(patient.full_name)]).split()
+    name_words = filter(None, [*split_normalized_words(patient.full_name), *_get_alternative_words(patient.full_name)])
     all_words = " ".join(dict.fromkeys(name_words))[:MAX_INDEXED_NAME_LENGTH]
     sorted_words = sorted(set(all_words.split()))
     return [

@@ -34,3 +34,10 @@ def test_different_person_stays_different_after_a_merge(owner_client, practice, 
     merge_records(owner_client, survivor, duplicate)
 
     assert list_duplicate_pairs(owner_client) == []
+
+
+def test_names_with_one_transliteration_are_not_flagged(owner_client, practice):
+    for full_name in ["王芳", "王方"]:
+        PatientFactory(practice=practice, full_name=full_name, date_of_birth=date(2015, 3, 1))
+
+    assert list_duplicate_pairs(owner_client) == []

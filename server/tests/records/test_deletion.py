@@ -118,3 +118,10 @@ def test_typed_name_must_match(owner_client, practice, confirmed_name, is_delete
 
     assert response.status_code == (204 if is_deleted else 400)
     assert Patient.objects.filter(id=patient.id).exists() != is_deleted
+
+
+def test_name_with_the_same_transliteration_does_not_confirm_deletion(owner_client, practice):
+    patient = PatientMemberFactory(practice=practice, patient__full_name="王芳").patient
+
+    assert delete_patient(owner_client, patient, "王方").status_code == 400
+    assert delete_patient(owner_client, patient, "王芳").status_code == 204
