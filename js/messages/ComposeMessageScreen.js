@@ -18,7 +18,7 @@ const BODY_HINTS = {
 
 function buildBroadcastQuestion({recipientCount, accountCount}, {remainingCount}) {
   const sentences = [
-    `${accountCount.toLocaleString()} can read it in the app, and it’s emailed to those who get your emails.`,
+    `${accountCount.toLocaleString()} of them can read it in the app, and it’s emailed to those who get your emails.`,
     recipientCount > remainingCount &&
       `Your daily limit allows ${formatCount(remainingCount, 'more email')} today; any others follow on later days.`,
     'A sent message can’t be taken back.',
