@@ -3,19 +3,20 @@ import {useWindowDimensions, View} from 'react-native';
 import {createStyles} from '../theme';
 import {Card} from './Card';
 import {Icon} from './Icon';
-import {Divider} from './Layout';
+import {Divider, Row} from './Layout';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
 // With less room for the text than this, times the font scale, `trailing` moves under it.
 const MIN_CONTENT_WIDTH = 120;
 
-/** A row without horizontal padding, for a RowGroup, a PagedList, a Card or a Sheet. */
+/** A row without horizontal padding, for a RowGroup, a PagedList, a Card or a Sheet. `chip` goes under the text. */
 export function ListRow({
   title,
   subtitle,
   icon,
   leading,
+  chip,
   trailing,
   onPress,
   chevron,
@@ -39,6 +40,11 @@ export function ListRow({
           </Text>
           {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
           {children}
+          {chip ? (
+            <Row wrap style={styles.chip}>
+              {chip}
+            </Row>
+          ) : null}
         </View>
         {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       </View>
@@ -91,6 +97,7 @@ const useStyles = createStyles(({sizes, spacing}) => ({
     rowGap: spacing.xs,
   },
   content: {flexGrow: 1, flexShrink: 1},
+  chip: {marginTop: spacing.xs},
   trailing: {maxWidth: '100%'},
   group: {paddingHorizontal: spacing.lg, paddingVertical: spacing.xs},
 }));

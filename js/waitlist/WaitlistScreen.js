@@ -1,18 +1,7 @@
 import {useState} from 'react';
 import {createPagedQuery} from '../api/pagedQuery';
 import {useRefetchOnFocus} from '../api/useRefetchOnFocus';
-import {
-  ActionMenu,
-  Chip,
-  EmptyState,
-  ListRow,
-  PagedList,
-  Row,
-  Screen,
-  SkeletonList,
-  Text,
-  useDialer,
-} from '../components';
+import {ActionMenu, Chip, EmptyState, ListRow, PagedList, Screen, SkeletonList, Text, useDialer} from '../components';
 import {formatDateTime, getDateInZone} from '../utilities/DateTime';
 import {joinDetails} from '../utilities/Formatting';
 import {formatPhoneNumber} from '../utilities/PhoneNumbers';
@@ -30,15 +19,11 @@ function EntryRow({entry, onPress}) {
     <ListRow
       title={entry.patientName}
       subtitle={joinDetails(entry.serviceName, entry.optometristName ?? 'Any optometrist')}
+      chip={offer && <Chip tone="primary" label={`Offered ${formatDateTime(offer.startAt, timeZone)}`} />}
       onPress={onPress}
     >
       <Text variant="secondary">{describeTimeRange(entry, timeZone)}</Text>
       <Text variant="secondary">Waiting since {formatMonthDay(getDateInZone(entry.createdAt, timeZone))}</Text>
-      {offer && (
-        <Row wrap>
-          <Chip tone="primary" label={`Offered ${formatDateTime(offer.startAt, timeZone)}`} />
-        </Row>
-      )}
     </ListRow>
   );
 }

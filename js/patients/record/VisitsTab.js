@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {createPagedQuery} from '../../api/pagedQuery';
-import {Button, DateBlock, EmptyState, ListRow, PagedList, Row, StatusBadge} from '../../components';
+import {Button, DateBlock, EmptyState, ListRow, PagedList, StatusBadge} from '../../components';
 import {AppointmentSheet} from '../../schedule/AppointmentSheet';
 import {formatTime, getDateInZone} from '../../utilities/DateTime';
 import {joinDetails} from '../../utilities/Formatting';
@@ -29,11 +29,8 @@ export function VisitsTab({patient, header}) {
             title={appointment.serviceName}
             subtitle={joinDetails(formatTime(appointment.startAt, timeZone), appointment.optometristName)}
             onPress={() => setSelectedId(appointment.id)}
-          >
-            <Row wrap>
-              <StatusBadge status={appointment.status} showIcon />
-            </Row>
-          </ListRow>
+            chip={<StatusBadge status={appointment.status} showIcon />}
+          />
         )}
         empty={
           <EmptyState

@@ -1,7 +1,5 @@
-import {StyleSheet} from 'react-native';
 import {useListOptometristsQuery} from '../../api/generatedApi';
-import {Chip, ListRow, Row, SkeletonList} from '../../components';
-import {spacing} from '../../theme';
+import {Chip, ListRow, SkeletonList} from '../../components';
 import {formatCount} from '../../utilities/Formatting';
 import {useSession} from '../../utilities/SessionContext';
 import {SetupListScreen} from '../SetupListScreen';
@@ -35,14 +33,9 @@ function OptometristRow({optometrist, onPress}) {
       leading={<OptometristAvatar optometristId={id} name={displayName} />}
       title={displayName}
       subtitle={specialties.join(', ') || (serviceIds.length > 0 && formatCount(serviceIds.length, 'service'))}
+      chip={chip && <Chip {...chip} />}
       onPress={onPress}
-    >
-      {chip && (
-        <Row wrap style={styles.status}>
-          <Chip {...chip} />
-        </Row>
-      )}
-    </ListRow>
+    />
   );
 }
 
@@ -68,5 +61,3 @@ export function OptometristsScreen({navigation}) {
     />
   );
 }
-
-const styles = StyleSheet.create({status: {marginTop: spacing.xs}});
