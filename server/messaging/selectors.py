@@ -47,7 +47,9 @@ def get_sent_messages(member: Member) -> QuerySet[Message]:
 def get_audience(member: Member) -> Audience:
     patients = get_contactable_patients(member.practice_id)
     counts = patients.aggregate(recipient_count=Count("id"), account_count=Count("member"))
-    links = Guardianship.objects.filter(patient__in=patients.filter(member__isnull=True))
+    # With an `isnull` lookup, PostgreSQL expects one patient without an account, and loops over all of them.
+    has_account = Exists(Member.objects.filter(patient=OuterRef("patient")))
+    links = Guardianship.objects.filter(~has_account, patient__in=patients)
     dependant_ids = get_dependant_ids_in_effect(links, member.practice.get_local_date())
     return Audience(counts["recipient_count"], counts["account_count"] + len(dependant_ids))
 
