@@ -6,7 +6,7 @@ from rest_framework.response import Response
 
 from accounts.models import DeviceToken
 from api.common.permissions import is_member, is_signed_in
-from api.common.serializers import BaseSerializer
+from api.common.serializers import BaseSerializer, serialize_instance
 from api.common.views import ApiView
 from api.practice import PracticeSerializer
 from members.dependants import get_dependants
@@ -62,7 +62,7 @@ def build_me_response(token: DeviceToken, member: Member | None) -> Response:
         "practice": practice,
         "dependants": dependants,
     }
-    return Response(MeSerializer(me).data)
+    return Response(serialize_instance(MeSerializer, me))
 
 
 class MeView(ApiView):
