@@ -21,6 +21,7 @@ const environment = buildEnvironment({
   ALLOWED_HOSTS: LOOPBACK_HOST,
   PUBLIC_URL: API_URL,
   DEBUG: 'false',
+  LOG_LEVEL: 'WARNING',
   REQUIRE_HTTPS: 'false',
   RATE_LIMIT_FACTOR: '1000',
   // CI runs as root, about which Celery prints eight lines at every start.

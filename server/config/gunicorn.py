@@ -16,4 +16,4 @@ graceful_timeout = 20
 control_socket_disable = True
 # Django alone decides whether to trust forwarded headers, by PROXY_COUNT.
 secure_scheme_headers: dict[str, str] = {}
-logconfig_dict = build_logging_config(is_debug=False)
+logconfig_dict = build_logging_config(is_debug=False, level=os.environ.get("LOG_LEVEL", "INFO"))

@@ -23,7 +23,7 @@ MESSAGE_SUMMARY_PATTERN = re.compile(r"(\w+: )?.*?(?=: |$)", re.MULTILINE)
 current_request_id: ContextVar[str | None] = ContextVar("current_request_id", default=None)
 
 
-def build_logging_config(*, is_debug: bool) -> dict[str, Any]:
+def build_logging_config(*, is_debug: bool, level: str = "INFO") -> dict[str, Any]:
     """Return a `dictConfig`. With `is_debug`, it prints only warnings and errors, as text with full tracebacks."""
     levels = {
         # These four quote paths, query strings or task arguments. config.middleware and config.celery replace them.
@@ -31,8 +31,8 @@ def build_logging_config(*, is_debug: bool) -> dict[str, Any]:
         "gunicorn.access": "CRITICAL",
         "uvicorn.access": "CRITICAL",
         "celery.app.trace": "CRITICAL",
-        "api": "WARNING" if is_debug else "INFO",
-        "config": "WARNING" if is_debug else "INFO",
+        "api": "WARNING" if is_debug else level,
+        "config": "WARNING" if is_debug else level,
         "django": "WARNING",
         "gunicorn.error": "INFO",
         "uvicorn": "WARNING",
@@ -46,7 +46,7 @@ def build_logging_config(*, is_debug: bool) -> dict[str, Any]:
             "stdout": {"class": "logging.StreamHandler", "stream": "ext://sys.stdout", "formatter": "default"}
         },
         "root": {"level": "WARNING", "handlers": ["stdout"]},
-        "loggers": {name: {"level": level, "handlers": [], "propagate": True} for name, level in levels.items()},
+        "loggers": {name: {"level": levels[name], "handlers": [], "propagate": True} for name in levels},
     }
 
 

@@ -75,7 +75,7 @@ TEMPLATES = [{"BACKEND": "django.template.backends.django.DjangoTemplates", "APP
 TIME_ZONE = "UTC"
 USE_I18N = False
 
-LOGGING = build_logging_config(is_debug=DEBUG)
+LOGGING = build_logging_config(is_debug=DEBUG, level=env.str("LOG_LEVEL", default="INFO"))
 logging.captureWarnings(True)
 
 # PostgreSQL
