@@ -2,9 +2,10 @@
 
 from collections import defaultdict
 from dataclasses import dataclass, replace
-from datetime import UTC, date, datetime
+from datetime import UTC, date, datetime, timedelta
 from enum import StrEnum
 
+from django.db.models import F
 from django.db.models.functions import Lower, TruncDate
 
 from members.access import get_accessible_optometrists
@@ -12,7 +13,7 @@ from members.models import Member
 from practices.models import Optometrist
 from scheduling.calendars import load_calendars
 from scheduling.models import Appointment, AppointmentStatus, TimeOff
-from scheduling.selectors import get_accessible_appointments
+from scheduling.selectors import filter_by_overlap, get_accessible_appointments
 from scheduling.slots import STAFF_STEP_SECONDS, Visit, iterate_open_starts
 from scheduling.wall_clock import get_day_bounds
 
@@ -56,13 +57,18 @@ def get_schedule_columns(member: Member, day: date) -> list[ScheduleColumn]:
 def get_dates_with_visits(member: Member, first_date: date, last_date: date) -> list[date]:
     """Return the dates on which a column of `member`'s schedule has a visit that is not cancelled."""
     zone = member.practice.zone
-    appointments = get_accessible_appointments(member).filter(
-        start_at__gte=get_day_bounds(first_date, zone)[0], start_at__lt=get_day_bounds(last_date, zone)[1]
+    appointments = filter_by_overlap(
+        get_accessible_appointments(member), get_day_bounds(first_date, zone)[0], get_day_bounds(last_date, zone)[1]
     )
     if not member.is_admin:
         appointments = appointments.filter(optometrist=member.optometrist)
-    visits = appointments.exclude(status=AppointmentStatus.CANCELLED).annotate(day=TruncDate("start_at", tzinfo=zone))
-    return list(visits.order_by("day").values_list("day", flat=True).distinct())
+    visits = appointments.exclude(status=AppointmentStatus.CANCELLED).annotate(
+        start_date=TruncDate("start_at", tzinfo=zone),
+        # `end_at` is exclusive, so a visit that ends at midnight does not mark the next date.
+        end_date=TruncDate(F("end_at") - timedelta(microseconds=1), tzinfo=zone),
+    )
+    date_pairs = visits.order_by().values_list("start_date", "end_date").distinct()
+    return sorted({day for date_pair in date_pairs for day in date_pair if first_date <= day <= last_date})
 
 
 def get_reassignment_candidates(member: Member, appointment: Appointment) -> list[tuple[Optometrist, CandidateState]]:

@@ -66,6 +66,19 @@ def test_week_lists_local_dates_with_visits_that_are_not_cancelled(owner_client,
     assert get_week_dates(owner_client) == [MONDAY, "2027-01-17"]
 
 
+def test_week_lists_both_dates_of_a_visit_that_crosses_midnight(owner_client, create_visit):
+    for day in ["2027-01-10", "2027-01-13", "2027-01-17"]:
+        create_visit("23:50", day=day)
+
+    assert get_week_dates(owner_client) == [MONDAY, "2027-01-13", "2027-01-14", "2027-01-17"]
+
+
+def test_week_omits_the_next_date_of_a_visit_that_ends_at_midnight(owner_client, create_visit):
+    create_visit("23:30", end_at=parse_local_time("00:00", "2027-01-12"))
+
+    assert get_week_dates(owner_client) == [MONDAY]
+
+
 def test_optometrists_week_ignores_colleagues_visits(optometrist_client, create_visit, practice):
     create_visit("09:00", optometrist=OptometristFactory(practice=practice))
 
