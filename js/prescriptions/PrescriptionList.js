@@ -1,13 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
-import {createPagedQuery} from '../api/pagedQuery';
 import {Button, EmptyState, ListRow, Notice, PagedList, Row} from '../components';
 import {formatDate} from '../utilities/PlainDate';
 import {useSession} from '../utilities/SessionContext';
 import {PrescriptionCard, PrescriptionStatusChip} from './PrescriptionCard';
+import {usePrescriptionPages} from './prescriptionQueries';
 import {SharePdfButton} from './SharePdfButton';
 import {ValueExplanations} from './ValueExplanations';
-
-const usePrescriptionPages = createPagedQuery('listPrescriptions');
 
 /** Returns the valid prescription of the latest exam, which a later correction of an older one does not displace. */
 function findCurrentPrescription(prescriptions) {
@@ -28,7 +26,7 @@ export function PrescriptionList({patientId, header, emptyState}) {
   const query = usePrescriptionPages({patientId});
   const prescriptions = query.currentData?.results ?? [];
   const current = findCurrentPrescription(prescriptions);
-  const openPrescription = ({id}) => navigation.navigate('Prescription', {prescriptionId: id});
+  const openPrescription = ({id}) => navigation.navigate('Prescription', {prescriptionId: id, patientId});
 
   const currentCards = current && (
     <>

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {useGetPrescriptionQuery, useMarkPrescriptionInErrorMutation} from '../api/generatedApi';
+import {useMarkPrescriptionInErrorMutation} from '../api/generatedApi';
 import {ActionMenu, Card, Detail, IconButton, Notice, Screen} from '../components';
 import {EnteredInErrorNotice, useErrorMarking} from '../patients/enteredInError';
 import {PendingScreen} from '../patients/PendingScreen';
@@ -8,6 +8,7 @@ import {formatDate} from '../utilities/PlainDate';
 import {useSession} from '../utilities/SessionContext';
 import {isWithdrawn, PrescriptionCard} from './PrescriptionCard';
 import {ExamCorrectedNotice} from './PrescriptionList';
+import {usePrescription} from './prescriptionQueries';
 import {SharePdfButton} from './SharePdfButton';
 import {ValueExplanations} from './ValueExplanations';
 
@@ -40,7 +41,7 @@ function StaffMenu({prescription}) {
 
 export function PrescriptionScreen({route}) {
   const {isStaff} = useSession();
-  const query = useGetPrescriptionQuery({prescriptionId: route.params.prescriptionId});
+  const query = usePrescription(route.params);
   return (
     <PendingScreen title="Prescription" query={query}>
       {(prescription) => (
