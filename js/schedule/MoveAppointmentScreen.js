@@ -19,7 +19,7 @@ import {useSession} from '../utilities/SessionContext';
 import {getOptometristOptions, moveSchema} from './bookingOptions';
 import {combineQueries} from './combineQueries';
 import {SelectField} from './SelectField';
-import {useVisitPlacement} from './useAppointmentChanges';
+import {useVisitSubmission} from './useAppointmentChanges';
 import {useVisitTime} from './useVisitTime';
 import {VisitTimePicker, VisitTimeSummary} from './VisitTimePicker';
 
@@ -30,7 +30,7 @@ function MoveForm({appointment, optometrists}) {
   const {timeZone} = useSession();
   const showSnackbar = useSnackbar();
   const [updateAppointment] = useUpdateAppointmentMutation();
-  const placeVisit = useVisitPlacement();
+  const submitVisit = useVisitSubmission();
   const {id: appointmentId, serviceId} = appointment;
   const form = useSchemaForm(moveSchema, {optometristId: appointment.optometristId});
   const optometristId = useWatch({control: form.control, name: 'optometristId'});
@@ -40,7 +40,7 @@ function MoveForm({appointment, optometrists}) {
 
   async function moveVisit(values) {
     const changes = {startAt: visitTime.startAt, ...values};
-    const result = await placeVisit((extraFields) =>
+    const result = await submitVisit((extraFields) =>
       updateAppointment({appointmentId, patchedAppointmentChangeRequest: {...changes, ...extraFields}}),
     );
     return visitTime.explainRefusal(result);

@@ -6,7 +6,7 @@ import {formatDateTime} from '../utilities/DateTime';
 import {joinDetails} from '../utilities/Formatting';
 import {useSession} from '../utilities/SessionContext';
 import {usePendingCallback} from '../utilities/usePendingCallback';
-import {useVisitPlacement} from './useAppointmentChanges';
+import {useVisitSubmission} from './useAppointmentChanges';
 
 const CANDIDATE_STATES = {
   free: {label: 'Free', tone: 'success'},
@@ -21,11 +21,11 @@ export function ReassignSheet({appointment, onClose, onReassign = onClose}) {
   const appointmentId = appointment.id;
   const query = useListReassignmentCandidatesQuery({appointmentId});
   const [updateAppointment] = useUpdateAppointmentMutation();
-  const placeVisit = useVisitPlacement();
+  const submitVisit = useVisitSubmission();
   const runMutation = useMutationFeedback();
 
   const [reassignVisit, isSaving] = usePendingCallback(async ({optometristId, optometristName}) => {
-    const result = await placeVisit((extraFields) =>
+    const result = await submitVisit((extraFields) =>
       updateAppointment({appointmentId, patchedAppointmentChangeRequest: {optometristId, ...extraFields}}),
     );
     if (result && !(await runMutation(result, `Reassigned to ${optometristName}`)).error) {

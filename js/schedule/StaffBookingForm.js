@@ -22,7 +22,7 @@ import {useSession} from '../utilities/SessionContext';
 import {useClientId} from '../utilities/useClientId';
 import {getOptometristOptions, getServiceOptions, staffBookingSchema} from './bookingOptions';
 import {SelectField} from './SelectField';
-import {useVisitPlacement} from './useAppointmentChanges';
+import {useVisitSubmission} from './useAppointmentChanges';
 import {useVisitTime} from './useVisitTime';
 import {VisitTimePicker, VisitTimeSummary} from './VisitTimePicker';
 
@@ -78,7 +78,7 @@ export function StaffBookingForm({title, patient, onChangePatient, services, opt
   const [id] = useClientId();
   const [createAppointment, {originalArgs, error: lastError}] = useCreateAppointmentMutation();
   const [updateAppointment] = useUpdateAppointmentMutation();
-  const placeVisit = useVisitPlacement();
+  const submitVisit = useVisitSubmission();
   const form = useSchemaForm(staffBookingSchema, getDefaultValues({services, optometrists, ...initial}));
   const [serviceId, optometristId] = useWatch({control: form.control, name: ['serviceId', 'optometristId']});
   const visitTime = useVisitTime({
@@ -92,7 +92,7 @@ export function StaffBookingForm({title, patient, onChangePatient, services, opt
 
   async function bookVisit(values) {
     const request = {id, patientId: patient.id, startAt: visitTime.startAt, ...values};
-    const result = await placeVisit((extraFields) =>
+    const result = await submitVisit((extraFields) =>
       createAppointment({newAppointmentRequest: {...request, ...extraFields}}),
     );
     return visitTime.explainRefusal(result);

@@ -36,13 +36,13 @@ export function useStatusChange() {
 }
 
 /**
- * Returns `placeVisit(send)`, where `send(extraFields)` books or moves a visit. If the server refuses a time as outside
- * working hours, it asks and sends again. It resolves to the mutation's result, or to undefined if the user declines.
+ * Returns `submitVisit(send)`, where `send(extraFields)` books or moves a visit. On an `outside_hours` error it asks
+ * for confirmation and sends again. It resolves to the mutation's result, or to undefined if the user declines.
  */
-export function useVisitPlacement() {
+export function useVisitSubmission() {
   const confirm = useConfirm();
 
-  return async function placeVisit(send) {
+  return async function submitVisit(send) {
     const result = await send({});
     if (result.error?.code !== 'outside_hours') {
       return result;
