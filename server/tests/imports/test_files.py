@@ -89,6 +89,12 @@ def test_mac_roman_file_keeps_its_accents(owner_client):
     assert [row["fullName"] for row in preview["firstRows"]] == names
 
 
+def test_names_with_one_transliteration_are_both_new(owner_client):
+    preview = upload_file(owner_client, "Name,DOB\n王芳,2015-03-27\n王方,2015-03-27\n".encode()).json()
+
+    assert (preview["newCount"], preview["duplicateCount"]) == (2, 0)
+
+
 def test_file_without_a_header_keeps_its_first_row(owner_client):
     preview = upload_file(owner_client, CLEAN_CSV.partition("\n")[2]).json()
 
