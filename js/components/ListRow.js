@@ -9,6 +9,8 @@ import {Touchable} from './Touchable';
 
 // With less room for the text than this, times the font scale, `trailing` moves under it.
 const MIN_CONTENT_WIDTH = 120;
+// Above this scale, `leading` and a chevron together leave too little room for a long word.
+const MAX_FONT_SCALE_WITH_BOTH = 1.5;
 
 /** A row without horizontal padding, for a RowGroup, a PagedList, a Card or a Sheet. `chip` goes under the text. */
 export function ListRow({
@@ -28,7 +30,8 @@ export function ListRow({
   const styles = useStyles();
   const {fontScale} = useWindowDimensions();
   const Container = onPress ? Touchable : View;
-  const hasChevron = chevron ?? Boolean(onPress && !trailing);
+  const fitsChevron = !leading || fontScale <= MAX_FONT_SCALE_WITH_BOTH;
+  const hasChevron = fitsChevron && (chevron ?? Boolean(onPress && !trailing));
   const stateColor = disabled ? 'textDisabled' : destructive ? 'error' : undefined;
   return (
     <Container style={styles.row} {...(onPress && {onPress, disabled})} {...props}>

@@ -1,4 +1,4 @@
-import {createStyles} from '../theme';
+import {createStyles, MAX_BAR_FONT_SCALE} from '../theme';
 import {IconButton} from './Button';
 import {Input} from './fields/Input';
 import {Icon} from './Icon';
@@ -15,6 +15,7 @@ export function SearchField({label, placeholder = label, value, onChangeText, ..
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
+      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
       leading={<Icon name="magnify" style={styles.icon} />}
       trailing={value ? <IconButton icon="close" label="Clear search" onPress={() => onChangeText('')} /> : null}
       {...props}

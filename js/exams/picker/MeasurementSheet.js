@@ -47,7 +47,7 @@ export function MeasurementSheet({measurements, measurement, lastExam, onSelect}
       dimmed={false}
       onClose={closeSheet}
       footer={
-        <Row wrap>
+        <Row wrap justify="space-between">
           <Button variant="text" compact label="Clear" style={styles.textButton} onPress={clearValue} />
           {next && <Button variant="text" compact label="Done" style={styles.textButton} onPress={closeSheet} />}
           <Button
