@@ -107,14 +107,15 @@ export function Sheet({visible = true, dimmed, ...props}) {
   );
 }
 
-const useStyles = createStyles(({colors, radius}) => ({
+const useStyles = createStyles(({colors, isDark, radius}) => ({
   layer: {justifyContent: 'flex-end'},
   panel: {
     flexShrink: 1,
     backgroundColor: colors.surface,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
-    boxShadow: `0 0 24px -8px ${colors.scrim}`,
+    // A shadow does not show on a dark surface, so a line marks the edge there.
+    boxShadow: isDark ? `0 -1px 0 ${colors.outline}` : `0 0 24px -8px ${colors.scrim}`,
   },
   fill: {flex: 1},
   handleArea: {height: spacing.xl, alignItems: 'center', justifyContent: 'center'},
