@@ -17,6 +17,8 @@ export function AuditLogScreen({route}) {
     <Screen title="Audit log" scroll={false}>
       <PagedList
         query={query}
+        // No row can take focus, so the list itself must, for a keyboard to scroll it.
+        tabIndex={0}
         header={<Text variant="secondary">Every time staff view or change this record. Nobody can edit this log.</Text>}
         getSectionTitle={(entry) => formatDate(getDateInZone(entry.createdAt, timeZone))}
         renderItem={(entry) => (
