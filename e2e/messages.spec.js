@@ -24,7 +24,7 @@ test('a broadcast arrives live and is read by each patient apart', async ({pract
   await pressButton(mayaPhone, /^Unread, Holiday hours/);
   await pressButton(mayaPhone, 'Back');
   await expect(mayaPhone.getByRole('button', {name: /^Holiday hours/})).toBeVisible();
-  expect(await owen.api.get('/messages/unread-count')).toEqual({unreadCount: 1});
+  expect(await owen.api.get('/messages/unread-count')).toEqual({unreadCount: 1, otherUnreadCount: 0});
   await pressButton(adminPhone, /Holiday hours/);
   await expect(adminPhone.getByText('Read by 1 of 2').filter({visible: true}).last()).toBeVisible();
 });
