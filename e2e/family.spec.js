@@ -1,9 +1,7 @@
 const {createAccount, expect, test, waitForEmail} = require('./support');
 const {openTimeStep} = require('./support/appointments');
-const {CHILD, fillDateOfBirth} = require('./support/family');
-const {expectHeading, fillField, tapButton} = require('./support/interactions');
-
-const openTab = (phone, name) => phone.getByRole('tab', {name}).click();
+const {CHILD} = require('./support/family');
+const {expectHeading, fillDateOfBirth, fillField, openTab, tapButton} = require('./support/interactions');
 
 async function openFamilyAccess(phone, fullName) {
   await openTab(phone, 'Patients');

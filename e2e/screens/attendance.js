@@ -1,4 +1,4 @@
-const pressButton = (phone, name) => phone.getByRole('button', {name}).first().click();
+const {tapFirstButton} = require('../support/interactions');
 
 const markReminded = (appointment) => ({...appointment, status: 'booked', canConfirm: true, confirmedAt: null});
 
@@ -26,19 +26,19 @@ module.exports = [
     name: 'details',
     role: 'patient',
     beforeLaunch: ({network}) => network.editResponse('GET /appointments/*', markReminded),
-    steps: (phone) => pressButton(phone, /Next visit/),
+    steps: (phone) => tapFirstButton(phone, /Next visit/),
   },
   {name: 'schedule', role: 'admin', beforeLaunch: stubReminders},
   {
     name: 'call-list',
     role: 'admin',
     beforeLaunch: stubReminders,
-    steps: (phone) => pressButton(phone, /^\d+ not confirmed/),
+    steps: (phone) => tapFirstButton(phone, /^\d+ not confirmed/),
   },
   {
     name: 'visit',
     role: 'admin',
     beforeLaunch: stubReminders,
-    steps: (phone) => pressButton(phone, /, Not confirmed, Booked$/),
+    steps: (phone) => tapFirstButton(phone, /, Not confirmed, Booked$/),
   },
 ];

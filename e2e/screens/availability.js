@@ -1,9 +1,9 @@
 const {createPractice} = require('../support');
 const {addAppointment, getPracticeInstant} = require('../support/appointments');
+const {openTab, tapFirstButton} = require('../support/interactions');
 
-const pressButton = (phone, name) => phone.getByRole('button', {name}).first().click();
-const openTab = (phone) => phone.getByRole('tab', {name: 'Availability'}).click();
-const openFromSchedule = (phone) => pressButton(phone, 'Dr. Amara Okafor, availability');
+const openAvailabilityTab = (phone) => openTab(phone, 'Availability');
+const openFromSchedule = (phone) => tapFirstButton(phone, 'Dr. Amara Okafor, availability');
 
 /** Returns the admin of a practice in which two visits fall in Dr. Okafor's time off. */
 async function createAffectedPractice() {
@@ -26,12 +26,12 @@ async function createAffectedPractice() {
 }
 
 module.exports = [
-  {name: 'tab', role: 'optometrist', steps: openTab},
+  {name: 'tab', role: 'optometrist', steps: openAvailabilityTab},
   {
     name: 'loading',
     role: 'optometrist',
     beforeLaunch: ({network}) => network.hold('GET /optometrists/*/availability'),
-    steps: openTab,
+    steps: openAvailabilityTab,
   },
   {name: 'affected', createAccount: createAffectedPractice, steps: openFromSchedule},
   {
@@ -39,7 +39,7 @@ module.exports = [
     createAccount: createAffectedPractice,
     async steps(phone) {
       await openFromSchedule(phone);
-      await pressButton(phone, 'Conference');
+      await tapFirstButton(phone, 'Conference');
     },
   },
   {
@@ -47,7 +47,7 @@ module.exports = [
     createAccount: createAffectedPractice,
     async steps(phone) {
       await openFromSchedule(phone);
-      await pressButton(phone, 'Save hours');
+      await tapFirstButton(phone, 'Save hours');
     },
   },
   {
@@ -55,10 +55,10 @@ module.exports = [
     createAccount: createAffectedPractice,
     async steps(phone) {
       await phone.getByRole('tab', {name: 'Practice'}).click();
-      await pressButton(phone, /^Optometrists/);
-      await pressButton(phone, /Dr. Amara Okafor(?!, availability|$)/);
+      await tapFirstButton(phone, /^Optometrists/);
+      await tapFirstButton(phone, /Dr. Amara Okafor(?!, availability|$)/);
       await phone.getByRole('switch', {name: 'Active'}).click();
-      await pressButton(phone, 'Save profile');
+      await tapFirstButton(phone, 'Save profile');
       await phone.getByRole('button', {name: 'Reassign all'}).waitFor();
     },
   },
@@ -67,7 +67,7 @@ module.exports = [
     createAccount: createAffectedPractice,
     async steps(phone) {
       await openFromSchedule(phone);
-      await pressButton(phone, 'Review');
+      await tapFirstButton(phone, 'Review');
     },
   },
 ];

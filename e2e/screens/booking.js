@@ -1,13 +1,12 @@
 const {openTimeStep} = require('../support/appointments');
+const {tapFirstButton} = require('../support/interactions');
 
 const VISIT = {serviceName: 'Comprehensive eye exam', optometristName: 'Dr. Amara Okafor'};
-
-const pressButton = (phone, name) => phone.getByRole('button', {name}).click();
 
 async function selectSlot(phone) {
   await openTimeStep(phone, VISIT);
   await phone.network.waitUntilIdle();
-  await pressButton(phone, 'Next week');
+  await tapFirstButton(phone, 'Next week');
   await phone.getByRole('radio', {name: /^Thursday.*has openings/}).click();
   await phone
     .getByRole('radio', {name: /^\d+:\d+/})
@@ -17,17 +16,17 @@ async function selectSlot(phone) {
 
 async function openConfirmStep(phone) {
   await selectSlot(phone);
-  await pressButton(phone, 'Continue');
+  await tapFirstButton(phone, 'Continue');
 }
 
 module.exports = [
-  {name: 'service', role: 'patient', steps: (phone) => pressButton(phone, 'Book an appointment')},
+  {name: 'service', role: 'patient', steps: (phone) => tapFirstButton(phone, 'Book an appointment')},
   {
     name: 'optometrist',
     role: 'patient',
     async steps(phone) {
-      await pressButton(phone, 'Book an appointment');
-      await pressButton(phone, VISIT.serviceName);
+      await tapFirstButton(phone, 'Book an appointment');
+      await tapFirstButton(phone, VISIT.serviceName);
     },
   },
   {name: 'time', role: 'patient', steps: selectSlot},
@@ -43,7 +42,7 @@ module.exports = [
     beforeLaunch: ({network}) => network.editResponse('GET /slots', (body) => ({...body, slots: []})),
     async steps(phone) {
       await openTimeStep(phone, VISIT);
-      await pressButton(phone, /^\w+ \d{4}/);
+      await tapFirstButton(phone, /^\w+ \d{4}/);
     },
   },
   {name: 'confirm', role: 'patient', steps: openConfirmStep},
@@ -53,7 +52,7 @@ module.exports = [
     async steps(phone) {
       await openConfirmStep(phone);
       await phone.network.respond('POST /appointments', {code: 'slot_taken', message: 'That time was just taken'}, 409);
-      await pressButton(phone, 'Confirm booking');
+      await tapFirstButton(phone, 'Confirm booking');
     },
   },
 ];

@@ -1,33 +1,32 @@
-const pressButton = (phone, name) => phone.getByRole('button', {name}).last().click();
-const pressTab = (phone, name) => phone.getByRole('tab', {name}).click();
+const {openTab, tapLastButton} = require('../support/interactions');
 
 async function openCare(phone, section = 'Plans') {
-  await pressTab(phone, 'My care');
-  await pressTab(phone, section);
+  await openTab(phone, 'My care');
+  await openTab(phone, section);
 }
 
 async function openRecordTab(phone, name) {
-  await pressTab(phone, 'Patients');
+  await openTab(phone, 'Patients');
   await phone.getByRole('searchbox').fill('Maya Chen');
   await phone.getByRole('button', {name: 'Add a new patient'}).waitFor();
-  await pressButton(phone, 'Maya Chen');
-  await pressTab(phone, name);
+  await tapLastButton(phone, 'Maya Chen');
+  await openTab(phone, name);
 }
 
 async function openPlan(phone) {
   await openRecordTab(phone, 'Plans');
-  await pressButton(phone, /Dry eye relief/);
+  await tapLastButton(phone, /Dry eye relief/);
 }
 
 async function openEditor(phone) {
   await openPlan(phone);
-  await pressButton(phone, 'Edit plan');
+  await tapLastButton(phone, 'Edit plan');
 }
 
 async function openIssueForm(phone) {
   await openRecordTab(phone, 'Exams');
-  await pressButton(phone, /^Latest refraction/);
-  await pressButton(phone, 'Issue prescription');
+  await tapLastButton(phone, /^Latest refraction/);
+  await tapLastButton(phone, 'Issue prescription');
 }
 
 function addUnbookedPlans({results: [plan]}) {
@@ -78,7 +77,7 @@ const staffScenarios = [
       await phone.getByRole('textbox', {name: 'Goals'}).fill('A full working day without drops');
       await phone.network.editResponse('GET /plans/*', addColleagueVersion);
       await phone.network.respond('PUT /plans', {code: 'stale_version', message: 'Someone else saved this plan.'}, 409);
-      await pressButton(phone, 'Save plan');
+      await tapLastButton(phone, 'Save plan');
       await phone.getByRole('dialog').waitFor();
     },
   },
@@ -103,7 +102,7 @@ const staffScenarios = [
       })),
     async steps(phone) {
       await openRecordTab(phone, 'Rx');
-      await pressButton(phone, 'Details');
+      await tapLastButton(phone, 'Details');
     },
   },
 ];

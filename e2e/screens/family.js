@@ -1,8 +1,6 @@
 const {createAccount, createPractice} = require('../support');
-const {CHILD, fillDateOfBirth, switchPerson} = require('../support/family');
-const {fillField, tapButton} = require('../support/interactions');
-
-const openTab = (phone, name) => phone.getByRole('tab', {name}).click();
+const {CHILD, switchPerson} = require('../support/family');
+const {fillDateOfBirth, fillField, openTab, tapButton} = require('../support/interactions');
 
 async function openFamily(phone) {
   await openTab(phone, 'Settings');

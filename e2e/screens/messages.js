@@ -1,17 +1,17 @@
 const {createPractice} = require('../support');
+const {tapFirstButton} = require('../support/interactions');
 
 const openMessages = (phone) => phone.getByRole('tab', {name: /Messages/}).click();
-const pressButton = (phone, name) => phone.getByRole('button', {name}).click();
 const returnEmptyList = ({network}) => network.returnEmptyList('GET /messages');
 
 async function openComposer(phone) {
   await openMessages(phone);
-  await pressButton(phone, 'New message');
+  await tapFirstButton(phone, 'New message');
 }
 
 async function openPatientChooser(phone) {
   await openComposer(phone);
-  await pressButton(phone, 'Patient, Choose a patient');
+  await tapFirstButton(phone, 'Patient, Choose a patient');
 }
 
 async function createPatientWithLongMessage() {
@@ -39,7 +39,7 @@ module.exports = [
     role: 'patient',
     async steps(phone) {
       await openMessages(phone);
-      await pressButton(phone, /Bring sunglasses/);
+      await tapFirstButton(phone, /Bring sunglasses/);
     },
   },
   {
@@ -47,7 +47,7 @@ module.exports = [
     createAccount: createPatientWithLongMessage,
     async steps(phone) {
       await openMessages(phone);
-      await pressButton(phone, /An important change/);
+      await tapFirstButton(phone, /An important change/);
     },
   },
   {
@@ -63,7 +63,7 @@ module.exports = [
     role: 'admin',
     async steps(phone) {
       await openMessages(phone);
-      await pressButton(phone, /Bring sunglasses/);
+      await tapFirstButton(phone, /Bring sunglasses/);
     },
   },
   {name: 'choose-patient', role: 'admin', steps: openPatientChooser},
@@ -72,8 +72,8 @@ module.exports = [
     role: 'admin',
     async steps(phone) {
       await openPatientChooser(phone);
-      await pressButton(phone, /Aisha Mohamud/);
-      await pressButton(phone, 'Send');
+      await tapFirstButton(phone, /Aisha Mohamud/);
+      await tapFirstButton(phone, 'Send');
     },
   },
   {
@@ -84,7 +84,7 @@ module.exports = [
       await phone.getByRole('radio', {name: 'All patients'}).click();
       await phone.getByRole('textbox', {name: 'Subject'}).fill('Holiday hours');
       await phone.getByRole('textbox', {name: 'Message'}).fill('We close at noon on Friday.');
-      await pressButton(phone, 'Send');
+      await tapFirstButton(phone, 'Send');
       await phone.getByRole('alertdialog').waitFor();
     },
   },

@@ -1,5 +1,6 @@
+const {tapLastButton} = require('../support/interactions');
+
 const openPatients = (phone) => phone.getByRole('tab', {name: 'Patients'}).click();
-const pressButton = (phone, name) => phone.getByRole('button', {name}).last().click();
 
 async function searchPatients(phone, text) {
   await openPatients(phone);
@@ -9,7 +10,7 @@ async function searchPatients(phone, text) {
 async function openRecord(phone, name = 'Maya Chen') {
   await searchPatients(phone, name);
   await phone.getByRole('button', {name: 'Add a new patient'}).waitFor();
-  await pressButton(phone, name);
+  await tapLastButton(phone, name);
 }
 
 async function openRecordTab(phone, name) {
@@ -19,23 +20,23 @@ async function openRecordTab(phone, name) {
 
 async function openRecordMenu(phone) {
   await openRecord(phone);
-  await pressButton(phone, 'More actions');
+  await tapLastButton(phone, 'More actions');
 }
 
 async function chooseRecordAction(phone, name) {
   await openRecordMenu(phone);
-  await pressButton(phone, name);
+  await tapLastButton(phone, name);
 }
 
 async function openExamForm(phone) {
   await openRecord(phone);
-  await pressButton(phone, 'New exam');
-  await pressButton(phone, 'Start from last exam');
+  await tapLastButton(phone, 'New exam');
+  await tapLastButton(phone, 'Start from last exam');
 }
 
 async function openPicker(phone, name) {
   await openExamForm(phone);
-  await pressButton(phone, name);
+  await tapLastButton(phone, name);
 }
 
 function addCorrection(exam) {
@@ -51,7 +52,7 @@ const scenarios = [
     name: 'patient-add',
     async steps(phone) {
       await searchPatients(phone, 'priya nair');
-      await pressButton(phone, 'Add a new patient');
+      await tapLastButton(phone, 'Add a new patient');
     },
   },
   {name: 'record', steps: (phone) => openRecord(phone)},
@@ -67,7 +68,7 @@ const scenarios = [
     name: 'history-add',
     async steps(phone) {
       await openRecordTab(phone, 'History');
-      await pressButton(phone, 'Add to history');
+      await tapLastButton(phone, 'Add to history');
     },
   },
   {name: 'visits', steps: (phone) => openRecordTab(phone, 'Visits')},
@@ -83,7 +84,7 @@ const scenarios = [
     beforeLaunch: ({network}) => network.editResponse('GET /exams/*', addCorrection),
     async steps(phone) {
       await openRecord(phone);
-      await pressButton(phone, /^Latest refraction/);
+      await tapLastButton(phone, /^Latest refraction/);
     },
   },
 ];

@@ -1,10 +1,9 @@
 const {createPractice} = require('../support');
 const {addAppointment, getPracticeInstant} = require('../support/appointments');
+const {tapFirstButton} = require('../support/interactions');
 
 const STATUSES = ['completed', 'no_show', 'checked_in', 'booked', 'booked', 'cancelled'];
 const PATIENT_NAMES = ['Tomás Herrera', 'Maria de los Ángeles Featherstonehaugh-Wolfeschlegel', 'Zoë O’Neill'];
-
-const pressButton = (phone, name) => phone.getByRole('button', {name}).first().click();
 
 function buildVisit(optometristId, index, {startAt, minuteCount = 10, ...fields}) {
   return {
@@ -78,14 +77,14 @@ const stubBookedVisits = editVisits({
 });
 
 async function openSheetAction(phone, name) {
-  await pressButton(phone, /, Booked$/);
+  await tapFirstButton(phone, /, Booked$/);
   await phone.getByRole('button', {name, exact: true}).click();
 }
 
 async function choosePatient(phone, startButtonName) {
-  await pressButton(phone, startButtonName);
+  await tapFirstButton(phone, startButtonName);
   await phone.getByLabel('Search patients').fill('maya');
-  await pressButton(phone, /^Maya Chen Mar/);
+  await tapFirstButton(phone, /^Maya Chen Mar/);
 }
 
 async function chooseService(phone, startButtonName) {
@@ -109,12 +108,12 @@ module.exports = [
   {name: 'error', role: 'admin', beforeLaunch: ({network}) => network.fail('GET /schedule')},
   {name: 'offline', role: 'admin', steps: (phone) => phone.network.goOffline()},
   {name: 'first-run', createAccount: async () => (await createPractice()).admin},
-  {name: 'sheet', role: 'admin', beforeLaunch: stubBookedVisits, steps: (phone) => pressButton(phone, /, Booked$/)},
+  {name: 'sheet', role: 'admin', beforeLaunch: stubBookedVisits, steps: (phone) => tapFirstButton(phone, /, Booked$/)},
   {
     name: 'sheet-checked-in',
     role: 'optometrist',
     beforeLaunch: editVisits({status: 'checked_in', nextStatuses: ['completed']}),
-    steps: (phone) => pressButton(phone, /, Checked in$/),
+    steps: (phone) => tapFirstButton(phone, /, Checked in$/),
   },
   {
     name: 'reassign',

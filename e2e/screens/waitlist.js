@@ -1,6 +1,5 @@
 const {getPracticeInstant, openTimeStep} = require('../support/appointments');
-
-const pressButton = (phone, name) => phone.getByRole('button', {name}).first().click();
+const {tapFirstButton} = require('../support/interactions');
 
 function stubOffer(fields) {
   const offer = {
@@ -15,7 +14,7 @@ function stubOffer(fields) {
 
 async function openStaffList(phone) {
   await phone.getByRole('tab', {name: 'Patients'}).click();
-  await pressButton(phone, 'Waitlist');
+  await tapFirstButton(phone, 'Waitlist');
 }
 
 module.exports = [
@@ -25,8 +24,8 @@ module.exports = [
     name: 'join',
     role: 'patient',
     async steps(phone) {
-      await pressButton(phone, /Next visit/);
-      await pressButton(phone, /Want an earlier time/);
+      await tapFirstButton(phone, /Next visit/);
+      await tapFirstButton(phone, /Want an earlier time/);
     },
   },
   {
