@@ -1,0 +1,41 @@
+const INTERCEPT_METHOD_BY_STATE = {loading: 'hold', empty: 'returnEmptyList', error: 'fail'};
+
+function buildOfflineScenario(scenario) {
+  return {
+    ...scenario,
+    async steps(phone, account) {
+      await scenario.steps?.(phone, account);
+      await phone.network.waitUntilIdle();
+      await phone.network.goOffline();
+      await phone.getByText('Offline — changes disabled').last().waitFor();
+    },
+  };
+}
+
+function buildInterceptedScenario(scenario, state, endpoint) {
+  const interceptMethod = INTERCEPT_METHOD_BY_STATE[state];
+  if (!interceptMethod || !endpoint) {
+    throw new Error(`Scenario ${scenario.name} cannot force state "${state}" on endpoint "${endpoint}".`);
+  }
+  return {
+    ...scenario,
+    async beforeLaunch(phone) {
+      await scenario.beforeLaunch?.(phone);
+      await phone.network[interceptMethod](endpoint);
+    },
+  };
+}
+
+/**
+ * Returns `scenario`, followed by a copy named `<name>-<state>` for each of `states`.
+ * `loading`, `empty` and `error` intercept `endpoint`; `offline` disconnects after the steps.
+ */
+function buildStateScenarios({endpoint, states, ...scenario}) {
+  const stateScenarios = states.map((state) => {
+    const copy = {...scenario, name: `${scenario.name}-${state}`};
+    return state === 'offline' ? buildOfflineScenario(copy) : buildInterceptedScenario(copy, state, endpoint);
+  });
+  return [scenario, ...stateScenarios];
+}
+
+module.exports = {buildStateScenarios};
