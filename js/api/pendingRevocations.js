@@ -3,11 +3,12 @@ import {createHttpClient} from './httpClient';
 const SESSION_IDS_SECRET = 'pendingRevocations';
 
 /**
- * Holds the ids of the sessions whose sign-out did not reach the server, until it has revoked them. An id cannot
- * authenticate a request. They are in the keychain because a sign-out clears the storage.
+ * Holds the id of each signed-out session until the server has revoked it. An id cannot authenticate a request.
+ * They are in the keychain because a sign-out clears the storage.
  */
 export function createPendingRevocations({device: {keychain}, apiUrl, apiAdapter}) {
   const httpClient = createHttpClient({apiUrl, apiAdapter});
+  const inFlightIds = new Set();
   let lastUpdate = Promise.resolve();
 
   async function readIds() {
@@ -26,15 +27,29 @@ export function createPendingRevocations({device: {keychain}, apiUrl, apiAdapter
     return lastUpdate;
   }
 
-  async function revokeSession(sessionId) {
-    const {error} = await httpClient.send({url: '/auth/revocations', method: 'POST', body: {sessionId}});
-    if (!error) {
+  async function removeOnSuccess(sessionId, request) {
+    inFlightIds.add(sessionId);
+    const {error} = await request;
+    if (!error || error.status === 401) {
       await updateIds((ids) => ids.filter((id) => id !== sessionId));
     }
+    inFlightIds.delete(sessionId);
+  }
+
+  function revokeSession(sessionId) {
+    return removeOnSuccess(sessionId, httpClient.send({url: '/auth/revocations', method: 'POST', body: {sessionId}}));
   }
 
   return {
-    add: (sessionId) => updateIds((ids) => [...ids, sessionId]),
-    sendAll: async () => Promise.all((await readIds().catch(() => [])).map(revokeSession)),
+    /** Resolves once `sessionId` is stored, so that it survives a termination of the app during `signOutRequest`. */
+    async add(sessionId, signOutRequest) {
+      const update = updateIds((ids) => [...ids, sessionId]);
+      removeOnSuccess(sessionId, signOutRequest);
+      await update;
+    },
+    async sendAll() {
+      const ids = await readIds().catch(() => []);
+      await Promise.all(ids.filter((id) => !inFlightIds.has(id)).map(revokeSession));
+    },
   };
 }

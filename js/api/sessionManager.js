@@ -67,13 +67,6 @@ export function createSessionManager({device, apiUrl, apiAdapter, cleanUps = []}
     await Promise.allSettled([device.notifications.cancelAll(), clearStorage()]);
   }
 
-  async function revokeToken(httpClient, sessionId) {
-    const {error} = await httpClient.send({url: '/auth/signout', method: 'POST'});
-    if (error && error.status !== 401 && sessionId) {
-      await pendingRevocations.add(sessionId);
-    }
-  }
-
   async function endSession(origin) {
     await closeSession();
     await Promise.allSettled([device.keychain.removeSecret(TOKEN_SECRET)]);
@@ -111,7 +104,11 @@ export function createSessionManager({device, apiUrl, apiAdapter, cleanUps = []}
     async signOut(sessionId) {
       if (session) {
         // Not awaited: signing out of a shared phone must work offline.
-        revokeToken(session.httpClient, sessionId);
+        const signOutRequest = session.httpClient.send({url: '/auth/signout', method: 'POST'});
+        await closeSession();
+        if (sessionId) {
+          await pendingRevocations.add(sessionId, signOutRequest);
+        }
         await endSession('signedOut');
       }
     },

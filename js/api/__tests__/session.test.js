@@ -96,6 +96,26 @@ describe('a sign-out that did not reach the server', () => {
   });
 });
 
+describe('a sign-out whose request is still in flight', () => {
+  async function signOutWithoutResponse() {
+    const app = await renderList({stubs: {signOut: () => new Promise(() => {}), revokeSession: null}});
+    await signOut(app);
+    return app;
+  }
+
+  test('sends no second request', async () => {
+    const {api} = await signOutWithoutResponse();
+    expect(api.getRequests('revokeSession')).toEqual([]);
+  });
+
+  test('revokes the session after a restart', async () => {
+    const {device, unmount} = await signOutWithoutResponse();
+    unmount();
+    const {api} = await renderList({device, role: 'signedOut', stubs: {revokeSession: null}});
+    expect(api.getRequests('revokeSession')).toMatchObject([{body: {sessionId: SESSION_ID}}]);
+  });
+});
+
 test('a response that arrives after sign-out is not stored', async () => {
   let respond;
   const app = await renderList({stubs: {listServices: () => new Promise((resolve) => (respond = resolve))}});
