@@ -16,7 +16,12 @@ async function removeDirectory(directory) {
   }
 }
 
-function removeDirectoryOnForeground(directory) {
+/** On Android, `Share.open` can resolve while the receiving app is in front and has yet to read the file. */
+async function removeDirectoryInForeground(directory) {
+  if (AppState.currentState === 'active') {
+    await removeDirectory(directory);
+    return;
+  }
   const subscription = AppState.addEventListener('change', (appState) => {
     if (appState === 'active') {
       subscription.remove();
@@ -122,18 +127,11 @@ export function createFiles() {
   async function shareDownload({url, headers, fileName, mimeType}) {
     const directory = await createTemporaryDirectory();
     const path = `${directory}/${fileName.replace(/[/\\:*?"<>|#%]/g, '-')}`;
-    let isReceiverReading = false;
     try {
       await downloadFile({url, headers, path});
-      const {success} = await Share.open({url: encodeURI(`file://${path}`), type: mimeType, failOnCancel: false});
-      // iOS resolves when the receiving app has finished, Android as soon as the user has chosen it.
-      isReceiverReading = success && Platform.OS === 'android';
+      await Share.open({url: encodeURI(`file://${path}`), type: mimeType, failOnCancel: false});
     } finally {
-      if (isReceiverReading) {
-        removeDirectoryOnForeground(directory);
-      } else {
-        await removeDirectory(directory);
-      }
+      await removeDirectoryInForeground(directory);
     }
   }
 

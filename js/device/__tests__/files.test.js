@@ -1,5 +1,5 @@
 import {keepLocalCopy, pick} from '@react-native-documents/picker';
-import {AppState, Platform} from 'react-native';
+import {AppState} from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import {launchImageLibrary} from 'react-native-image-picker';
 import Share from 'react-native-share';
@@ -57,7 +57,7 @@ function mockResponse(status) {
 
 beforeEach(() => {
   mockPaths.clear();
-  jest.replaceProperty(Platform, 'OS', 'ios');
+  AppState.emitChange('active');
   Share.open.mockReset().mockResolvedValue({success: true});
 });
 
@@ -80,27 +80,28 @@ describe('shareDownload', () => {
     });
   });
 
-  test.each([
-    ['ios', true],
-    ['ios', false],
-    ['android', false],
-  ])('on %s with success %s, deletes the file when the sheet closes', async (platform, success) => {
-    jest.replaceProperty(Platform, 'OS', platform);
-    mockResponse(200);
-    Share.open.mockResolvedValue({success});
-    await createFiles().shareDownload(DOWNLOAD);
-    expect(mockPaths.size).toBe(0);
-  });
+  // On Android the result is that of the receiving activity, so `success` does not tell whether the file was shared.
+  describe.each([true, false])('when Share.open resolves with success %s', (success) => {
+    test('in the foreground, deletes the file', async () => {
+      mockResponse(200);
+      Share.open.mockResolvedValue({success});
+      await createFiles().shareDownload(DOWNLOAD);
+      expect(mockPaths.size).toBe(0);
+    });
 
-  test('on Android, keeps a shared file until the user returns to the app', async () => {
-    jest.replaceProperty(Platform, 'OS', 'android');
-    mockResponse(200);
-    await createFiles().shareDownload(DOWNLOAD);
-    expect(mockPaths.size).toBe(1);
+    test('in the background, keeps the file until the user returns to the app', async () => {
+      mockResponse(200);
+      Share.open.mockImplementation(async () => {
+        AppState.emitChange('background');
+        return {success};
+      });
+      await createFiles().shareDownload(DOWNLOAD);
+      expect(mockPaths.size).toBe(1);
 
-    AppState.addEventListener.mock.lastCall[1]('active');
-    await jest.advanceTimersByTimeAsync(0);
-    expect(mockPaths.size).toBe(0);
+      AppState.emitChange('active');
+      await jest.advanceTimersByTimeAsync(0);
+      expect(mockPaths.size).toBe(0);
+    });
   });
 
   test('an HTTP error rejects with its status, and nothing is shared or kept', async () => {
