@@ -1,5 +1,6 @@
 import {createContext, useCallback, useContext, useEffect, useState} from 'react';
 import {View} from 'react-native';
+import {KeyboardStickyView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createStyles} from '../theme';
 import {useAnnouncement} from '../utilities/useAnnouncement';
@@ -17,12 +18,17 @@ function Snackbar({message, tone}) {
   const insets = useSafeAreaInsets();
   useAnnouncement(message);
   return (
-    <View role="status" aria-live="polite" style={[styles.snackbar, {bottom: BOTTOM_OFFSET + insets.bottom}]}>
-      <Icon name={tone === 'error' ? 'alert-circle-outline' : 'check-circle-outline'} size={20} color="background" />
-      <Text color="background" style={styles.message}>
-        {message}
-      </Text>
-    </View>
+    <KeyboardStickyView
+      offset={{opened: insets.bottom}}
+      style={[styles.layer, {bottom: BOTTOM_OFFSET + insets.bottom}]}
+    >
+      <View role="status" aria-live="polite" style={styles.snackbar}>
+        <Icon name={tone === 'error' ? 'alert-circle-outline' : 'check-circle-outline'} size={20} color="background" />
+        <Text color="background" style={styles.message}>
+          {message}
+        </Text>
+      </View>
+    </KeyboardStickyView>
   );
 }
 
@@ -52,10 +58,8 @@ export function useSnackbar() {
 }
 
 const useStyles = createStyles(({colors, radius, spacing}) => ({
+  layer: {position: 'absolute', left: spacing.lg, right: spacing.lg, pointerEvents: 'none'},
   snackbar: {
-    position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
@@ -63,7 +67,6 @@ const useStyles = createStyles(({colors, radius, spacing}) => ({
     paddingVertical: spacing.md,
     borderRadius: radius.field,
     backgroundColor: colors.text,
-    pointerEvents: 'none',
   },
   message: {flex: 1},
 }));

@@ -1,0 +1,23 @@
+import {screen, within} from '@testing-library/react-native';
+import {Button} from '../Button';
+import {useSnackbar} from '../Snackbar';
+import {pressControl, renderComponent} from './renderComponent';
+
+jest.mock('react-native-keyboard-controller', () => {
+  const {View} = require('react-native');
+  return {
+    ...require('react-native-keyboard-controller/jest'),
+    KeyboardStickyView: (props) => <View testID="above-keyboard" {...props} />,
+  };
+});
+
+function SaveButton() {
+  const showSnackbar = useSnackbar();
+  return <Button label="Save" onPress={() => showSnackbar('Draft saved')} />;
+}
+
+test('a snackbar stays above the keyboard', async () => {
+  await renderComponent(<SaveButton />);
+  await pressControl('Save');
+  expect(within(screen.getByTestId('above-keyboard')).getByText('Draft saved')).toBeOnTheScreen();
+});
