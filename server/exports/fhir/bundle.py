@@ -3,13 +3,13 @@
 from uuid import uuid4
 
 import orjson
-from django.db.models import F
+from django.db.models import F, Q
 from django.utils import timezone
 
 from clinical.exams import get_accessible_exams, get_current_versions
 from clinical.history import get_accessible_history
 from clinical.models import PlanVersion
-from clinical.plans import get_accessible_plans, get_visible_versions
+from clinical.plans import get_accessible_plans
 from clinical.prescriptions import get_accessible_prescriptions
 from exports.fhir.administration import (
     Practitioner,
@@ -80,8 +80,10 @@ def _build_resources(member: Member, patient: Patient) -> list[Element]:
 def _list_plan_versions(member: Member, patient: Patient) -> list[PlanVersion]:
     """Staff see a plan's latest version. If that is a draft, the published one is still in effect, so they get both."""
     plans = get_accessible_plans(member).filter(patient=patient)
-    published_versions = PlanVersion.objects.filter(plan__in=plans, version=F("plan__published_version"))
-    versions = get_visible_versions(member, patient.id) | published_versions
+    is_exported = Q(version=F("plan__published_version"))
+    if member.is_staff:
+        is_exported |= Q(version=F("plan__version"))
+    versions = PlanVersion.objects.filter(is_exported, plan__in=plans)
     return list(versions.select_related("plan", "optometrist").order_by("created_at"))
 
 
