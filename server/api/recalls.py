@@ -9,7 +9,7 @@ from rest_framework.response import Response
 from api.common.fields import DateField
 from api.common.pagination import PageQuerySerializer, build_page_serializer, get_page
 from api.common.permissions import is_patient, is_staff
-from api.common.serializers import BaseSerializer
+from api.common.serializers import BaseSerializer, serialize_instance
 from api.common.views import ApiView
 from core.errors import InvalidInputError
 from members.access import get_accessible_patient
@@ -92,7 +92,7 @@ class RecallListView(ApiView):
             page = get_page(recalls.filter(due_date__lt=today), order_by="-due_date", cursor=query.get("cursor"))
         else:
             page = get_page(recalls.filter(due_date__gte=today), order_by="due_date", cursor=query.get("cursor"))
-        return Response(RecallPageSerializer(page).data)
+        return Response(serialize_instance(RecallPageSerializer, page))
 
 
 class RecallDismissalView(ApiView):

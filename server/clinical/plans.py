@@ -55,7 +55,9 @@ def create_plan(*, actor: Member, patient_id: UUID, content: Mapping[str, Any], 
 def revise_plan(
     *, actor: Member, patient_id: UUID, plan_id: UUID, base_version: int, content: Mapping[str, Any], version_id: UUID
 ) -> PlanVersion:
-    plan = lock_entry(get_accessible_plans(actor).filter(patient_id=patient_id), plan_id)
+    # A new follow-up date adds a recall, which needs the patient's lock.
+    patient = lock_patient(get_accessible_patients(actor), patient_id)
+    plan = lock_entry(get_accessible_plans(actor).filter(patient=patient), plan_id)
     if plan.entered_in_error:
         raise ConflictError(
             "This plan was marked as entered in error, so it can’t be changed.", code="entered_in_error"

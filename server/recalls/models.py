@@ -38,6 +38,14 @@ class Recall(UuidModel):
     notified_at = models.DateTimeField(null=True)
     created_at = models.DateTimeField(default=timezone.now)
 
+    # Triggers copy these from the patient's record while the recall is open, so that a count reads no other table.
+    # A transaction that adds a recall, or changes a visit or an exam, must hold the patient's lock.
+    last_attended_at = models.DateTimeField(null=True, editable=False)
+    last_exam_date = models.DateField(null=True, editable=False)
+    # The end of the last booked or checked-in visit.
+    booked_until = models.DateTimeField(null=True, editable=False)
+    is_patient_archived = models.BooleanField(db_default=False, editable=False)
+
     class Meta:
         constraints = [
             models.UniqueConstraint(

@@ -4,6 +4,8 @@ from datetime import timedelta
 from uuid import UUID
 
 from django.db import transaction
+from django.db.models import Exists, OuterRef
+from django.db.models.functions import TruncDate
 from django.utils import timezone
 
 from core.database import save_changes
@@ -13,8 +15,8 @@ from messaging.notifications import EmailContent, Notification, NotificationHand
 from patients.models import Patient
 from practices.models import Practice
 from recalls.models import Recall, RecallStatus
-from recalls.selectors import build_visit_condition, get_due_recalls, get_open_recalls
-from scheduling.models import AppointmentStatus
+from recalls.selectors import get_due_recalls, get_open_recalls
+from scheduling.models import Appointment, AppointmentStatus
 from scheduling.notices import build_contact_hint
 
 BATCH_SIZE = 500
@@ -33,9 +35,12 @@ def enqueue_recall_notices() -> None:
 def close_seen_recalls() -> None:
     """Remove from the open recalls' index those that a completed visit satisfied. Reads exclude them either way."""
     for practice in Practice.objects.all():
-        get_open_recalls(practice).filter(build_visit_condition(practice, [AppointmentStatus.COMPLETED])).update(
-            status=RecallStatus.SEEN
+        completed_visits = Appointment.objects.alias(local_date=TruncDate("start_at", tzinfo=practice.zone)).filter(
+            patient=OuterRef("patient"),
+            status=AppointmentStatus.COMPLETED,
+            local_date__gte=OuterRef("window_start_date"),
         )
+        get_open_recalls(practice).filter(Exists(completed_visits)).update(status=RecallStatus.SEEN)
 
 
 class RecallNoticeHandler(NotificationHandler):

@@ -2,17 +2,17 @@ from datetime import date, timedelta
 from enum import StrEnum
 from uuid import UUID
 
-from django.db.models import DateTimeField, Exists, Func, OuterRef, QuerySet, Value
+from django.db.models import BooleanField, QuerySet
+from django.db.models.expressions import RawSQL
 from django.utils import timezone
 
-from clinical.models import Exam
 from practices.models import Practice
 from recalls.models import IS_OPEN, Recall, RecallStatus
-from scheduling.models import ACTIVE_STATUSES, MAX_APPOINTMENT_DURATION, Appointment, AppointmentStatus
 
 # A recall is due, for the list and the patient's card, from this long before its date.
 LEAD_TIME = timedelta(days=30)
-ATTENDED_STATUSES = [AppointmentStatus.CHECKED_IN, AppointmentStatus.COMPLETED]
+IS_BOOKED_SQL = "(booked_until > %s) IS TRUE"
+IS_SEEN_SQL = "(greatest((last_attended_at AT TIME ZONE %s)::date, last_exam_date) >= window_start_date) IS TRUE"
 
 
 class RecallState(StrEnum):
@@ -32,10 +32,7 @@ def get_open_recalls(practice: Practice) -> QuerySet[Recall]:
 def get_outstanding_recalls(practice: Practice) -> QuerySet[Recall]:
     """Return the open recalls, of any date, whose patient is not archived, booked or already seen."""
     return get_open_recalls(practice).filter(
-        ~_build_upcoming_visit_condition(),
-        ~build_visit_condition(practice, ATTENDED_STATUSES),
-        ~_build_exam_condition(),
-        patient__archived=False,
+        ~_build_booked_condition(), ~_build_seen_condition(practice), is_patient_archived=False
     )
 
 
@@ -66,12 +63,10 @@ def get_recall_state(practice: Practice, recall: Recall | None) -> RecallState:
     today = practice.get_local_date()
     if recall.due_date > today + LEAD_TIME:
         return RecallState.SCHEDULED
-    is_booked, has_visit, has_exam = Recall.objects.values_list(
-        _build_upcoming_visit_condition(),
-        build_visit_condition(practice, ATTENDED_STATUSES),
-        _build_exam_condition(),
-    ).get(id=recall.id)
-    if has_visit or has_exam:
+    is_booked, is_seen = Recall.objects.values_list(_build_booked_condition(), _build_seen_condition(practice)).get(
+        id=recall.id
+    )
+    if is_seen:
         return RecallState.SEEN
     if is_booked:
         return RecallState.BOOKED
@@ -88,40 +83,10 @@ def needs_next_exam_date(practice: Practice, recall: Recall | None) -> bool:
     return recall.status != RecallStatus.OPEN or recall.due_date is None or recall.due_date <= today + LEAD_TIME
 
 
-def build_visit_condition(practice: Practice, statuses: list[AppointmentStatus]) -> Exists:
-    """Return the condition that the patient has a visit with one of `statuses` in the recall's window."""
-    # The date is converted, not each visit's start, so that the index bounds the scan.
-    window_start_at = Func(
-        OuterRef("window_start_date"),
-        Value(practice.time_zone),
-        template="(%(expressions)s)",
-        arg_joiner="::timestamp AT TIME ZONE ",
-        output_field=DateTimeField(),
-    )
-    return Exists(
-        Appointment.objects.filter(
-            patient_id=OuterRef("patient_id"), status__in=statuses, start_at__gte=window_start_at
-        )
-    )
+def _build_booked_condition() -> RawSQL:
+    return RawSQL(IS_BOOKED_SQL, [timezone.now()], output_field=BooleanField())
 
 
-def _build_exam_condition() -> Exists:
-    return Exists(
-        Exam.objects.filter(
-            patient_id=OuterRef("patient_id"),
-            exam_date__gte=OuterRef("window_start_date"),
-            entered_in_error_at__isnull=True,
-        )
-    )
-
-
-def _build_upcoming_visit_condition() -> Exists:
-    now = timezone.now()
-    return Exists(
-        Appointment.objects.filter(
-            patient_id=OuterRef("patient_id"),
-            status__in=ACTIVE_STATUSES,
-            start_at__gt=now - MAX_APPOINTMENT_DURATION,
-            end_at__gt=now,
-        )
-    )
+def _build_seen_condition(practice: Practice) -> RawSQL:
+    """Return the condition that the patient has attended a visit, or had an exam, in the recall's window."""
+    return RawSQL(IS_SEEN_SQL, [practice.time_zone], output_field=BooleanField())

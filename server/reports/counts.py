@@ -1,36 +1,33 @@
-"""The additive counts behind the overview. Each source returns them by optometrist and week."""
+"""The additive counts behind the overview, by optometrist and week."""
 
 from bisect import bisect_right
-from collections import Counter, defaultdict
-from collections.abc import Callable, Sequence
+from collections import defaultdict
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
 from functools import cached_property
-from typing import Any
+from typing import Any, NamedTuple
 from uuid import UUID
 
 from django.db import connection
-from django.db.models import Count, DateField
-from django.db.models.functions import TruncWeek
+from django.db.models import Count
+from django.db.models.expressions import RawSQL
 from django.utils import timezone
 
 from practices.models import Practice
 from recalls.selectors import get_outstanding_recalls
 from scheduling.intervals import Interval, subtract_intervals
-from scheduling.wall_clock import expand_weekly_hours, get_day_bounds, split_by_offset
+from scheduling.wall_clock import OffsetPeriod, expand_weekly_hours, get_day_bounds, split_by_offset
 
 WEEK = timedelta(weeks=1)
-
-# Keyed by optometrist id and the week's Monday. A count without an optometrist adds only to the practice's figures.
-WeeklyCounts = dict[tuple[UUID | None, date], Counter[str]]
 
 # `width_bucket` finds the week without converting each row to the practice time zone.
 APPOINTMENT_COUNTS_SQL = """
     SELECT
         optometrist_id,
         width_bucket(start_at, %(boundaries)s::timestamptz[]) - 1 AS week_index,
-        count(*) FILTER (WHERE status <> 'no_show'),
-        count(*) FILTER (WHERE status IN ('checked_in', 'completed')),
+        count(*),
+        count(*) FILTER (WHERE status = 'booked'),
         count(*) FILTER (WHERE status = 'no_show'),
         date_part('epoch', sum(end_at - start_at))::bigint
     FROM scheduling_appointment
@@ -38,9 +35,11 @@ APPOINTMENT_COUNTS_SQL = """
     GROUP BY optometrist_id, week_index
 """
 
-WORKING_TIME_SQL = """
+# In the order of Profile's fields.
+PROFILES_SQL = """
     SELECT
         id,
+        display_name,
         active,
         (SELECT min(start_at) FROM scheduling_appointment WHERE optometrist_id = profile.id AND status <> 'cancelled'),
         (SELECT max(start_at) FROM scheduling_appointment WHERE optometrist_id = profile.id AND status <> 'cancelled'),
@@ -57,6 +56,7 @@ WORKING_TIME_SQL = """
         )
     FROM practices_optometrist AS profile
     WHERE practice_id = %(practice_id)s
+    ORDER BY lower(display_name), id
 """
 
 
@@ -73,58 +73,90 @@ class ReportRange:
         days = [*self.week_starts, self.week_starts[-1] + WEEK]
         return [get_day_bounds(day, self.practice.zone)[0] for day in days]
 
+    @cached_property
+    def timestamps(self) -> list[int]:
+        return [int(boundary.timestamp()) for boundary in self.boundaries]
 
-def count_appointments(report_range: ReportRange) -> WeeklyCounts:
-    rows = _fetch_rows(APPOINTMENT_COUNTS_SQL, report_range)
-    return {
-        (optometrist_id, report_range.week_starts[week_index]): Counter(
-            visits=visit_count, arrivals=arrival_count, no_shows=no_show_count, booked_seconds=booked_seconds
-        )
-        for optometrist_id, week_index, visit_count, arrival_count, no_show_count, booked_seconds in rows
-    }
+    @cached_property
+    def offset_periods(self) -> list[OffsetPeriod]:
+        return split_by_offset((self.timestamps[0], self.timestamps[-1]), self.practice.zone)
 
 
-def count_working_time(report_range: ReportRange) -> WeeklyCounts:
-    """Earlier weekly hours are not stored, so the current ones are applied to every week."""
-    boundaries = [int(boundary.timestamp()) for boundary in report_range.boundaries]
-    offset_periods = split_by_offset((boundaries[0], boundaries[-1]), report_range.practice.zone)
-    counts: WeeklyCounts = defaultdict(Counter)
-    for row in _fetch_rows(WORKING_TIME_SQL, report_range):
-        optometrist_id, is_active, first_visit_at, last_visit_at, weekly_hours, time_off = row
-        tenure_start, tenure_end = _get_tenure(report_range, is_active, first_visit_at, last_visit_at)
-        for start, end in subtract_intervals(expand_weekly_hours(weekly_hours, offset_periods), time_off):
-            start, end = max(start, tenure_start), min(end, tenure_end)
-            # Hours that run past midnight on Sunday span two weeks.
-            while start < end:
-                week_index = bisect_right(boundaries, start) - 1
-                part_end = min(end, boundaries[week_index + 1])
-                counts[optometrist_id, report_range.week_starts[week_index]]["working_seconds"] += part_end - start
-                start = part_end
+class Profile(NamedTuple):
+    id: UUID
+    display_name: str
+    is_active: bool
+    first_visit_at: datetime | None
+    last_visit_at: datetime | None
+    weekly_hours: list[list[int]]
+    time_off: list[Interval]
+
+
+@dataclass(slots=True)
+class Counts:
+    # The appointments that were not cancelled. The next two are among them.
+    appointment_count: int = 0
+    booked_count: int = 0
+    no_show_count: int = 0
+    booked_seconds: int = 0
+    working_seconds: int = 0
+    recalls_due_count: int = 0
+
+
+def load_profiles(report_range: ReportRange) -> list[Profile]:
+    return [Profile._make(row) for row in _fetch_rows(PROFILES_SQL, report_range)]
+
+
+def load_weekly_counts(report_range: ReportRange, profiles: Iterable[Profile]) -> dict[UUID | None, list[Counts]]:
+    """Return each week's counts by optometrist id. Recalls without an optometrist are under None."""
+    counts: dict[UUID | None, list[Counts]] = defaultdict(lambda: [Counts() for _ in report_range.week_starts])
+    for optometrist_id, week_index, *values in _fetch_rows(APPOINTMENT_COUNTS_SQL, report_range):
+        counts[optometrist_id][week_index] = Counts(*values)
+    for optometrist_id, week_index, recall_count in _count_recalls_due(report_range):
+        counts[optometrist_id][week_index].recalls_due_count = recall_count
+    for profile in profiles:
+        for week, seconds in zip(counts[profile.id], _sum_working_seconds(report_range, profile), strict=True):
+            week.working_seconds = seconds
     return counts
 
 
-def count_recalls_due(report_range: ReportRange) -> WeeklyCounts:
-    week_starts = report_range.week_starts
-    rows = (
+def _count_recalls_due(report_range: ReportRange) -> Iterable[tuple[UUID | None, int, int]]:
+    first_date, end_date = report_range.week_starts[0], report_range.week_starts[-1] + WEEK
+    return (
         get_outstanding_recalls(report_range.practice)
-        .filter(due_date__gte=week_starts[0], due_date__lt=week_starts[-1] + WEEK)
-        .annotate(week_start=TruncWeek("due_date", output_field=DateField()))
-        .values("optometrist_id", "week_start")
-        .annotate(recall_count=Count("id"))
+        .filter(due_date__gte=first_date, due_date__lt=end_date)
+        .values_list("optometrist_id", RawSQL("(due_date - %s) / 7", [first_date]))
+        .annotate(Count("id"))
     )
-    return {(row["optometrist_id"], row["week_start"]): Counter(recalls_due=row["recall_count"]) for row in rows}
 
 
-def _get_tenure(
-    report_range: ReportRange, is_active: bool, first_visit_at: datetime | None, last_visit_at: datetime | None
-) -> Interval:
+def _sum_working_seconds(report_range: ReportRange, profile: Profile) -> list[int]:
+    """Return a sum for each week. Earlier weekly hours are not stored, so the current ones apply to every week."""
+    boundaries = report_range.timestamps
+    tenure_start, tenure_end = _get_tenure(report_range, profile)
+    periods = [
+        OffsetPeriod(max(start, tenure_start), min(end, tenure_end), offset)
+        for start, end, offset in report_range.offset_periods
+    ]
+    sums = [0] * len(report_range.week_starts)
+    for start, end in subtract_intervals(expand_weekly_hours(profile.weekly_hours, periods), profile.time_off):
+        # Hours that run past midnight on Sunday span two weeks.
+        while start < end:
+            week_index = bisect_right(boundaries, start) - 1
+            part_end = min(end, boundaries[week_index + 1])
+            sums[week_index] += part_end - start
+            start = part_end
+    return sums
+
+
+def _get_tenure(report_range: ReportRange, profile: Profile) -> Interval:
     """Return when an optometrist's hours count: from the day of their first visit and, if inactive, to their last."""
     zone, now = report_range.practice.zone, timezone.now()
-    start_at, _ = get_day_bounds(min(first_visit_at or now, now).astimezone(zone).date(), zone)
-    if is_active:
+    start_at, _ = get_day_bounds(min(profile.first_visit_at or now, now).astimezone(zone).date(), zone)
+    if profile.is_active:
         end_at = report_range.boundaries[-1]
-    elif last_visit_at:
-        _, end_at = get_day_bounds(last_visit_at.astimezone(zone).date(), zone)
+    elif profile.last_visit_at:
+        _, end_at = get_day_bounds(profile.last_visit_at.astimezone(zone).date(), zone)
     else:
         end_at = start_at
     return int(start_at.timestamp()), int(end_at.timestamp())
@@ -140,6 +172,3 @@ def _fetch_rows(sql: str, report_range: ReportRange) -> list[tuple[Any, ...]]:
     with connection.cursor() as cursor:
         cursor.execute(sql, parameters)
         return list(cursor.fetchall())
-
-
-COUNT_SOURCES: list[Callable[[ReportRange], WeeklyCounts]] = [count_appointments, count_working_time, count_recalls_due]

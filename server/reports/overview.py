@@ -1,20 +1,19 @@
-"""The practice overview. A new figure takes a source in `COUNT_SOURCES` and an entry in `compute_figures`."""
+"""The practice overview. A new figure takes a field in `Counts` and an entry in `_compute_figures`."""
 
-from collections import Counter, defaultdict
-from collections.abc import Mapping
+from collections.abc import Iterable
+from dataclasses import fields
 from datetime import date, timedelta
 from enum import StrEnum
+from operator import attrgetter
 from typing import Any
-from uuid import UUID
-
-from django.db.models.functions import Lower
 
 from practices.models import Practice
-from reports.counts import COUNT_SOURCES, WEEK, ReportRange
+from reports.counts import WEEK, Counts, ReportRange, load_profiles, load_weekly_counts
 
 WEEK_COUNT = 8
 
-CountsByWeek = defaultdict[date, Counter[str]]
+# Several times faster than `dataclasses.astuple`, which copies each value.
+_get_values = attrgetter(*(field.name for field in fields(Counts)))
 
 
 class Period(StrEnum):
@@ -24,36 +23,18 @@ class Period(StrEnum):
     UPCOMING = "upcoming"
 
 
-def compute_figures(counts: Counter[str]) -> dict[str, float | None]:
-    return {
-        "visit_count": counts["visits"],
-        "no_show_rate": _compute_ratio(counts["no_shows"], counts["no_shows"] + counts["arrivals"]),
-        # Staff can book outside the working hours.
-        "booked_share": _compute_ratio(
-            counts["booked_seconds"], max(counts["working_seconds"], counts["booked_seconds"])
-        ),
-        "recalls_due_count": counts["recalls_due"],
-    }
-
-
 def get_overview(practice: Practice, period: Period) -> dict[str, Any]:
-    week_starts = _get_week_starts(practice.get_local_date(), period)
-    report_range = ReportRange(practice, week_starts)
-    practice_counts: CountsByWeek = defaultdict(Counter)
-    counts_by_optometrist: defaultdict[UUID | None, CountsByWeek] = defaultdict(lambda: defaultdict(Counter))
-    for load_counts in COUNT_SOURCES:
-        for (optometrist_id, week_start), counts in load_counts(report_range).items():
-            practice_counts[week_start].update(counts)
-            counts_by_optometrist[optometrist_id][week_start].update(counts)
-
-    profiles = practice.optometrists.order_by(Lower("display_name"), "id").values_list("id", "display_name", "active")
+    report_range = ReportRange(practice, _get_week_starts(practice.get_local_date(), period))
+    profiles = load_profiles(report_range)
+    counts = load_weekly_counts(report_range, profiles)
+    practice_counts = [_sum_counts(weeks[index] for weeks in counts.values()) for index in range(WEEK_COUNT)]
     return {
-        "week_starts": week_starts,
-        "practice": _build_series(practice_counts, week_starts),
+        "week_starts": report_range.week_starts,
+        "practice": _build_series(practice_counts),
         "optometrists": [
-            {"id": profile_id, "display_name": name, **_build_series(counts_by_optometrist[profile_id], week_starts)}
-            for profile_id, name, active in profiles
-            if active or any(counts.total() for counts in counts_by_optometrist[profile_id].values())
+            {"id": profile.id, "display_name": profile.display_name, **_build_series(counts[profile.id])}
+            for profile in profiles
+            if profile.is_active or _sum_counts(counts[profile.id]) != Counts()
         ],
     }
 
@@ -64,11 +45,21 @@ def _get_week_starts(today: date, period: Period) -> list[date]:
     return [current_week_start + index * WEEK for index in range(first_index, first_index + WEEK_COUNT)]
 
 
-def _build_series(counts_by_week: Mapping[date, Counter[str]], week_starts: list[date]) -> dict[str, Any]:
-    weekly_counts = [counts_by_week[week_start] for week_start in week_starts]
+def _build_series(weeks: list[Counts]) -> dict[str, Any]:
+    return {"total": _compute_figures(_sum_counts(weeks)), "weeks": [_compute_figures(week) for week in weeks]}
+
+
+def _sum_counts(items: Iterable[Counts]) -> Counts:
+    return Counts(*map(sum, zip(*map(_get_values, items), strict=True)))
+
+
+def _compute_figures(counts: Counts) -> dict[str, float | None]:
     return {
-        "total": compute_figures(sum(weekly_counts, Counter())),
-        "weeks": [compute_figures(counts) for counts in weekly_counts],
+        "visit_count": counts.appointment_count - counts.no_show_count,
+        "no_show_rate": _compute_ratio(counts.no_show_count, counts.appointment_count - counts.booked_count),
+        # Staff can book outside the working hours.
+        "booked_share": _compute_ratio(counts.booked_seconds, max(counts.working_seconds, counts.booked_seconds)),
+        "recalls_due_count": counts.recalls_due_count,
     }
 
 
