@@ -7,7 +7,8 @@ from rest_framework.response import Response
 from api.common.permissions import is_admin
 from api.common.serializers import BaseSerializer
 from api.common.views import ApiView
-from imports.invitations import cancel_invitations, get_invitation_summary, request_invitations
+from imports.invitations import cancel_invitations, request_invitations
+from reports.outreach import get_invitation_summary
 
 
 class InvitationSummarySerializer(BaseSerializer):

@@ -23,12 +23,12 @@ from messaging.selectors import (
     MAX_UNREAD_COUNT,
     count_other_unread_messages,
     count_unread_messages,
-    get_audience,
     get_inbox,
     get_sent_messages,
 )
 from messaging.services import mark_message_read, send_message
 from patients.models import Patient
+from reports.outreach import get_audience
 
 
 class MessageDeliverySerializer(BaseSerializer):
@@ -199,7 +199,7 @@ class AudienceView(ApiView):
     )
     def get(self, request: Request) -> Response:
         """Who would get a broadcast that is sent now."""
-        return Response(AudienceSerializer(get_audience(self.member)).data)
+        return Response(AudienceSerializer(get_audience(self.member.practice)).data)
 
 
 class EmailQuotaView(ApiView):

@@ -199,6 +199,11 @@ CELERY_BEAT_SCHEDULE = {
         "schedule": timedelta(seconds=10),
         "options": {"expires": 10},
     },
+    "update-patient-counts": {
+        "task": "reports.tasks.update_patient_counts",
+        "schedule": timedelta(seconds=30),
+        "options": {"expires": 30},
+    },
     "purge-waitlist": {"task": "waitlist.tasks.purge_waitlist", "schedule": crontab(minute="20")},
     "purge-outbox": {"task": "core.tasks.purge_outbox", "schedule": crontab(minute="5")},
     "purge-rows": {"task": "members.tasks.purge_rows", "schedule": crontab(minute="20")},

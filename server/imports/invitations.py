@@ -1,6 +1,5 @@
 """Bulk invites. A worker marks the patients, then creates their codes and emails in batches."""
 
-from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID, uuid4
 
@@ -18,7 +17,6 @@ from members.invites import INVITE_LIFETIME, filter_pending, generate_invite_cod
 from members.models import Guardianship, Invite, Member, Role
 from messaging.broadcasts import get_contactable_patients
 from messaging.notifications import EmailContent, Notification, NotificationHandler, notify_patients
-from messaging.quotas import get_quota_usage
 from patients.models import Patient
 from practices.models import Practice
 
@@ -36,36 +34,18 @@ REQUEST_SQL = """
 """
 
 
-@dataclass(frozen=True)
-class InvitationSummary:
-    uninvited_count: int
-    waiting_count: int
-    sent_count: int
-    open_code_count: int
-    daily_limit: int
-    remaining_today_count: int
-
-
 def get_invitable_patients(practice_id: UUID) -> QuerySet[Patient]:
     """A patient whom a guardian looks after is left out: the guardian's account already covers them."""
     patients = get_contactable_patients(practice_id).exclude(email="")
     return _exclude_patients_of(_exclude_patients_of(patients, Member), Guardianship)
 
 
-def get_invitation_summary(practice: Practice) -> InvitationSummary:
-    usage = get_quota_usage(practice)
-    requested_count = practice.invitations.filter(status=InvitationStatus.REQUESTED).count()
-    uninvited_count = _exclude_patients_of(get_invitable_patients(practice.id), Invitation).count()
-    if _get_unstarted_requests(practice).exists():
-        requested_count, uninvited_count = requested_count + uninvited_count, 0
-    return InvitationSummary(
-        uninvited_count=uninvited_count,
-        waiting_count=requested_count + _get_queued_emails(practice).count(),
-        sent_count=practice.invitations.filter(status=InvitationStatus.SENT).count(),
-        open_code_count=filter_pending(practice.invites.filter(invitation__status=InvitationStatus.SENT)).count(),
-        daily_limit=usage.daily_limit,
-        remaining_today_count=usage.remaining_count,
-    )
+def get_unstarted_requests(practice: Practice) -> QuerySet[OutboxEntry]:
+    return get_pending_entries(INVITATION_CHANNEL).filter(payload={"practice_id": str(practice.id), "is_first": True})
+
+
+def get_queued_emails(practice: Practice) -> QuerySet[OutboxEntry]:
+    return get_pending_entries(EMAIL_CHANNEL).filter(handler=INVITATION_HANDLER, patient__practice=practice)
 
 
 @transaction.atomic
@@ -78,9 +58,9 @@ def request_invitations(*, practice: Practice) -> None:
 def cancel_invitations(*, practice: Practice) -> None:
     """Revoke the unused codes and stop the waiting emails. Only the latter's patients can be included again."""
     # These two wait for a batch in progress, whose invites the later statements then see.
-    _get_unstarted_requests(practice).delete()
+    get_unstarted_requests(practice).delete()
     practice.invitations.filter(status=InvitationStatus.REQUESTED).delete()
-    _get_queued_emails(practice).delete()
+    get_queued_emails(practice).delete()
     filter_pending(practice.invites.filter(invitation__isnull=False)).update(revoked=True)
     practice.invitations.exclude(status=InvitationStatus.SENT).delete()
     publish_change([get_staff_group(practice.id)], ["invitations"])
@@ -123,9 +103,7 @@ class InvitationHandler(NotificationHandler):
         return Invite.objects.filter(id=self.context["invite_id"])
 
 
-def _exclude_patients_of(
-    patients: QuerySet[Patient], model: type[Member | Guardianship | Invitation]
-) -> QuerySet[Patient]:
+def _exclude_patients_of(patients: QuerySet[Patient], model: type[Member | Guardianship]) -> QuerySet[Patient]:
     """PostgreSQL plans this as one anti-join. With an `isnull` lookup, it probes an index for every patient."""
     return patients.filter(~Exists(model.objects.filter(patient=OuterRef("id"))))
 
@@ -137,14 +115,6 @@ def _mark_invitable_patients(practice: Practice) -> None:
             REQUEST_SQL.format(patient_query=patient_query),
             [practice.id, InvitationStatus.REQUESTED.value, *parameters],
         )
-
-
-def _get_unstarted_requests(practice: Practice) -> QuerySet[OutboxEntry]:
-    return get_pending_entries(INVITATION_CHANNEL).filter(payload={"practice_id": str(practice.id), "is_first": True})
-
-
-def _get_queued_emails(practice: Practice) -> QuerySet[OutboxEntry]:
-    return get_pending_entries(EMAIL_CHANNEL).filter(handler=INVITATION_HANDLER, patient__practice=practice)
 
 
 def _enqueue_batch(practice_id: UUID, *, is_first: bool = False) -> None:

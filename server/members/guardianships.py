@@ -42,16 +42,8 @@ def get_guardianship_end(guardianship: Guardianship) -> date | None:
 
 
 def has_care_guardian(patient: Patient, today: date) -> bool:
-    return bool(get_dependant_ids_in_effect(patient.guardianships.filter(can_read_care=True), today))
-
-
-def get_dependant_ids_in_effect(guardianships: QuerySet[Guardianship], today: date) -> set[UUID]:
-    rows = guardianships.values_list("patient_id", "patient__date_of_birth", "approved_on")
-    return {
-        patient_id
-        for patient_id, date_of_birth, approved_on in rows
-        if not has_ended(get_end_date(date_of_birth, approved_on), today)
-    }
+    approval_dates = patient.guardianships.filter(can_read_care=True).values_list("approved_on", flat=True)
+    return any(not has_ended(get_end_date(patient.date_of_birth, approved_on), today) for approved_on in approval_dates)
 
 
 def can_renew(ends_on: date | None, today: date) -> bool:

@@ -1,23 +1,14 @@
-from dataclasses import dataclass
 from uuid import UUID
 
-from django.db.models import Count, Exists, OuterRef, Q, QuerySet, Subquery
+from django.db.models import Exists, OuterRef, Q, QuerySet, Subquery
 
 from members.access import get_accessible_patient_ids, get_care_patient_ids
-from members.guardianships import get_dependant_ids_in_effect
-from members.models import Guardianship, Member
-from messaging.broadcasts import get_contactable_patients
+from members.models import Member
 from messaging.models import Message, MessageKind, MessageRead
 from patients.models import Patient
 
 # The badge shows "99+" for more.
 MAX_UNREAD_COUNT = 100
-
-
-@dataclass(frozen=True)
-class Audience:
-    recipient_count: int
-    account_count: int
 
 
 def get_inbox(reader: Member, patient: Patient) -> QuerySet[Message]:
@@ -42,16 +33,6 @@ def count_other_unread_messages(reader: Member, patient: Patient) -> int:
 
 def get_sent_messages(member: Member) -> QuerySet[Message]:
     return Message.objects.filter(practice_id=member.practice_id, kind=MessageKind.MESSAGE).select_related("patient")
-
-
-def get_audience(member: Member) -> Audience:
-    patients = get_contactable_patients(member.practice_id)
-    counts = patients.aggregate(recipient_count=Count("id"), account_count=Count("member"))
-    # With an `isnull` lookup, PostgreSQL expects one patient without an account, and loops over all of them.
-    has_account = Exists(Member.objects.filter(patient=OuterRef("patient")))
-    links = Guardianship.objects.filter(~has_account, patient__in=patients)
-    dependant_ids = get_dependant_ids_in_effect(links, member.practice.get_local_date())
-    return Audience(counts["recipient_count"], counts["account_count"] + len(dependant_ids))
 
 
 def _build_personal_condition(reader: Member, patient_ids: set[UUID]) -> Q:

@@ -2,7 +2,6 @@ from collections.abc import Iterable
 from typing import Any
 
 from django.db import models, transaction
-from django.db.models import Q
 from django.utils import timezone
 
 from core.models import UuidModel
@@ -30,10 +29,6 @@ class Patient(UuidModel):
         indexes = [
             models.Index(fields=["practice", "archived", "normalized_name", "id"], name="patient_by_name"),
             models.Index(fields=["practice", "date_of_birth", "normalized_name"], name="patient_by_date_of_birth"),
-            # The bulk invite counts these patients from the index alone.
-            models.Index(
-                fields=["practice", "id"], condition=Q(archived=False) & ~Q(email=""), name="patient_with_email"
-            ),
         ]
 
     def save(self, **options: Any) -> None:  # noqa: ANN401

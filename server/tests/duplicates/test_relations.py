@@ -10,6 +10,7 @@ from imports.models import Invitation
 from messaging.models import MessageRead, Push
 from patients.models import AuditEntry, Patient, SearchWord
 from recalls.models import Recall
+from reports.models import PatientChange
 from tests.care.factories import PlanFactory, PrescriptionFactory
 from tests.duplicates.support import merge_records
 from tests.messaging.factories import MessageFactory
@@ -19,7 +20,7 @@ from tests.support.factories import GuardianshipFactory, InviteFactory, PatientF
 from waitlist.models import WaitlistEntry
 
 # A merge deletes or adds rows of these models.
-CHANGING_MODELS = {Patient, SearchWord, AuditEntry, MergedRecord}
+CHANGING_MODELS = {PatientChange, Patient, SearchWord, AuditEntry, MergedRecord}
 
 
 def create_related_rows(patient):

@@ -32,6 +32,9 @@ OMITTED_MODELS = {
     "messaging.EmailQuota",
     "messaging.Push",
     "patients.SearchWord",
+    "reports.CountedPatient",
+    "reports.PatientChange",
+    "reports.PatientCounts",
     "scheduling.Opening",
     # Holds only keyed digests, which mean nothing without the server's secret.
     "messaging.EmailOptOut",
@@ -41,6 +44,7 @@ OMITTED_FIELDS = {
     "members.Member": {"account_id"},
     "patients.Patient": {"normalized_name"},
     "practices.Optometrist": {"photo_id"},
+    "recalls.Recall": {"booked_until", "is_patient_archived", "last_attended_at", "last_exam_date"},
 }
 
 

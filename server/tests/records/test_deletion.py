@@ -6,6 +6,8 @@ from django.db import models
 from accounts.codes import send_code
 from members.models import Member
 from patients.models import AuditEntry, Patient
+from reports.models import CountedPatient, PatientChange
+from reports.patient_counts import update_changed_practices
 from tests.care.factories import PlanFactory, PrescriptionFactory
 from tests.records.factories import ExamFactory, HistoryEntryFactory
 from tests.scheduling.factories import create_hours, get_future_hour
@@ -57,7 +59,7 @@ def test_every_model_that_refers_to_a_patients_rows_is_deleted_with_them():
     assert remaining_relations == []
 
 
-def test_only_audit_entries_hold_a_patient_id_without_a_foreign_key():
+def test_only_audit_entries_and_counts_hold_a_patient_id_without_a_foreign_key():
     unlinked_models = {
         model
         for model in apps.get_models()
@@ -65,7 +67,7 @@ def test_only_audit_entries_hold_a_patient_id_without_a_foreign_key():
         if "patient_id" in field.name and not field.is_relation
     }
 
-    assert unlinked_models == {AuditEntry}
+    assert unlinked_models == {AuditEntry, CountedPatient, PatientChange}
 
 
 def test_deletion_leaves_nothing_but_audit_entries(owner_client, practice, booking):
@@ -81,8 +83,10 @@ def test_deletion_leaves_nothing_but_audit_entries(owner_client, practice, booki
     InviteFactory(practice=practice, patient=patient)
     owner_client.post("/messages", {"recipientPatientId": patient.id, "subject": "Wendeline’s lenses", "body": "Ready"})
     send_code(email=member.account.email)
+    update_changed_practices()
 
     delete_patient(owner_client, patient)
+    update_changed_practices()
 
     identifiers = [patient.id, member.id, member.account_id, appointment_id, exam.id, entry.id, plan.id]
     assert find_models_mentioning([*identifiers, "endeline", member.account.email]) == {AuditEntry}
