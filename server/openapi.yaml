@@ -2772,6 +2772,14 @@ paths:
         description: The appointment being moved. It blocks no slot and keeps its
           service and length.
       - in: query
+        name: findFirstOpenDate
+        schema:
+          type: boolean
+          default: false
+        description: List the first date from `date` on that has a slot, if there
+          is one within 90 days. The search starts today if `date` is past or cannot
+          be booked yet.
+      - in: query
         name: optometristId
         schema:
           type: string
@@ -6959,6 +6967,10 @@ components:
       description: Describes one request or response shape. Serializers validate and
         format; they never query or save.
       properties:
+        date:
+          type: string
+          format: date
+          description: The date of `slots`.
         slots:
           type: array
           items:
@@ -6970,6 +6982,7 @@ components:
             this instant.
       required:
       - cutoffBoundary
+      - date
       - slots
     SlotPreview:
       type: object

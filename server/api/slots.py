@@ -17,6 +17,7 @@ from scheduling.policy import get_cutoff_boundary
 from scheduling.selectors import get_accessible_appointments, get_practice_service
 from scheduling.slots import (
     Visit,
+    find_first_open_date,
     get_booking_opening_date,
     get_last_bookable_date,
     get_next_openings,
@@ -37,6 +38,11 @@ class VisitQuerySerializer(BaseSerializer):
 
 class SlotQuerySerializer(VisitQuerySerializer):
     date = DateField()
+    find_first_open_date = serializers.BooleanField(
+        default=False,
+        help_text="List the first date from `date` on that has a slot, if there is one within 90 days. "
+        "The search starts today if `date` is past or cannot be booked yet.",
+    )
 
 
 class SlotDaysQuerySerializer(VisitQuerySerializer):
@@ -62,6 +68,7 @@ class SlotSerializer(BaseSerializer):
 
 
 class SlotListSerializer(BaseSerializer):
+    date = serializers.DateField(help_text="The date of `slots`.")
     slots = SlotSerializer(many=True)
     cutoff_boundary = serializers.DateTimeField(
         help_text="A patient cannot cancel or move a visit that starts at or before this instant."
@@ -104,9 +111,13 @@ class SlotListView(ApiView):
         """The open slots of one date in the practice time zone."""
         query = self.validate_query(SlotQuerySerializer)
         visit = load_visit(self.member, query)
-        starts = get_open_slots(visit, optometrist_id=query.get("optometrist_id"), day=query["date"])
+        optometrist_id, day = query.get("optometrist_id"), query["date"]
+        if query["find_first_open_date"]:
+            day = find_first_open_date(visit, optometrist_id=optometrist_id, first_date=day)
+        starts = get_open_slots(visit, optometrist_id=optometrist_id, day=day)
         slots = [{"start_at": start_at, "end_at": start_at + visit.duration} for start_at in starts]
-        return Response({"slots": slots, "cutoff_boundary": get_cutoff_boundary(self.member.practice, timezone.now())})
+        cutoff_boundary = get_cutoff_boundary(self.member.practice, timezone.now())
+        return Response({"date": day, "slots": slots, "cutoff_boundary": cutoff_boundary})
 
 
 class SlotDaysView(ApiView):

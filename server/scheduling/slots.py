@@ -124,6 +124,18 @@ def get_next_openings(visit: Visit, *, optometrist_id: UUID | None, first_date: 
     return dict(sorted(openings.items(), key=lambda opening: opening[1]))
 
 
+def find_first_open_date(visit: Visit, *, optometrist_id: UUID | None, first_date: date) -> date:
+    """Return the first date from `first_date` on that has a slot, or else the date on which the search started.
+
+    The search starts today if `first_date` is past or cannot be booked yet.
+    """
+    today = visit.actor.practice.get_local_date()
+    if first_date < today or get_booking_opening_date(visit.actor, first_date):
+        first_date = today
+    openings = get_next_openings(visit, optometrist_id=optometrist_id, first_date=first_date)
+    return min(openings.values()).astimezone(visit.zone).date() if openings else first_date
+
+
 def check_optometrist_exists(actor: Member, optometrist_id: UUID) -> None:
     if not actor.practice.optometrists.filter(id=optometrist_id).exists():
         raise NotFoundError

@@ -20,6 +20,11 @@ def list_next_openings(clinic, **query):
     return clinic.patient.get("/slots/next", {"serviceId": clinic.service.id, **query}).json()
 
 
+def list_first_open_date(clinic, date, **query):
+    query = {"serviceId": clinic.service.id, "date": date, "findFirstOpenDate": "true", **query}
+    return clinic.patient.get("/slots", query).json()
+
+
 def test_acceptance_check_3_slots_follow_hours():
     clinic = Clinic(hours=["09:00-12:00"], weekdays=[0])
 
@@ -184,6 +189,28 @@ def test_next_openings_start_at_the_given_date(clinic):
 
 def test_date_beyond_the_horizon_gives_the_date_on_which_booking_opens(clinic):
     assert list_next_openings(clinic, fromDate="2027-12-01") == {"openings": [], "bookingOpensOn": "2027-09-02"}
+
+
+def test_first_open_date_comes_with_its_slots():
+    clinic = Clinic(hours=["09:00-12:00"], weekdays=[1])
+
+    result = list_first_open_date(clinic, MONDAY)
+
+    assert (result["date"], len(result["slots"])) == (TUESDAY, 11)
+    assert result["slots"] == clinic.list_slots(TUESDAY)
+
+
+def test_first_open_date_is_the_requested_date_if_nothing_is_open():
+    result = list_first_open_date(Clinic(weekdays=[]), TUESDAY)
+
+    assert (result["date"], result["slots"]) == (TUESDAY, [])
+
+
+@pytest.mark.parametrize("date", ["2026-01-05", "2027-12-01"])
+def test_first_open_date_is_searched_from_today_for_a_date_that_cannot_be_booked(clinic, date):
+    [opening] = list_next_openings(clinic)["openings"]
+
+    assert list_first_open_date(clinic, date)["slots"][0]["startAt"] == opening["startAt"]
 
 
 @pytest.mark.parametrize("path", ["/slots", "/slots/days", "/slots/next"])
