@@ -42,6 +42,24 @@ def copy_instances(instances: Sequence[Model]) -> None:
             instance._state.adding = False
 
 
+def execute_prepared(sql: str, parameters: Sequence[object] | Mapping[str, object]) -> list[tuple[Any, ...]]:
+    """Run `sql` as a prepared statement and return its rows. For statements that a job runs once per row.
+
+    Django's cursors bind values on the client, so PostgreSQL plans each statement again, which can take longer than
+    running it. `sql` must name its result columns: a migration would change the result type of `SELECT *`.
+    """
+    connection.ensure_connection()
+    driver_connection = connection.connection
+    # Only for this call. Otherwise psycopg would also cache the text of Django's statements, values included.
+    driver_connection.prepare_threshold = 0
+    try:
+        with connection.wrap_database_errors, psycopg.Cursor(driver_connection) as cursor:
+            cursor.execute(sql, parameters)
+            return cursor.fetchall() if cursor.rownumber is not None else []
+    finally:
+        driver_connection.prepare_threshold = None
+
+
 def get_violated_constraint(error: IntegrityError) -> str:
     cause = error.__cause__
     return (cause.diag.constraint_name or "") if isinstance(cause, psycopg.Error) else ""

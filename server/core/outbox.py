@@ -4,6 +4,7 @@ A channel has one sender at a time across all workers. Its entries therefore can
 server that hangs occupies one worker slot at most. Writers only insert, so they never wait for a delivery.
 """
 
+import json
 import logging
 import math
 import time
@@ -14,12 +15,13 @@ from functools import partial
 
 from celery import current_app
 from django.conf import settings
-from django.db import connection, transaction
+from django.db import DEFAULT_DB_ALIAS, transaction
 from django.db.models import QuerySet
 from django.utils import timezone
 from django.utils.module_loading import import_string
 
 from core.background import run_after_commit
+from core.database import execute_prepared
 from core.delivery import ChannelSender, ChannelUnavailableError, EntryHandler, PermanentDeliveryError
 from core.models import OutboxEntry
 
@@ -29,9 +31,12 @@ MAX_ATTEMPT_COUNT = 100
 RETRY_DELAY_STEP = timedelta(seconds=15)
 MAX_RETRY_DELAY = timedelta(minutes=15)
 
-# These two run for every entry, and the ORM takes longer to build them than PostgreSQL takes to run them.
-LOCK_NEXT_ENTRY_SQL = """
-    SELECT * FROM core_outboxentry
+ENTRY_COLUMNS = [field.attname for field in OutboxEntry._meta.concrete_fields]
+
+# These run for every entry, and the ORM takes longer to build them than PostgreSQL takes to run them.
+TRY_LOCK_CHANNEL_SQL = "SELECT pg_try_advisory_xact_lock(hashtext(%s))"
+LOCK_NEXT_ENTRY_SQL = f"""
+    SELECT {", ".join(ENTRY_COLUMNS)} FROM core_outboxentry
     WHERE channel = %s AND status = 'pending' AND next_attempt_at <= %s
     ORDER BY priority, next_attempt_at, id
     LIMIT 1
@@ -71,14 +76,23 @@ def send_channel_entries(channel: str, *, max_seconds: float = math.inf) -> bool
     sender: ChannelSender = import_string(settings.OUTBOX_SENDERS[channel])()
     with closing(sender):
         while time.monotonic() < deadline:
-            with transaction.atomic():
-                if not _try_lock_channel(channel):
-                    return False
-                entry = _lock_next_entry(channel)
+            entry = None
+            try:
+                # One transaction per entry, so that a crash can repeat one delivery at most.
+                with transaction.atomic():
+                    if not _try_lock_channel(channel):
+                        return False
+                    entry = _lock_next_entry(channel)
+                    if entry is None:
+                        break
+                    _deliver_entry(entry, sender)
+            except Exception as error:
                 if entry is None:
-                    break
-                if not _process_entry(entry, sender):
+                    raise
+                _log_failure(entry, error.__cause__ or error)
+                if isinstance(error, ChannelUnavailableError):
                     return False
+                _record_failure(entry, is_permanent=isinstance(error, PermanentDeliveryError))
     # Also finds an entry whose own task gave up because this run held the channel's lock.
     return get_due_entries(channel).exists()
 
@@ -88,27 +102,18 @@ def purge_expired_entries() -> None:
 
 
 def _try_lock_channel(channel: str) -> bool:
-    with connection.cursor() as cursor:
-        cursor.execute("SELECT pg_try_advisory_xact_lock(hashtext(%s))", [f"outbox:{channel}"])
-        return bool(cursor.fetchone()[0])
+    [(is_locked,)] = execute_prepared(TRY_LOCK_CHANNEL_SQL, [f"outbox:{channel}"])
+    return bool(is_locked)
 
 
 def _lock_next_entry(channel: str) -> OutboxEntry | None:
-    return next(iter(OutboxEntry.objects.raw(LOCK_NEXT_ENTRY_SQL, [channel, timezone.now()])), None)
-
-
-def _process_entry(entry: OutboxEntry, sender: ChannelSender) -> bool:
-    """Deliver, drop or reschedule `entry`. Return False if the channel is unavailable."""
-    try:
-        with transaction.atomic():
-            _deliver_entry(entry, sender)
-    except ChannelUnavailableError as error:
-        _log_failure(entry, error.__cause__ or error)
-        return False
-    except Exception as error:
-        _log_failure(entry, error.__cause__ or error)
-        _record_failure(entry, is_permanent=isinstance(error, PermanentDeliveryError))
-    return True
+    rows = execute_prepared(LOCK_NEXT_ENTRY_SQL, [channel, timezone.now()])
+    if not rows:
+        return None
+    entry = OutboxEntry.from_db(DEFAULT_DB_ALIAS, ENTRY_COLUMNS, rows[0])
+    # Django's connections return jsonb as text.
+    entry.payload, entry.context = json.loads(entry.payload), json.loads(entry.context)
+    return entry
 
 
 def _deliver_entry(entry: OutboxEntry, sender: ChannelSender) -> None:
@@ -134,7 +139,13 @@ def _log_failure(entry: OutboxEntry, error: BaseException) -> None:
     logger.warning("Outbox entry_id=%s channel=%s failed with %s", entry.id, entry.channel, type(error).__name__)
 
 
-def _record_failure(entry: OutboxEntry, *, is_permanent: bool) -> None:
+@transaction.atomic
+def _record_failure(failed_entry: OutboxEntry, *, is_permanent: bool) -> None:
+    # The rollback released the entry's lock, so another run may have taken it since.
+    entries = get_pending_entries(failed_entry.channel).select_for_update(skip_locked=True)
+    entry = entries.filter(id=failed_entry.id).first()
+    if entry is None:
+        return
     entry.attempt_count += 1
     entry.next_attempt_at = timezone.now() + min(RETRY_DELAY_STEP * entry.attempt_count, MAX_RETRY_DELAY)
     entry.save(update_fields=["attempt_count", "next_attempt_at"])
@@ -143,5 +154,4 @@ def _record_failure(entry: OutboxEntry, *, is_permanent: bool) -> None:
 
 
 def _finish_entry(entry: OutboxEntry, status: OutboxEntry.Status) -> None:
-    with connection.cursor() as cursor:
-        cursor.execute(FINISH_ENTRY_SQL, [status.value, entry.id])
+    execute_prepared(FINISH_ENTRY_SQL, [status.value, entry.id])

@@ -15,7 +15,7 @@ from core.outbox import enqueue_entries
 from messaging.models import Message
 from messaging.pushes import PUSH_CHANNEL
 from messaging.quotas import QuotaUsage, get_quota_usage, postpone_bulk_emails, save_sent_count
-from messaging.recipients import Recipients, get_recipients
+from messaging.recipients import Recipients, get_patient_recipients, get_recipients
 from messaging.unsubscribing import build_unsubscribe_url, compute_address_digest, has_opted_out
 from practices.models import Practice
 
@@ -91,9 +91,7 @@ class NotificationHandler(EntryHandler):
     def is_current(self) -> bool:
         patient_id, payload = UUID(str(self.entry.patient_id)), self.entry.payload
         requires_care_access = self.context.get("requires_care_access", False)
-        recipients = get_recipients([patient_id], requires_care_access=requires_care_access).get(
-            patient_id, Recipients()
-        )
+        recipients = get_patient_recipients(patient_id, requires_care_access=requires_care_access)
         if self.entry.channel == PUSH_CHANNEL:
             return UUID(payload["member_id"]) in recipients.push_member_ids
         address = payload["recipient"]

@@ -4,12 +4,12 @@ from typing import Any, Protocol
 from uuid import UUID, uuid4
 
 from django.conf import settings
-from django.db import connection
 from django.db.models import Q
 from django.utils import timezone
 from django.utils.module_loading import import_string
 from psycopg.types.json import Jsonb
 
+from core.database import execute_prepared
 from core.delivery import ChannelSender
 from core.events import get_account_group, publish_change
 from core.models import OutboxEntry
@@ -64,9 +64,7 @@ class StoredPushSender:
             "now": timezone.now(),
             "expires_at": expires_at,
         }
-        with connection.cursor() as cursor:
-            cursor.execute(STORE_PUSH_SQL, values)
-            [account_id] = cursor.fetchone()
+        [(account_id,)] = execute_prepared(STORE_PUSH_SQL, values)
         publish_change([get_account_group(account_id)], ["notifications"])
 
 

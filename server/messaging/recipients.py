@@ -9,10 +9,11 @@ from zoneinfo import ZoneInfo
 from django.db import connection
 from django.utils import timezone
 
+from core.database import execute_prepared
 from members.dependants import get_end_date, has_ended
 
 # In SQL, because it runs for every push and email, and the ORM takes longer to compile its joins than they take to run.
-PATIENT_CONTACTS_SQL = """
+CONTACTS_SQL = """
     SELECT patient.id, patient.full_name, patient.date_of_birth, patient.email, practice.time_zone,
         member.id, member.push_enabled, member.email_enabled, account.email, own_record.email,
         link.is_guardian, link.can_read_care, link.approved_on
@@ -27,8 +28,11 @@ PATIENT_CONTACTS_SQL = """
     LEFT JOIN members_member member ON member.id = link.member_id
     LEFT JOIN accounts_account account ON account.id = member.account_id
     LEFT JOIN patients_patient own_record ON own_record.id = member.patient_id
-    WHERE patient.id = ANY(%s) AND NOT patient.archived
+    WHERE NOT patient.archived
 """
+PATIENT_LIST_CONTACTS_SQL = f"{CONTACTS_SQL} AND patient.id = ANY(%s)"
+# With an array parameter, PostgreSQL would plan the prepared statement again for every call.
+PATIENT_CONTACTS_SQL = f"{CONTACTS_SQL} AND patient.id = %s"
 
 
 class Contact(NamedTuple):
@@ -61,13 +65,19 @@ def get_recipients(patient_ids: Iterable[UUID], *, requires_care_access: bool = 
     """Return who hears about each patient now, by their settings. Archived and deleted patients are left out."""
     contacts_by_patient_id = defaultdict(list)
     with connection.cursor() as cursor:
-        cursor.execute(PATIENT_CONTACTS_SQL, [list(patient_ids)])
+        cursor.execute(PATIENT_LIST_CONTACTS_SQL, [list(patient_ids)])
         for contact in map(Contact._make, cursor.fetchall()):
             contacts_by_patient_id[contact.patient_id].append(contact)
     return {
         patient_id: _build_recipients(contacts, requires_care_access)
         for patient_id, contacts in contacts_by_patient_id.items()
     }
+
+
+def get_patient_recipients(patient_id: UUID, *, requires_care_access: bool) -> Recipients:
+    """Like `get_recipients` for one patient. An archived or deleted patient has no recipients."""
+    contacts = [Contact._make(row) for row in execute_prepared(PATIENT_CONTACTS_SQL, [patient_id])]
+    return _build_recipients(contacts, requires_care_access) if contacts else Recipients()
 
 
 def _build_recipients(contacts: list[Contact], requires_care_access: bool) -> Recipients:

@@ -3,12 +3,12 @@
 from datetime import datetime
 from typing import ClassVar
 
-from django.db import connection
 from django.db.models import CharField
 from django.db.models.expressions import RawSQL
 from django.utils import timezone
 
 from core.calendar_events import CalendarEvent
+from core.database import execute_prepared
 from members.models import Member
 from messaging.models import Message, MessageKind
 from messaging.notifications import (
@@ -127,10 +127,8 @@ class AppointmentNoticeHandler(NotificationHandler):
     current_statuses: ClassVar[list[str]] = AppointmentStatus.values
 
     def is_current(self) -> bool:
-        with connection.cursor() as cursor:
-            cursor.execute(REVISION_STATUS_SQL, self.context)
-            row = cursor.fetchone()
-        return row is not None and row[0] in self.current_statuses and super().is_current()
+        rows = execute_prepared(REVISION_STATUS_SQL, self.context)
+        return bool(rows) and rows[0][0] in self.current_statuses and super().is_current()
 
 
 def _build_calendar_event(appointment: Appointment) -> CalendarEvent:

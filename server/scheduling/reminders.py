@@ -2,10 +2,10 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from django.db import connection
 from django.db.models import F, Q, QuerySet
 from django.utils import timezone
 
+from core.database import execute_prepared
 from core.models import Priority
 from members.access import filter_by_patient_access
 from members.models import Member
@@ -66,8 +66,7 @@ class ReminderHandler(AppointmentNoticeHandler):
     current_statuses = [AppointmentStatus.BOOKED]
 
     def record_success(self) -> None:
-        with connection.cursor() as cursor:
-            cursor.execute(MARK_REMINDED_SQL, {**self.context, "now": timezone.now()})
+        execute_prepared(MARK_REMINDED_SQL, {**self.context, "now": timezone.now()})
 
 
 def _get_upcoming_appointments() -> QuerySet[Appointment]:

@@ -6,6 +6,8 @@ import pytest
 from django.db import connection, transaction
 from django.utils import timezone
 
+from core.database import execute_prepared
+from core.delivery import EntryHandler
 from core.emails import Email, enqueue_email
 from core.models import OutboxEntry, Priority
 from core.outbox import (
@@ -173,6 +175,35 @@ def test_entry_fails_at_the_attempt_limit(smtp_server):
     send_due_entries()
 
     assert get_statuses() == ["failed"]
+
+
+def test_failed_delivery_is_rolled_back_and_charged_an_attempt(smtp_server, monkeypatch):
+    def fail_after_write(handler):
+        OutboxEntry.objects.update(topic="written")
+        execute_prepared("SELECT 1 / %s", [0])
+
+    monkeypatch.setattr(EntryHandler, "record_success", fail_after_write)
+    enqueue()
+
+    send_due_entries()
+
+    assert list(OutboxEntry.objects.values_list("status", "attempt_count", "topic")) == [("pending", 1, "")]
+
+
+@pytest.mark.django_db(transaction=True)
+def test_each_email_is_recorded_before_the_next_is_sent(smtp_server, monkeypatch):
+    def exit_on_second_email(handler):
+        if handler.entry.payload["subject"] == "Second":
+            raise SystemExit
+
+    monkeypatch.setattr(EntryHandler, "record_success", exit_on_second_email)
+    enqueue("First")
+    enqueue("Second")
+
+    with pytest.raises(SystemExit):
+        send_due_entries()
+
+    assert get_statuses() == ["sent", "pending"]
 
 
 def test_stopped_mail_server_costs_no_attempt(smtp_server):
