@@ -2,6 +2,7 @@ from dataclasses import asdict
 from typing import Any
 from uuid import UUID
 
+from django.db.models import F, QuerySet
 from django.urls import path
 from drf_spectacular.utils import extend_schema
 from rest_framework import serializers
@@ -23,6 +24,15 @@ from waitlist.entries import join_with_appointment, join_without_appointment, le
 from waitlist.models import WaitlistEntry
 from waitlist.offers import accept_offer, decline_offer, get_offer_states
 from waitlist.selectors import filter_waiting, get_accessible_entries
+
+ENTRY_FIELDS = ["pk", "patient_id", "service_id", "appointment_id", "from_date", "created_at"]
+RELATED_LOOKUPS = {
+    "patient_name": "patient__full_name",
+    "patient_phone": "patient__phone",
+    "service_name": "service__name",
+    "optometrist_name": "optometrist__display_name",
+    "appointment_start_at": "appointment__start_at",
+}
 
 
 class WaitlistOfferSerializer(BaseSerializer):
@@ -61,25 +71,24 @@ class NewWaitlistEntrySerializer(BaseSerializer):
         return values
 
 
-def format_entries(entries: list[WaitlistEntry], member: Member) -> list[dict[str, Any]]:
-    offer_states = get_offer_states(member.practice, entries)
-    return [
-        {
-            "id": entry.id,
-            "patient_id": entry.patient_id,
-            "patient_name": entry.patient.full_name,
-            **({"patient_phone": entry.patient.phone} if member.is_staff else {}),
-            "service_id": entry.service_id,
-            "service_name": entry.service.name,
-            "optometrist_name": entry.optometrist and entry.optometrist.display_name,
-            "appointment_id": entry.appointment_id,
-            "appointment_start_at": entry.appointment and entry.appointment.start_at,
-            "from_date": entry.from_date,
-            "created_at": entry.created_at,
-            "offers": [asdict(state) for state in offer_states.get(entry.id, [])],
-        }
-        for entry in entries
-    ]
+def select_entry_rows(entries: QuerySet[WaitlistEntry]) -> QuerySet[WaitlistEntry, Any]:
+    """Select named tuples: five model instances for each entry cost several times the query."""
+    related_values = {name: F(lookup) for name, lookup in RELATED_LOOKUPS.items()}
+    return entries.annotate(**related_values).values_list(*ENTRY_FIELDS, *related_values, named=True)
+
+
+def format_entries(rows: list[Any], member: Member) -> list[dict[str, Any]]:
+    """Format `rows` from `select_entry_rows`, with their offers."""
+    offer_states = get_offer_states(member.practice, [row.pk for row in rows])
+    entries = []
+    for row in rows:
+        entry = row._asdict()
+        entry["id"] = entry.pop("pk")
+        entry["offers"] = [asdict(state) for state in offer_states.get(row.pk, [])]
+        if not member.is_staff:
+            del entry["patient_phone"]
+        entries.append(entry)
+    return entries
 
 
 class WaitlistView(ApiView):
@@ -97,7 +106,7 @@ class WaitlistView(ApiView):
         entries = filter_waiting(get_accessible_entries(self.member))
         if patient_id := query.get("patient_id", self.member.patient_id):
             entries = entries.filter(patient=get_accessible_patient(self.member, patient_id))
-        page = get_page(entries, order_by="created_at", cursor=query.get("cursor"))
+        page = get_page(select_entry_rows(entries), order_by="created_at", cursor=query.get("cursor"))
         return Response({"results": format_entries(list(page.results), self.member), "next": page.next})
 
     @extend_schema(
@@ -120,7 +129,8 @@ class WaitlistView(ApiView):
             entry = join_without_appointment(actor=self.member, **values)
         else:
             raise InvalidInputError(fields={"patient_id": "Choose a patient."})
-        return Response(format_entries([entry], self.member)[0], status=201)
+        row = select_entry_rows(WaitlistEntry.objects.filter(id=entry.id)).get()
+        return Response(format_entries([row], self.member)[0], status=201)
 
 
 class WaitlistEntryView(ApiView):

@@ -56,6 +56,13 @@ class Visit:
             return optometrists.none()
         return optometrists.filter(id=optometrist_id) if optometrist_id else optometrists
 
+    def is_qualified(self, optometrist: Optometrist) -> bool:
+        """Return whether `get_qualified_optometrists` includes `optometrist`, without a query."""
+        offers_service = self.service.id in optometrist.service_ids
+        if self.appointment:
+            return optometrist.active and (offers_service or optometrist.id == self.appointment.optometrist_id)
+        return optometrist.active and offers_service and self.service.active
+
     def load_calendars(self, optometrist_ids: Sequence[UUID], starts: range) -> list[Calendar]:
         if not starts or not optometrist_ids:
             return []

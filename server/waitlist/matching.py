@@ -1,19 +1,16 @@
 """Which open times suit an entry, for making an offer and for checking one later."""
 
 from bisect import bisect_right
-from collections import defaultdict
 from collections.abc import Sequence
 from datetime import UTC, datetime, timedelta
 from operator import itemgetter
 from uuid import UUID
 
 from members.models import Member, Role
-from practices.models import Practice
-from scheduling.calendars import load_calendars
+from practices.models import Optometrist, Practice
+from scheduling.calendars import load_calendars, load_patient_visits
 from scheduling.intervals import Interval, merge_intervals
-from scheduling.models import MAX_APPOINTMENT_DURATION, Appointment
-from scheduling.openings import get_interval
-from scheduling.selectors import filter_upcoming
+from scheduling.models import MAX_APPOINTMENT_DURATION
 from scheduling.slots import Visit, get_offered_starts, iterate_open_starts
 from scheduling.wall_clock import get_day_bounds
 from waitlist.models import WaitlistEntry, WaitlistOffer
@@ -39,36 +36,22 @@ class Matcher:
         window = (self._starts.start, self._starts.stop + margin)
         calendars = load_calendars(optometrist_ids, window, practice.zone) if self._starts else []
         self._calendars = {calendar.optometrist_id: calendar for calendar in calendars}
-        self._visits_by_patient_id: dict[UUID, list[Interval]] = defaultdict(list)
-        appointments = Appointment.objects.filter(patient_id__in={entry.patient_id for entry in entries})
-        for appointment in filter_upcoming(appointments).order_by("start_at").only("patient_id", "start_at", "end_at"):
-            self._visits_by_patient_id[appointment.patient_id].append(get_interval(appointment))
-        self._qualified_ids: dict[tuple[UUID, UUID | None], set[UUID]] = {}
+        self._visits_by_patient_id = load_patient_visits({entry.patient_id for entry in entries}, window)
         self._open_starts: dict[tuple[UUID, timedelta], list[int]] = {}
 
-    def find_starts(self, entry: WaitlistEntry, optometrist_id: UUID) -> list[int]:
+    def find_starts(self, entry: WaitlistEntry, optometrist: Optometrist) -> list[int]:
         """Return, in order, the timestamps at which accepting would succeed and improve on `entry.appointment`."""
         visit = Visit(self._actor, entry.service, entry.appointment)
-        if not self._starts or not self._is_acceptable(entry, visit, optometrist_id):
+        if not self._starts or not visit.is_qualified(optometrist) or not _is_acceptable(entry, optometrist.id):
             return []
         min_start = get_day_bounds(entry.from_date, visit.zone)[0].timestamp() if entry.from_date else 0
         stop = entry.appointment.start_at.timestamp() if entry.appointment else self._starts.stop
         duration_seconds, own_visits = visit.duration.seconds, self._visits_by_patient_id[entry.patient_id]
         return [
             start
-            for start in self._get_open_starts(optometrist_id, visit.duration)
+            for start in self._get_open_starts(optometrist.id, visit.duration)
             if min_start <= start < stop and not overlaps_any((start, start + duration_seconds), own_visits)
         ]
-
-    def _is_acceptable(self, entry: WaitlistEntry, visit: Visit, optometrist_id: UUID) -> bool:
-        # Staff may have reassigned the visit since the patient joined.
-        current_id = entry.appointment.optometrist_id if entry.appointment else None
-        if entry.optometrist_id and optometrist_id not in (entry.optometrist_id, current_id):
-            return False
-        key = (entry.service_id, current_id)
-        if key not in self._qualified_ids:
-            self._qualified_ids[key] = set(visit.get_qualified_optometrists(None).values_list("id", flat=True))
-        return optometrist_id in self._qualified_ids[key]
 
     def _get_open_starts(self, optometrist_id: UUID, duration: timedelta) -> list[int]:
         key = (optometrist_id, duration)
@@ -92,7 +75,7 @@ def find_open_offers(practice: Practice, offers: Sequence[WaitlistOffer]) -> lis
     return [
         offer
         for offer, start in zip(offers, starts, strict=True)
-        if start in matcher.find_starts(offer.entry, offer.optometrist_id)
+        if start in matcher.find_starts(offer.entry, offer.optometrist)
     ]
 
 
@@ -100,3 +83,9 @@ def overlaps_any(interval: Interval, others: Sequence[Sequence[int]]) -> bool:
     """`others` is sorted and has no overlap within itself."""
     index = bisect_right(others, interval[0], key=itemgetter(1))
     return index < len(others) and others[index][0] < interval[1]
+
+
+def _is_acceptable(entry: WaitlistEntry, optometrist_id: UUID) -> bool:
+    # Staff may have reassigned the visit since the patient joined.
+    current_id = entry.appointment.optometrist_id if entry.appointment else None
+    return entry.optometrist_id is None or optometrist_id in (entry.optometrist_id, current_id)

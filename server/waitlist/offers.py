@@ -23,6 +23,13 @@ from waitlist.selectors import filter_waiting, get_accessible_entries
 
 # For how long after an offer the patient is shown that its time was taken.
 TAKEN_NOTICE_PERIOD = timedelta(days=1)
+OFFER_STATE_FIELDS = [
+    *("start_at", "created_at", "is_declined"),
+    *("optometrist__display_name", "optometrist__active", "optometrist__service_ids"),
+    *("entry__patient_id", "entry__optometrist_id", "entry__from_date"),
+    *("entry__service__active", "entry__service__duration_min"),
+    *("entry__appointment__optometrist_id", "entry__appointment__start_at", "entry__appointment__end_at"),
+]
 
 
 class OfferExpiredError(ConflictError):
@@ -39,21 +46,19 @@ class OfferState:
     is_inside_cutoff: bool
 
 
-def get_offer_states(practice: Practice, entries: Sequence[WaitlistEntry]) -> dict[UUID, list[OfferState]]:
-    """Return, by entry id and earliest first, the unanswered offers of `entries`, which come from `filter_waiting`."""
-    if not entries:
+def get_offer_states(practice: Practice, entry_ids: Sequence[UUID]) -> dict[UUID, list[OfferState]]:
+    """Return, by entry id and earliest first, the unanswered offers of entries that passed `filter_waiting`."""
+    if not entry_ids:
         return {}
     now = timezone.now()
     offers = list(
-        WaitlistOffer.objects.filter(entry__in=entries, start_at__gt=now)
-        .select_related("optometrist")
+        WaitlistOffer.objects.filter(entry_id__in=entry_ids, start_at__gt=now)
+        .select_related("optometrist", "entry__service", "entry__appointment")
+        .only(*OFFER_STATE_FIELDS)
         # A time that opened twice was offered twice. The later offer replaces the earlier one.
         .order_by("start_at", "optometrist_id", "entry_id", "-created_at")
         .distinct("start_at", "optometrist_id", "entry_id")
     )
-    entries_by_id = {entry.id: entry for entry in entries}
-    for offer in offers:
-        offer.entry = entries_by_id[offer.entry_id]
     offers = [offer for offer in offers if not offer.is_declined and _is_improvement(offer, offer.entry)]
     open_offers = find_open_offers(practice, offers)
     states = defaultdict(list)

@@ -57,7 +57,7 @@ def _build_candidate_offers(practice: Practice, opening: Opening) -> list[Waitli
     offered_starts = _get_offered_starts(opening)
     offers: dict[UUID, WaitlistOffer] = {}
     for entry in entries:
-        starts = matcher.find_starts(entry, opening.optometrist_id)
+        starts = matcher.find_starts(entry, opening.optometrist)
         if starts and entry.patient_id not in offers and offered_starts[entry.patient_id].isdisjoint(starts):
             start_at = datetime.fromtimestamp(_choose_start(opening, starts), UTC)
             offers[entry.patient_id] = WaitlistOffer(entry=entry, optometrist=opening.optometrist, start_at=start_at)
