@@ -28,7 +28,7 @@ test('a user creates an account, signs out and resets the password', async ({ope
 
   await tapButton(phone, 'Sign out');
   await expectHeading(phone, 'Fovea');
-  expect(await phone.device.getState()).toEqual(expect.objectContaining({secrets: {}, storage: {}}));
+  await expect.poll(() => phone.device.getState()).toEqual(expect.objectContaining({secrets: {}, storage: {}}));
 
   await tapButton(phone, 'Forgot your password?');
   await enterEmailedCode(phone, email);
