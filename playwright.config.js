@@ -17,7 +17,7 @@ module.exports = defineConfig({
     viewport: {width: 390, height: 844},
     hasTouch: true,
     locale: 'en-US',
-    // Practices are in Eastern time, so a time shown in the phone's zone by mistake is visibly wrong.
+    // No practice is in this zone, so a time shown in the phone's zone by mistake is visibly wrong.
     timezoneId: 'America/Chicago',
     reducedMotion: 'reduce',
     screenshot: 'only-on-failure',

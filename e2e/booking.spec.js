@@ -1,5 +1,7 @@
 const {expect, test} = require('./support');
-const {addAppointment, getPracticeInstant, openTimeStep} = require('./support/appointments');
+const {addAppointment, openTimeStep} = require('./support/appointments');
+const {getRadio, tapButton} = require('./support/interactions');
+const {getPracticeInstant} = require('./support/practiceTime');
 
 const VISIT = {serviceName: 'Eye exam', optometristName: 'Dr. Amara Okafor'};
 const DAY_COUNT = 3;
@@ -14,14 +16,12 @@ async function arrangePractice(practice) {
   return {service, optometrist, addTimeOff};
 }
 
-const getButton = (phone, name) => phone.getByRole('button', {name, exact: true});
-const getSlot = (phone, name) => phone.getByRole('radio', {name, exact: true});
 const getNextVisit = (phone) => phone.getByRole('button', {name: /Next visit/});
 
 async function bookSlot(phone, time) {
-  await getSlot(phone, time).click();
-  await getButton(phone, 'Continue').click();
-  await getButton(phone, 'Confirm booking').click();
+  await getRadio(phone, time).click();
+  await tapButton(phone, 'Continue');
+  await tapButton(phone, 'Confirm booking');
 }
 
 test('a patient books, reschedules and cancels, and their calendar follows', async ({practice, openPhone}) => {
@@ -33,16 +33,16 @@ test('a patient books, reschedules and cancels, and their calendar follows', asy
   await openTimeStep(phone, VISIT);
   await bookSlot(phone, '10:00 AM');
   await expect(getNextVisit(phone)).toContainText('10:00 AM');
-  await getButton(phone, 'Add to calendar').click();
+  await tapButton(phone, 'Add to calendar');
 
-  await getButton(phone, 'Reschedule').click();
-  await getSlot(phone, '10:15 AM').click();
-  await getButton(phone, 'Move appointment').click();
+  await tapButton(phone, 'Reschedule');
+  await getRadio(phone, '10:15 AM').click();
+  await tapButton(phone, 'Move appointment');
   await expect(getNextVisit(phone)).toContainText('10:15 AM');
   await expect.poll(getEventStarts).toEqual([Date.parse(getPracticeInstant(DAY_COUNT, '10:15'))]);
 
-  await getButton(phone, 'Cancel').click();
-  await getButton(phone, 'Yes, cancel it').click();
+  await tapButton(phone, 'Cancel');
+  await tapButton(phone, 'Yes, cancel it');
   await expect(phone.getByRole('heading', {name: 'No upcoming visits'})).toBeVisible();
   await expect.poll(getEventStarts).toEqual([]);
 });
@@ -53,16 +53,16 @@ test('a slot vanishes when another patient books it, and when time off is saved'
   const secondPhone = await openPhone(await practice.addPatientAccount({fullName: 'Luis Ortega'}));
   await openTimeStep(firstPhone, VISIT);
   await openTimeStep(secondPhone, VISIT);
-  await getSlot(firstPhone, '10:00 AM').click();
+  await getRadio(firstPhone, '10:00 AM').click();
 
   await bookSlot(secondPhone, '10:00 AM');
-  await expect(getSlot(firstPhone, '10:00 AM')).toBeHidden();
+  await expect(getRadio(firstPhone, '10:00 AM')).toBeHidden();
   await expect(firstPhone.getByRole('alert')).toContainText('That time was just taken');
 
-  await expect(getSlot(firstPhone, '2:00 PM')).toBeVisible();
+  await expect(getRadio(firstPhone, '2:00 PM')).toBeVisible();
   await addTimeOff(getPracticeInstant(DAY_COUNT, '14:00'), getPracticeInstant(DAY_COUNT, '15:00'));
-  await expect(getSlot(firstPhone, '2:00 PM')).toBeHidden();
-  await expect(getSlot(firstPhone, '3:00 PM')).toBeVisible();
+  await expect(getRadio(firstPhone, '2:00 PM')).toBeHidden();
+  await expect(getRadio(firstPhone, '3:00 PM')).toBeVisible();
 });
 
 test('a move made by staff appears in My appointments', async ({practice, openPhone}) => {

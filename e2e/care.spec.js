@@ -1,17 +1,14 @@
 const {readFile} = require('node:fs/promises');
 const {expect, test} = require('./support');
-const {addAppointment, getPracticeInstant} = require('./support/appointments');
-const {expectHeading, fillField, tapButton} = require('./support/interactions');
-
-const tapMatchingButton = (phone, pattern) => phone.getByRole('button', {name: pattern}).click();
-const tapTab = (phone, name) => phone.getByRole('tab', {name, exact: true}).click();
-const tapRadio = (phone, name) => phone.getByRole('radio', {name, exact: true}).click();
+const {addAppointment} = require('./support/appointments');
+const {expectHeading, fillField, openTab, tapButton, tapRadio} = require('./support/interactions');
+const {getPracticeInstant} = require('./support/practiceTime');
 
 async function openPlanEditor(phone, title) {
-  await tapTab(phone, 'Patients');
-  await tapMatchingButton(phone, /^Maya Chen/);
-  await tapTab(phone, 'Plans');
-  await tapMatchingButton(phone, title);
+  await openTab(phone, 'Patients');
+  await tapButton(phone, /^Maya Chen/);
+  await openTab(phone, 'Plans');
+  await tapButton(phone, title);
   await tapButton(phone, 'Edit plan');
 }
 
@@ -26,11 +23,11 @@ test('a visit goes from check-in through exam, prescription and plan to the pati
   const staffPhone = await openPhone(await practice.addOptometristAccount(optometrist));
 
   await test.step('check in and record the exam', async () => {
-    await tapMatchingButton(staffPhone, /^Maya Chen.*Booked$/);
+    await tapButton(staffPhone, /^Maya Chen.*Booked$/);
     await tapButton(staffPhone, 'Check in');
-    await tapMatchingButton(staffPhone, /^Maya Chen.*Checked in$/);
+    await tapButton(staffPhone, /^Maya Chen.*Checked in$/);
     await tapButton(staffPhone, 'New exam');
-    await tapMatchingButton(staffPhone, /^Right sphere/);
+    await tapButton(staffPhone, /^Right sphere/);
     await tapRadio(staffPhone, 'Plus');
     await tapRadio(staffPhone, '2');
     await tapButton(staffPhone, 'Done');
@@ -49,21 +46,21 @@ test('a visit goes from check-in through exam, prescription and plan to the pati
   });
 
   await test.step('save a draft plan', async () => {
-    await tapMatchingButton(staffPhone, /^Maya Chen.*Checked in$/);
+    await tapButton(staffPhone, /^Maya Chen.*Checked in$/);
     await tapButton(staffPhone, 'Open record');
-    await tapTab(staffPhone, 'Plans');
+    await openTab(staffPhone, 'Plans');
     await tapButton(staffPhone, 'New plan');
     await fillField(staffPhone, 'Title', 'Getting used to glasses');
     await tapButton(staffPhone, 'Add a step');
     await fillField(staffPhone, 'Step 1', 'Wear them for reading');
     await tapButton(staffPhone, 'Save draft');
-    await tapMatchingButton(staffPhone, /Getting used to glasses/);
+    await tapButton(staffPhone, /Getting used to glasses/);
   });
 
   const patientPhone = await openPhone(patient);
 
   await test.step('acceptance check 8: the draft is hidden, and appears once it is active', async () => {
-    await tapTab(patientPhone, 'My care');
+    await openTab(patientPhone, 'My care');
     await expect(patientPhone.getByText('No treatment plans yet')).toBeVisible();
     await tapButton(staffPhone, 'Edit plan');
     await tapRadio(staffPhone, 'Active');
@@ -73,7 +70,7 @@ test('a visit goes from check-in through exam, prescription and plan to the pati
   });
 
   await test.step('the patient reads and shares the prescription', async () => {
-    await tapTab(patientPhone, 'Prescriptions');
+    await openTab(patientPhone, 'Prescriptions');
     await expect(patientPhone.getByRole('group', {name: /^Left \(OS\), Sphere \+2\.00/})).toBeVisible();
     const [download] = await Promise.all([
       patientPhone.waitForEvent('download'),

@@ -1,6 +1,6 @@
 const {readFile} = require('node:fs/promises');
 const {expect, test} = require('./support');
-const {expectHeading, tapButton} = require('./support/interactions');
+const {expectHeading, openTab, tapButton} = require('./support/interactions');
 
 async function downloadFile(phone, buttonName) {
   const [download] = await Promise.all([
@@ -19,7 +19,7 @@ test('a patient exports their record without draft plans or exam notes', async (
   await optometrist.api.put('/plans', {patientId, title: 'Possible glaucoma', status: 'draft'});
   const phone = await openPhone(patient);
 
-  await phone.getByRole('tab', {name: 'Settings'}).click();
+  await openTab(phone, 'Settings');
   const content = await downloadFile(phone, /Export my record/);
 
   expect(content).toContain('79892-6');
@@ -31,8 +31,8 @@ test('the owner exports the practice, then exports and deletes a patient', async
   await practice.addPatient({fullName: 'Maya Chen'});
   const phone = await openPhone(practice.admin);
   const openExportScreen = async () => {
-    await phone.getByRole('tab', {name: 'Practice'}).click();
-    await phone.getByRole('button', {name: /Export practice/}).click();
+    await openTab(phone, 'Practice');
+    await tapButton(phone, /Export practice/);
   };
 
   await test.step('a worker builds the zip', async () => {
@@ -43,8 +43,8 @@ test('the owner exports the practice, then exports and deletes a patient', async
   });
 
   await test.step('the deletion dialog offers the record', async () => {
-    await phone.getByRole('tab', {name: 'Patients'}).click();
-    await phone.getByRole('button', {name: /^Maya Chen/}).click();
+    await openTab(phone, 'Patients');
+    await tapButton(phone, /^Maya Chen/);
     await tapButton(phone, 'More actions');
     await tapButton(phone, 'Delete patient');
     const bundle = JSON.parse(await downloadFile(phone, 'Export the record first'));

@@ -1,17 +1,18 @@
 const {expect, generateEmail, test, waitForEmail} = require('./support');
 const {chooseFile, openPracticeRow} = require('./support/imports');
+const {openTab, tapButton} = require('./support/interactions');
 
 test('an admin imports a file, corrects a column, invites the patient and finds her', async ({practice, openPhone}) => {
   const email = generateEmail();
   const phone = await openPhone(practice.admin);
-  await phone.getByRole('tab', {name: 'Patients'}).click();
+  await openTab(phone, 'Patients');
   await phone.getByRole('button', {name: 'Import a patient list'}).click();
   await chooseFile(
     phone,
     `Patient list\n\nName;Geboren;E-mail\n"Bélanger, Marie";02/01/1990;${email}\nBo Lee;31/02/1990;\n`,
   );
 
-  await phone.getByRole('button', {name: /^Date of birth/}).click();
+  await tapButton(phone, /^Date of birth/);
   await phone.getByRole('radio', {name: /Geboren/}).click();
   await phone.getByRole('radio', {name: /Day first/}).click();
   await expect(phone.getByText('Row 5, column B (Geboren)')).toBeVisible();
@@ -35,11 +36,11 @@ test('an admin merges a duplicate record', async ({practice, openPhone}) => {
   await practice.addPatient({fullName: 'Marie Belanger', dateOfBirth, phone: '2075550102', allowDuplicate: true});
   const phone = await openPhone(practice.admin);
   await openPracticeRow(phone, /Duplicate records/);
-  await phone.getByRole('button', {name: /Marie Belanger/}).click();
+  await tapButton(phone, /Marie Belanger/);
 
   await phone.getByRole('radio', {name: 'Record B: 2075550102'}).click();
   await phone.getByRole('button', {name: 'Merge records'}).click();
-  await phone.getByRole('button', {name: 'Merge', exact: true}).click();
+  await tapButton(phone, 'Merge');
 
   await expect(phone.getByRole('heading', {name: 'No duplicates'})).toBeVisible();
   const {results} = await practice.admin.api.get('/patients');

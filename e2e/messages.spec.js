@@ -1,7 +1,6 @@
 const {expect, signIn, test, waitForEmail} = require('./support');
-
-const openTab = (phone, name) => phone.getByRole('tab', {name}).click();
-const pressButton = (phone, name) => phone.getByRole('button', {name}).click();
+const {getVisibleText, openTab, tapButton} = require('./support/interactions');
+const {getPracticeDate} = require('./support/practiceTime');
 
 test('a broadcast arrives live and is read by each patient apart', async ({practice, openPhone}) => {
   const [maya, owen] = await Promise.all([
@@ -12,21 +11,21 @@ test('a broadcast arrives live and is read by each patient apart', async ({pract
   await openTab(mayaPhone, /Messages/);
 
   await openTab(adminPhone, 'Messages');
-  await pressButton(adminPhone, 'New message');
+  await tapButton(adminPhone, 'New message');
   await adminPhone.getByRole('radio', {name: 'All patients'}).click();
   await adminPhone.getByRole('textbox', {name: 'Subject'}).fill('Holiday hours');
   await adminPhone.getByRole('textbox', {name: 'Message'}).fill('We close at noon on Friday.');
-  await pressButton(adminPhone, 'Send');
+  await tapButton(adminPhone, 'Send');
   await expect(adminPhone.getByText('Send to 2 patients?')).toBeVisible();
-  await pressButton(adminPhone, 'Send to all');
+  await tapButton(adminPhone, 'Send to all');
 
   await expect(mayaPhone.getByRole('tab', {name: /Messages.*1/})).toBeVisible();
-  await pressButton(mayaPhone, /^Unread, Holiday hours/);
-  await pressButton(mayaPhone, 'Back');
+  await tapButton(mayaPhone, /^Unread, Holiday hours/);
+  await tapButton(mayaPhone, 'Back');
   await expect(mayaPhone.getByRole('button', {name: /^Holiday hours/})).toBeVisible();
   expect(await owen.api.get('/messages/unread-count')).toEqual({unreadCount: 1, otherUnreadCount: 0});
-  await pressButton(adminPhone, /Holiday hours/);
-  await expect(adminPhone.getByText('Read by 1 of 2').filter({visible: true}).last()).toBeVisible();
+  await tapButton(adminPhone, /Holiday hours/);
+  await expect(getVisibleText(adminPhone, 'Read by 1 of 2').last()).toBeVisible();
 });
 
 test('a broadcast email can be unsubscribed from in a browser', async ({practice, page}) => {
@@ -35,7 +34,7 @@ test('a broadcast email can be unsubscribed from in a browser', async ({practice
   const email = await waitForEmail(patient.email, /News/);
 
   await page.goto(email.text.match(/http\S+\/unsubscribe\/\S+/)[0]);
-  await pressButton(page, 'Unsubscribe');
+  await tapButton(page, 'Unsubscribe');
 
   await expect(page.getByRole('heading', {name: 'You’re unsubscribed'})).toBeVisible();
 });
@@ -46,8 +45,7 @@ test('a booking is confirmed by email and by a push that leads to the appointmen
   const patient = await practice.addPatientAccount();
   const phone = await openPhone(patient);
   await openTab(phone, /Messages/);
-  const date = new Date(Date.now() + 5 * 86400000).toISOString().slice(0, 10);
-  const {slots} = await patient.api.get('/slots', {serviceId: service.id, date});
+  const {slots} = await patient.api.get('/slots', {serviceId: service.id, date: getPracticeDate(5)});
 
   await patient.api.post('/appointments', {serviceId: service.id, startAt: slots[0].startAt});
 
@@ -60,8 +58,8 @@ test('a booking is confirmed by email and by a push that leads to the appointmen
       scheduledNotifications: [{title: 'Appointment reminder'}],
     });
   await phone.device.tapNotification((await phone.device.getState()).displayedNotifications[0]);
-  await pressButton(phone, 'View appointment');
-  await expect(phone.getByText(service.name).filter({visible: true}).last()).toBeVisible();
+  await tapButton(phone, 'View appointment');
+  await expect(getVisibleText(phone, service.name).last()).toBeVisible();
 });
 
 test('a patient changes their settings and deletes their account', async ({practice, openPhone}) => {
@@ -71,11 +69,11 @@ test('a patient changes their settings and deletes their account', async ({pract
 
   await phone.getByRole('switch', {name: 'Email'}).click();
   await expect.poll(async () => (await patient.api.get('/me')).member.emailEnabled).toBe(false);
-  await pressButton(phone, 'Contact details');
+  await tapButton(phone, /^Contact details/);
   await phone.getByRole('textbox', {name: /Phone/}).fill('(207) 555-0199');
-  await pressButton(phone, 'Save details');
-  await pressButton(phone, 'Delete my account');
-  await pressButton(phone, 'Delete account');
+  await tapButton(phone, 'Save details');
+  await tapButton(phone, /^Delete my account/);
+  await tapButton(phone, 'Delete account');
 
   await expect(phone.getByRole('button', {name: 'Sign in'})).toBeVisible();
   await expect(signIn(patient)).rejects.toThrow();

@@ -1,10 +1,16 @@
 const {expect, generateEmail, test, waitForCode} = require('./support');
 const {addAppointment, openTimeStep} = require('./support/appointments');
-const {expectHeading, fillField, tapButton} = require('./support/interactions');
+const {
+  expectHeading,
+  fillDateOfBirth,
+  fillField,
+  getVisibleText,
+  openTab,
+  tapButton,
+} = require('./support/interactions');
+const {PRACTICE_TIME_ZONE} = require('./support/practiceTime');
 
 const INVITE_CODE_PATTERN = /[A-Z0-9]{4}-[A-Z0-9]{4}/;
-
-const openPracticeTab = (phone) => phone.getByRole('tab', {name: 'Practice'}).click();
 
 async function createAccountInApp(phone) {
   const email = generateEmail();
@@ -18,14 +24,15 @@ async function createAccountInApp(phone) {
 }
 
 async function openProfile(phone, displayName) {
-  await openPracticeTab(phone);
+  await openTab(phone, 'Practice');
   await tapButton(phone, /^Optometrists/);
   await tapButton(phone, new RegExp(displayName));
 }
 
 test('a new admin sets up a practice and invites a patient, who joins and books', async ({openPhone}) => {
   test.slow();
-  const admin = await openPhone();
+  // The practice takes this phone's time zone.
+  const admin = await openPhone(undefined, {timezoneId: PRACTICE_TIME_ZONE});
   await createAccountInApp(admin);
   await tapButton(admin, 'Create practice');
   await fillField(admin, 'Practice name', 'Lakeside Vision');
@@ -45,16 +52,14 @@ test('a new admin sets up a practice and invites a patient, who joins and books'
   await tapButton(admin, 'Share invite');
   const [{message}] = (await admin.device.getState()).sharedTexts;
   await tapButton(admin, 'Close');
-  await expect(admin.getByText('You’re ready for bookings').filter({visible: true}).last()).toBeVisible();
+  await expect(getVisibleText(admin, 'You’re ready for bookings').last()).toBeVisible();
 
   const patient = await openPhone();
   await createAccountInApp(patient);
   await fillField(patient, 'Invite code', message.match(INVITE_CODE_PATTERN)[0]);
   await tapButton(patient, 'Join practice');
   await fillField(patient, 'Full name', 'Maya Chen');
-  await fillField(patient, 'Date of birth, month', '3');
-  await fillField(patient, 'Date of birth, day', '2');
-  await fillField(patient, 'Date of birth, year', '1984');
+  await fillDateOfBirth(patient, '1984-03-02');
   await tapButton(patient, 'Join practice');
 
   await openTimeStep(patient, {serviceName: 'Eye exam', optometristName: 'Dr. Noor Haddad'});
@@ -63,13 +68,8 @@ test('a new admin sets up a practice and invites a patient, who joins and books'
   await tapButton(patient, 'Confirm booking');
 
   await expectHeading(patient, 'My appointments');
-  await expect(
-    patient
-      .getByText(/· 4:30.PM/)
-      .filter({visible: true})
-      .first(),
-  ).toBeVisible();
-  await expect(patient.getByText('Dr. Noor Haddad').filter({visible: true})).toBeVisible();
+  await expect(getVisibleText(patient, /· 4:30.PM/).first()).toBeVisible();
+  await expect(getVisibleText(patient, 'Dr. Noor Haddad')).toBeVisible();
 });
 
 test('a photo that the admin picks shows on the booking card', async ({practice, openPhone}) => {
@@ -103,12 +103,12 @@ test('deactivating an optometrist with an upcoming visit leads to that visit', a
   await admin.getByRole('switch', {name: /^Active/}).click();
   await tapButton(admin, 'Save profile');
 
-  await expect(admin.getByText('Simon O’Grady').filter({visible: true})).toBeVisible();
+  await expect(getVisibleText(admin, 'Simon O’Grady')).toBeVisible();
 });
 
 test('the owner deletes a practice without patients and can start again', async ({practice, openPhone}) => {
   const admin = await openPhone(practice.admin);
-  await openPracticeTab(admin);
+  await openTab(admin, 'Practice');
   await tapButton(admin, /^Practice details/);
 
   await tapButton(admin, 'Delete practice');

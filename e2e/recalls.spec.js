@@ -1,7 +1,6 @@
 const {expect, test} = require('./support');
+const {getButton, tapButton, tapLastButton} = require('./support/interactions');
 const {addRecall, openRecalls} = require('./support/recalls');
-
-const getButton = (phone, name) => phone.getByRole('button', {name});
 
 test('a due patient books from their card, and the exam sets the next recall', async ({practice, openPhone}) => {
   await practice.addService({name: 'Eye exam', durationMin: 30});
@@ -13,29 +12,29 @@ test('a due patient books from their card, and the exam sets the next recall', a
   const [staffPhone, patientPhone] = await Promise.all([openPhone(practice.admin), openPhone(patient)]);
 
   await openRecalls(staffPhone);
-  await getButton(staffPhone, 'Call Maya Chen').click();
+  await tapButton(staffPhone, 'Call Maya Chen');
   await expect.poll(async () => (await staffPhone.device.getState()).dialedNumbers).toEqual(['+12075550123']);
 
-  await getButton(patientPhone, 'Find a time').click();
-  await getButton(patientPhone, 'Eye exam').click();
-  await getButton(patientPhone, 'Dr. Amara Okafor').click();
+  await tapButton(patientPhone, 'Find a time');
+  await tapButton(patientPhone, /Eye exam/);
+  await tapButton(patientPhone, /Dr. Amara Okafor/);
   await patientPhone.getByRole('radio', {name: '10:00 AM'}).click();
-  await getButton(patientPhone, 'Continue').click();
-  await getButton(patientPhone, /^Confirm/).click();
+  await tapButton(patientPhone, 'Continue');
+  await tapButton(patientPhone, /^Confirm/);
   await expect(patientPhone.getByText(/^Next visit/)).toBeVisible();
   await expect(getButton(patientPhone, 'Find a time')).toBeHidden();
   await expect(staffPhone.getByText('Nobody is due soon')).toBeVisible();
 
-  await getButton(staffPhone, 'Back').click();
-  await getButton(staffPhone, /Maya Chen/).click();
+  await tapButton(staffPhone, 'Back');
+  await tapButton(staffPhone, /Maya Chen/);
   await expect(getButton(staffPhone, /Next exam.*Booked/)).toBeVisible();
-  await getButton(staffPhone, 'New exam').click();
+  await tapButton(staffPhone, 'New exam');
   await staffPhone.getByRole('textbox', {name: 'Notes'}).fill('Routine exam');
   await staffPhone.getByRole('radio', {name: '24 months'}).click();
   const [, dueDateText] = (await staffPhone.getByText(/They’ll be asked to book/).textContent()).match(/^Due (.+?)\./);
-  await getButton(staffPhone, 'Save exam').click();
+  await tapButton(staffPhone, 'Save exam');
   await staffPhone.getByText('Exam saved').waitFor();
-  await getButton(staffPhone, 'Back').last().click();
+  await tapLastButton(staffPhone, 'Back');
 
-  await expect(getButton(staffPhone, `Next exam ${dueDateText}`)).toBeVisible();
+  await expect(getButton(staffPhone, new RegExp(`^Next exam ${dueDateText}`))).toBeVisible();
 });

@@ -1,4 +1,5 @@
 const {expect, test} = require('./support');
+const {fillDateOfBirth, openTab, tapButton} = require('./support/interactions');
 
 async function pressTiles(phone, ...names) {
   const sheet = phone.getByRole('dialog');
@@ -11,7 +12,7 @@ async function pressTiles(phone, ...names) {
 }
 
 async function openRecord(phone, searchText, name) {
-  await phone.getByRole('tab', {name: 'Patients'}).click();
+  await openTab(phone, 'Patients');
   await phone.getByRole('searchbox').fill(searchText);
   await phone.getByRole('button', {name: 'Add a new patient'}).waitFor();
   await phone.getByRole('button', {name}).click();
@@ -24,15 +25,13 @@ async function chooseAction(phone, name) {
 
 test('staff add a patient, record an allergy and an exam, and correct the exam', async ({practice, openPhone}) => {
   const phone = await openPhone(practice.admin);
-  await phone.getByRole('tab', {name: 'Patients'}).click();
+  await openTab(phone, 'Patients');
   await phone.getByRole('searchbox').fill('marie bélanger');
   await phone.getByRole('button', {name: 'Add a new patient'}).click();
-  await phone.getByLabel('Date of birth, month').fill('1');
-  await phone.getByLabel('Date of birth, day').fill('1');
-  await phone.getByLabel('Date of birth, year').fill('1990');
+  await fillDateOfBirth(phone, '1990-01-01');
   await phone.getByRole('button', {name: 'Save patient'}).click();
 
-  await phone.getByRole('tab', {name: 'History'}).click();
+  await openTab(phone, 'History');
   await expect(phone.getByRole('button', {name: /Marie Bélanger Jan 1, 1990/})).toBeVisible();
   await phone.getByRole('button', {name: 'Add to history'}).click();
   await phone.getByRole('radio', {name: 'Allergy'}).click();
@@ -40,16 +39,16 @@ test('staff add a patient, record an allergy and an exam, and correct the exam',
   await phone.getByRole('button', {name: 'Save entry'}).click();
   await expect(phone.getByText('Allergy: Latex')).toBeVisible();
 
-  await phone.getByRole('tab', {name: 'Exams'}).click();
+  await openTab(phone, 'Exams');
   await phone.getByRole('button', {name: 'New exam'}).click();
-  await phone.getByRole('button', {name: /^Right sphere/}).click();
+  await tapButton(phone, /^Right sphere/);
   await pressTiles(phone, 'Plus', '1', 'Next: cylinder', 'Plus', '2', 'Next: axis', '090', 'Done');
   await phone.getByRole('button', {name: 'Copy right to left'}).click();
   await phone.getByRole('button', {name: 'Save exam'}).click();
   await expect(phone.getByRole('group', {name: 'Left (OS), Sphere +3.00, Cylinder −2.00, Axis 180'})).toBeVisible();
 
   await chooseAction(phone, 'Correct exam');
-  await phone.getByRole('button', {name: /^Left sphere/}).click();
+  await tapButton(phone, /^Left sphere/);
   await pressTiles(phone, '.25', 'Done');
   await phone.getByRole('button', {name: 'Save correction'}).click();
   await expect(phone.getByText('Left sphere: +3.25 (was +3.00)')).toBeVisible();
@@ -80,10 +79,10 @@ test('an archived patient moves to the archived list', async ({practice, openPho
   await openRecord(phone, 'frank', 'Frank Delaney');
 
   await chooseAction(phone, 'Archive patient');
-  await phone.getByRole('button', {name: 'Archive', exact: true}).click();
+  await tapButton(phone, 'Archive');
   await phone.getByRole('button', {name: 'Back'}).click();
 
   await expect(phone.getByText('No patient matches')).toBeVisible();
-  await phone.getByRole('tab', {name: 'Archived'}).click();
+  await openTab(phone, 'Archived');
   await expect(phone.getByRole('button', {name: 'Frank Delaney'})).toBeVisible();
 });

@@ -1,7 +1,7 @@
 const {expect, test} = require('./support');
-const {addAppointment, getPracticeInstant} = require('./support/appointments');
-
-const getButton = (phone, name) => phone.getByRole('button', {name, exact: typeof name === 'string'});
+const {addAppointment} = require('./support/appointments');
+const {fillDateOfBirth, getButton, openTab, tapButton} = require('./support/interactions');
+const {getPracticeDate, getPracticeInstant} = require('./support/practiceTime');
 
 async function setUpPractice(practice) {
   const service = await practice.addService();
@@ -18,13 +18,13 @@ test('an optometrist checks a patient in and completes the visit', async ({pract
   await addAppointment(practice, {...booking, startAt: getPracticeInstant(0, '10:00')});
   const phone = await openPhone(await practice.addOptometristAccount(booking.optometrist));
 
-  await getButton(phone, /^Maya Chen, 10:00 – 10:30 AM.*Booked$/).click();
-  await getButton(phone, 'Check in').click();
+  await tapButton(phone, /^Maya Chen, 10:00 – 10:30 AM.*Booked$/);
+  await tapButton(phone, 'Check in');
   await expect(phone.getByText('1 visit · 1 waiting')).toBeVisible();
-  await getButton(phone, /^Maya Chen.*Checked in$/).click();
-  await getButton(phone, 'Complete').click();
-  await getButton(phone, 'Complete visit').click();
-  await getButton(phone, 'Save recall').click();
+  await tapButton(phone, /^Maya Chen.*Checked in$/);
+  await tapButton(phone, 'Complete');
+  await tapButton(phone, 'Complete visit');
+  await tapButton(phone, 'Save recall');
 
   await expect(getButton(phone, /^Maya Chen.*Completed$/)).toBeVisible();
 });
@@ -33,15 +33,13 @@ test('an admin books an empty time for a new patient', async ({practice, openPho
   await setUpPractice(practice);
   const phone = await openPhone(practice.admin);
 
-  await getButton(phone, 'Book 2:30 PM with Dr. Amara Okafor').click();
+  await tapButton(phone, 'Book 2:30 PM with Dr. Amara Okafor');
   await phone.getByLabel('Search patients').fill('luis ortega');
   await phone.getByText('No patient matches').waitFor();
-  await getButton(phone, 'Add a new patient').click();
-  await phone.getByLabel('Date of birth, month').fill('7');
-  await phone.getByLabel('Date of birth, day').fill('19');
-  await phone.getByLabel('Date of birth, year').fill('1961');
-  await getButton(phone, 'Save patient').click();
-  await getButton(phone, 'Book visit').click();
+  await tapButton(phone, 'Add a new patient');
+  await fillDateOfBirth(phone, '1961-07-19');
+  await tapButton(phone, 'Save patient');
+  await tapButton(phone, 'Book visit');
 
   await expect(getButton(phone, /^Luis Ortega, 2:30 – 3:00 PM/)).toBeVisible();
 });
@@ -51,11 +49,11 @@ test('a walk-in outside working hours is booked and checked in after a confirmat
   await Promise.all([practice.addOptometrist({weeklyHours: []}), practice.addPatient()]);
   const phone = await openPhone(practice.admin);
 
-  await getButton(phone, 'Book a visit').click();
-  await getButton(phone, /Maya Chen/).click();
+  await tapButton(phone, 'Book a visit');
+  await tapButton(phone, /Maya Chen/);
   await phone.getByRole('radio', {name: 'Now'}).click();
-  await getButton(phone, 'Book and check in').click();
-  await getButton(phone, 'Book anyway').click();
+  await tapButton(phone, 'Book and check in');
+  await tapButton(phone, 'Book anyway');
 
   await expect(getButton(phone, /^Maya Chen.*Checked in$/)).toBeVisible();
 });
@@ -79,23 +77,23 @@ test('time off lists the visit that it affects until that is moved', async ({pra
   const booking = await setUpPractice(practice);
   await addAppointment(practice, {...booking, startAt: getPracticeInstant(1, '10:00')});
   const phone = await openPhone(await practice.addOptometristAccount(booking.optometrist));
-  const tomorrow = getPracticeInstant(1, '00:00').slice(0, 10);
+  const tomorrow = getPracticeDate(1);
 
-  await phone.getByRole('tab', {name: 'Availability'}).click();
-  await getButton(phone, 'Add time off').click();
+  await openTab(phone, 'Availability');
+  await tapButton(phone, 'Add time off');
   await phone.getByRole('switch', {name: 'All day'}).click();
-  await getButton(phone, /^First day/).click();
+  await tapButton(phone, /^First day/);
   if (tomorrow.endsWith('-01')) {
-    await getButton(phone, 'Next month').click();
+    await tapButton(phone, 'Next month');
   }
   const dayName = new Date(tomorrow).toLocaleDateString('en-US', {dateStyle: 'full', timeZone: 'UTC'});
   await phone.getByRole('radio', {name: dayName}).click();
-  await getButton(phone, 'Save time off').click();
+  await tapButton(phone, 'Save time off');
   await expect(phone.getByText('12:00 – 4:30 PM')).toBeVisible();
-  await getButton(phone, 'Review 1 visit').click();
-  await getButton(phone, 'Move Maya Chen’s visit').click();
+  await tapButton(phone, 'Review 1 visit');
+  await tapButton(phone, 'Move Maya Chen’s visit');
   await phone.getByRole('radio', {name: '1:00 PM', exact: true}).click();
-  await getButton(phone, 'Move visit').click();
+  await tapButton(phone, 'Move visit');
 
   await expect(phone.getByRole('heading', {name: 'Nothing left to review'})).toBeVisible();
   const [{startAt}] = await listAppointments(practice);
@@ -108,14 +106,14 @@ test('deactivation leads through reassigning the upcoming visits', async ({pract
   await addAppointment(practice, booking);
   const phone = await openPhone(practice.admin);
 
-  await phone.getByRole('tab', {name: 'Practice'}).click();
-  await getButton(phone, /^Optometrists/).click();
-  await getButton(phone, /Dr. Amara Okafor(?!, availability|$)/).click();
+  await openTab(phone, 'Practice');
+  await tapButton(phone, /^Optometrists/);
+  await tapButton(phone, /Dr. Amara Okafor(?!, availability|$)/);
   await phone.getByRole('switch', {name: 'Active'}).click();
-  await getButton(phone, /^Save/).click();
-  await getButton(phone, 'Reassign Maya Chen’s visit').click();
-  await getButton(phone, /Dr. Erik Lindqvist.*Free/).click();
-  await getButton(phone, 'Deactivate').click();
+  await tapButton(phone, /^Save/);
+  await tapButton(phone, 'Reassign Maya Chen’s visit');
+  await tapButton(phone, /Dr. Erik Lindqvist.*Free/);
+  await tapButton(phone, 'Deactivate');
 
   await expect(phone.getByText('Dr. Amara Okafor is now inactive')).toBeVisible();
   expect(await listAppointments(practice)).toMatchObject([{optometristId: colleague.id}]);
@@ -125,12 +123,12 @@ test('a visit is cancelled from the patient’s record', async ({practice, openP
   await addAppointment(practice, await setUpPractice(practice));
   const phone = await openPhone(practice.admin);
 
-  await phone.getByRole('tab', {name: 'Patients'}).click();
-  await getButton(phone, /^Maya Chen/).click();
-  await phone.getByRole('tab', {name: 'Visits'}).click();
-  await getButton(phone, /Comprehensive eye exam/).click();
-  await getButton(phone, 'Cancel appointment').click();
-  await getButton(phone, 'Yes, cancel it').click();
+  await openTab(phone, 'Patients');
+  await tapButton(phone, /^Maya Chen/);
+  await openTab(phone, 'Visits');
+  await tapButton(phone, /Comprehensive eye exam/);
+  await tapButton(phone, 'Cancel appointment');
+  await tapButton(phone, 'Yes, cancel it');
 
   await expect(getButton(phone, /Comprehensive eye exam.*Cancelled/)).toBeVisible();
 });

@@ -1,18 +1,13 @@
 const {expect, test, waitForEmail} = require('./support');
 const {addAppointment} = require('./support/appointments');
-const {createDaytimePractice} = require('./support/daytime');
+const {getButton, getVisibleText, tapButton} = require('./support/interactions');
+const {getPracticeInstant} = require('./support/practiceTime');
 
 // The job that sends offers runs every 10 seconds.
 const OFFER_TIMEOUT_MS = 40000;
 
-const getButton = (phone, name) => phone.getByRole('button', {name});
-const getVisibleText = (phone, text) => phone.getByText(text).filter({visible: true});
-
-test('a cancellation is offered to the waitlist, and the first to accept gets it', async ({openPhone}) => {
+test('a cancellation is offered to the waitlist, and the first to accept gets it', async ({practice, openPhone}) => {
   test.slow();
-  // No offer is sent at night.
-  const practice = await createDaytimePractice();
-  const {getInstant} = practice;
   const service = await practice.addService();
   const optometrist = await practice.addOptometrist();
   const [maya, owen, other] = await Promise.all([
@@ -21,29 +16,29 @@ test('a cancellation is offered to the waitlist, and the first to accept gets it
     practice.addPatient({fullName: 'Luis Ortega'}),
   ]);
   const addVisit = (patientId, startAt) => addAppointment(practice, {patientId, service, optometrist, startAt});
-  const earlyVisit = await addVisit(other.id, getInstant(3, 11));
+  const earlyVisit = await addVisit(other.id, getPracticeInstant(3, '11:00'));
   // Maya's time is the later one, so that Owen is not offered it when she leaves it.
-  await addVisit(maya.patientId, getInstant(20, 16));
-  await addVisit(owen.patientId, getInstant(20, 15));
+  await addVisit(maya.patientId, getPracticeInstant(20, '16:00'));
+  await addVisit(owen.patientId, getPracticeInstant(20, '15:00'));
   const phones = await Promise.all([openPhone(maya), openPhone(owen)]);
   const [mayaPhone, owenPhone] = phones;
 
   for (const phone of phones) {
-    await getButton(phone, /Next visit/).click();
-    await getButton(phone, /Want an earlier time/).click();
-    await getButton(phone, 'Join the waitlist').click();
+    await tapButton(phone, /Next visit/);
+    await tapButton(phone, /Want an earlier time/);
+    await tapButton(phone, 'Join the waitlist');
     await expect(getButton(phone, /Leave the waitlist/)).toBeVisible();
-    await getButton(phone, 'Back').click();
+    await tapButton(phone, 'Back');
   }
   await practice.admin.api.patch(`/appointments/${earlyVisit.id}`, {status: 'cancelled'});
 
   await expect(getButton(owenPhone, 'Take this time')).toBeVisible({timeout: OFFER_TIMEOUT_MS});
   await waitForEmail(owen.email, /An earlier time has opened/);
-  await getButton(mayaPhone, 'Take this time').click();
+  await tapButton(mayaPhone, 'Take this time');
   await expect(getButton(mayaPhone, /Next visit/)).toContainText('11:00 AM');
   await expect(getButton(mayaPhone, /Leave the waitlist/)).toBeHidden();
 
-  await getButton(owenPhone, 'Take this time').click();
+  await tapButton(owenPhone, 'Take this time');
   await expect(getVisibleText(owenPhone, 'That time was just taken').first()).toBeVisible();
   await expect(getButton(owenPhone, /Next visit/)).toContainText('3:00 PM');
   await expect(getButton(owenPhone, /Leave the waitlist/)).toBeVisible();

@@ -13,8 +13,8 @@ HOURS_BY_NAME = {
     "Dr. Erik Lindqvist": {MONDAY: FULL_DAY, TUESDAY: FULL_DAY, WEDNESDAY: LATE_DAY, THURSDAY: FULL_DAY},
     "Dr. Priya Raman": {MONDAY: EARLY_DAY, WEDNESDAY: EARLY_DAY, FRIDAY: EARLY_DAY, SATURDAY: SHORT_DAY},
 }
-# They work on the weekday on which the demo is loaded, so that the day schedule is never empty.
-WORKING_TODAY_NAMES = ["Dr. Amara Okafor", "Dr. Erik Lindqvist"]
+# They also work on the day on which the demo is loaded and on the next, so that the schedule has visits past midnight.
+EXTRA_HOURS_NAMES = ["Dr. Amara Okafor", "Dr. Erik Lindqvist"]
 
 # Optometrist, start and end as (days from today, clock time), note.
 TIME_OFF = [
@@ -29,8 +29,9 @@ def parse_minute(clock_time: str) -> int:
 
 
 def load(demo: Demo) -> None:
+    current_hours = {demo.get_date(day_offset).weekday(): FULL_DAY for day_offset in [0, 1]}
     for name, hours in HOURS_BY_NAME.items():
-        hours_today = {demo.get_date().weekday(): FULL_DAY} if name in WORKING_TODAY_NAMES else {}
+        default_hours = current_hours if name in EXTRA_HOURS_NAMES else {}
         WeeklyHours.objects.bulk_create(
             WeeklyHours(
                 optometrist=demo.optometrists[name],
@@ -38,7 +39,7 @@ def load(demo: Demo) -> None:
                 start_minute=parse_minute(start),
                 end_minute=parse_minute(end),
             )
-            for weekday, ranges in (hours_today | hours).items()
+            for weekday, ranges in (default_hours | hours).items()
             for start, end in ranges
         )
     TimeOff.objects.bulk_create(

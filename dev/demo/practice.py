@@ -18,6 +18,8 @@ class Demo:
     """What has been loaded so far. Members are keyed by role, and everything else by name."""
 
     practice: Practice
+    # Read once, so that a load that spans midnight keeps one date.
+    today: date
     services: dict[str, Service] = field(default_factory=dict)
     optometrists: dict[str, Optometrist] = field(default_factory=dict)
     patients: dict[str, Patient] = field(default_factory=dict)
@@ -26,7 +28,7 @@ class Demo:
 
     def get_date(self, day_offset: int = 0) -> date:
         """Return the date `day_offset` days from today in the practice's time zone."""
-        return self.practice.get_local_date() + timedelta(days=day_offset)
+        return self.today + timedelta(days=day_offset)
 
     def get_datetime(self, day_offset: int, clock_time: str) -> datetime:
         """Return the instant of `clock_time` (HH:MM) on the date `day_offset` days from today."""
@@ -46,4 +48,4 @@ def create_demo() -> Demo:
         address="48 Chandlers Row\nPortland, ME 04101",
         created_at=timezone.now() - timedelta(days=PRACTICE_AGE_DAYS),
     )
-    return Demo(practice)
+    return Demo(practice, today=practice.get_local_date())

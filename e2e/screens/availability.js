@@ -1,6 +1,7 @@
 const {createPractice} = require('../support');
-const {addAppointment, getPracticeInstant} = require('../support/appointments');
+const {addAppointment} = require('../support/appointments');
 const {openTab, tapFirstButton} = require('../support/interactions');
+const {getPracticeInstant} = require('../support/practiceTime');
 
 const openAvailabilityTab = (phone) => openTab(phone, 'Availability');
 const openFromSchedule = (phone) => tapFirstButton(phone, 'Dr. Amara Okafor, availability');

@@ -1,6 +1,7 @@
 const {createPractice} = require('../support');
-const {addAppointment, getPracticeInstant} = require('../support/appointments');
+const {addAppointment} = require('../support/appointments');
 const {tapFirstButton} = require('../support/interactions');
+const {DEMO_TIME_ZONE, getPracticeInstant} = require('../support/practiceTime');
 
 const STATUSES = ['completed', 'no_show', 'checked_in', 'booked', 'booked', 'cancelled'];
 const PATIENT_NAMES = ['Tomás Herrera', 'Maria de los Ángeles Featherstonehaugh-Wolfeschlegel', 'Zoë O’Neill'];
@@ -22,7 +23,7 @@ function buildVisit(optometristId, index, {startAt, minuteCount = 10, ...fields}
 
 /** Ten optometrists with back-to-back ten-minute visits. */
 async function stubBusyDay({network}) {
-  const [startAt, endAt] = ['09:00', '17:00'].map((clockTime) => getPracticeInstant(0, clockTime));
+  const [startAt, endAt] = ['09:00', '17:00'].map((clockTime) => getPracticeInstant(0, clockTime, DEMO_TIME_ZONE));
   const columns = Array.from({length: 10}, (_, index) => ({
     optometristId: String(index),
     optometristName: index % 2 ? 'Dr. Alexandria Papadopoulos-Whitfield' : `Dr. Li Wei ${index + 1}`,
@@ -42,11 +43,9 @@ async function stubBusyDay({network}) {
   await network.respond('GET /appointments', {results, next: null});
 }
 
-/** Returns an optometrist with a lunch break and time off, in a time zone where the hour is 12, for the now line. */
-async function createMiddayOptometrist() {
-  const hourOffset = new Date().getUTCHours() - 12;
-  const getInstant = (minuteCount) => new Date(new Date().setUTCMinutes(minuteCount, 0, 0)).toISOString();
-  const practice = await createPractice({timeZone: `Etc/GMT${hourOffset < 0 ? '' : '+'}${hourOffset}`});
+/** Returns an optometrist with a lunch break and time off. */
+async function createOptometristWithBreak() {
+  const practice = await createPractice();
   const service = await practice.addService();
   const weeklyHours = [0, 1, 2, 3, 4, 5, 6].flatMap((weekday) => [
     {weekday, start: '09:00', end: '12:30'},
@@ -54,8 +53,8 @@ async function createMiddayOptometrist() {
   ]);
   const optometrist = await practice.addOptometrist({weeklyHours});
   const {id: patientId} = await practice.addPatient();
-  await addAppointment(practice, {patientId, service, optometrist, startAt: getInstant(0)});
-  const timeOff = {startAt: getInstant(75), endAt: getInstant(135), note: 'Training'};
+  await addAppointment(practice, {patientId, service, optometrist, startAt: getPracticeInstant(0, '12:00')});
+  const timeOff = {startAt: getPracticeInstant(0, '13:15'), endAt: getPracticeInstant(0, '14:15'), note: 'Training'};
   await practice.admin.api.post(`/optometrists/${optometrist.id}/time-off`, timeOff);
   return practice.addOptometristAccount(optometrist);
 }
@@ -94,7 +93,7 @@ async function chooseService(phone, startButtonName) {
 
 module.exports = [
   {name: 'day', role: 'admin'},
-  {name: 'own-day', createAccount: createMiddayOptometrist},
+  {name: 'own-day', createAccount: createOptometristWithBreak},
   {
     name: 'busy-day',
     role: 'admin',

@@ -1,10 +1,11 @@
-const {getPracticeInstant, openTimeStep} = require('../support/appointments');
+const {openTimeStep} = require('../support/appointments');
 const {tapFirstButton} = require('../support/interactions');
+const {DEMO_TIME_ZONE, getPracticeInstant} = require('../support/practiceTime');
 
 function stubOffer(fields) {
   const offer = {
     id: 'offer',
-    startAt: getPracticeInstant(2, '09:30'),
+    startAt: getPracticeInstant(2, '09:30', DEMO_TIME_ZONE),
     optometristName: 'Dr. Erik Lindqvist',
     ...fields,
   };

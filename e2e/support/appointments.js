@@ -1,12 +1,4 @@
-const moment = require('moment-timezone');
-
-const PRACTICE_TIME_ZONE = 'America/New_York';
-
-/** Returns the instant of `clockTime` (HH:MM) in the practice's time zone, `dayCount` days from today. */
-function getPracticeInstant(dayCount, clockTime) {
-  const date = moment.tz(PRACTICE_TIME_ZONE).add(dayCount, 'days').format('YYYY-MM-DD');
-  return moment.tz(`${date} ${clockTime}`, PRACTICE_TIME_ZONE).format();
-}
+const {getPracticeInstant} = require('./practiceTime');
 
 /** Books as the admin, whom neither the lead time nor the working hours bind. */
 function addAppointment(practice, {patientId, service, optometrist, startAt = getPracticeInstant(3, '10:00')}) {
@@ -26,4 +18,4 @@ async function openTimeStep(phone, {serviceName, optometristName}) {
   await phone.getByRole('button', {name: optometristName}).click();
 }
 
-module.exports = {addAppointment, getPracticeInstant, openTimeStep};
+module.exports = {addAppointment, openTimeStep};

@@ -2,6 +2,7 @@
 const {randomUUID} = require('node:crypto');
 const {createApiClient} = require('./apiClient');
 const {waitForCode} = require('./inbox');
+const {PRACTICE_TIME_ZONE} = require('./practiceTime');
 
 const PASSWORD = 'clear-vision-2020';
 const DATE_OF_BIRTH = '1984-03-02';
@@ -63,7 +64,7 @@ async function addMember(admin, invite, redemption) {
 /** Creates an empty practice. Returns its fields, its `admin` account and methods that fill it. */
 async function createPractice(fields) {
   const admin = await createAccount();
-  await admin.api.post('/practices', {name: 'Harbor Eye Care', timeZone: 'America/New_York', ...fields});
+  await admin.api.post('/practices', {name: 'Harbor Eye Care', timeZone: PRACTICE_TIME_ZONE, ...fields});
   return {
     ...(await admin.api.get('/practice')),
     admin,

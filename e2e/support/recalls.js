@@ -1,9 +1,13 @@
-const {getPracticeInstant} = require('./appointments');
+const {getPracticeDate} = require('./practiceTime');
 
 /** Records last year's exam, after which the next one is due `dayCount` days from today. */
 function addRecall(practice, patientId, dayCount) {
-  const getDate = (count) => getPracticeInstant(count, '12:00').slice(0, 10);
-  const exam = {patientId, iopOd: 15, examDate: getDate(dayCount - 365), nextExamDate: getDate(dayCount)};
+  const exam = {
+    patientId,
+    iopOd: 15,
+    examDate: getPracticeDate(dayCount - 365),
+    nextExamDate: getPracticeDate(dayCount),
+  };
   return practice.admin.api.post('/exams', exam);
 }
 
