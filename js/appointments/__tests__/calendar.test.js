@@ -90,17 +90,35 @@ test('the event is removed when the session ends', async () => {
   expect(getEvents(device)).toEqual([]);
 });
 
-test('after one explanation of a denial the button is hidden, until access is granted', async () => {
-  const prepareDevice = ({controls}) => controls.denyPermissionRequest('calendar');
-  const {device, unmount} = await renderAppointment(APPOINTMENT, {prepareDevice});
+describe('a denied permission', () => {
+  async function renderDenial() {
+    const prepareDevice = ({controls}) => controls.denyPermissionRequest('calendar');
+    const app = await renderAppointment(APPOINTMENT, {prepareDevice});
+    await pressButton('Add to calendar');
+    return app;
+  }
 
-  await pressButton('Add to calendar');
-  expect(screen.getByText('Calendar access is off')).toBeOnTheScreen();
-  await pressButton('OK');
-  expect(screen.queryByRole('button', {name: 'Add to calendar'})).not.toBeOnTheScreen();
+  test('is explained', async () => {
+    await renderDenial();
 
-  unmount();
-  device.controls.setPermission('calendar', 'granted');
-  await renderAppointment(APPOINTMENT, {device});
-  expect(screen.getByRole('button', {name: 'Add to calendar'})).toBeOnTheScreen();
+    expect(screen.getByText('Calendar access is off')).toBeOnTheScreen();
+  });
+
+  test('hides the button after the explanation', async () => {
+    await renderDenial();
+
+    await pressButton('OK');
+
+    expect(screen.queryByRole('button', {name: 'Add to calendar'})).not.toBeOnTheScreen();
+  });
+
+  test('no longer hides the button once access is granted', async () => {
+    const {device, unmount} = await renderDenial();
+    unmount();
+    device.controls.setPermission('calendar', 'granted');
+
+    await renderAppointment(APPOINTMENT, {device});
+
+    expect(screen.getByRole('button', {name: 'Add to calendar'})).toBeOnTheScreen();
+  });
 });

@@ -1,14 +1,15 @@
 import {screen} from '@testing-library/react-native';
+import {pressButton} from '../../../test/interactions';
 import {ConnectionContext} from '../../utilities/ConnectionContext';
 import {Button} from '../Button';
-import {pressControl, renderComponent} from './renderComponent';
+import {renderComponent} from './renderComponent';
 
 test('does not fire again while the first press is pending', async () => {
   const onPress = jest.fn(() => new Promise(() => {}));
   await renderComponent(<Button label="Save" onPress={onPress} />);
 
-  await pressControl('Save');
-  await pressControl('Save');
+  await pressButton('Save');
+  await pressButton('Save');
 
   expect(onPress).toHaveBeenCalledTimes(1);
   expect(screen.getByRole('button', {name: 'Save'})).toBeBusy();

@@ -1,7 +1,8 @@
 import {screen} from '@testing-library/react-native';
+import {pressButton, pressControl} from '../../../test/interactions';
 import {DatePicker} from '../calendar/DatePicker';
 import {formatLongDate} from '../../utilities/PlainDate';
-import {pressControl, renderComponent} from './renderComponent';
+import {renderComponent} from './renderComponent';
 
 const PROPS = {value: '2027-06-15', today: '2027-06-14', minDate: '2027-06-14', maxDate: '2027-07-02'};
 
@@ -9,8 +10,8 @@ test('a day tapped in the month is reported as its plain date', async () => {
   const onChange = jest.fn();
   await renderComponent(<DatePicker {...PROPS} onChange={onChange} />);
 
-  await pressControl('June 2027');
-  await pressControl(formatLongDate('2027-06-28'), 'radio');
+  await pressButton('June 2027');
+  await pressControl('radio', formatLongDate('2027-06-28'));
 
   expect(onChange).toHaveBeenCalledWith('2027-06-28');
 });
@@ -25,8 +26,8 @@ test('paging stops at minDate and maxDate', async () => {
   await renderComponent(<DatePicker {...PROPS} />);
   expect(screen.getByRole('button', {name: 'Previous week'})).toBeDisabled();
 
-  await pressControl('Next week');
-  await pressControl('Next week');
+  await pressButton('Next week');
+  await pressButton('Next week');
 
   expect(screen.getByRole('button', {name: 'Next week'})).toBeDisabled();
 });
@@ -35,14 +36,14 @@ test('paging to another month reports its whole weeks', async () => {
   const onRangeChange = jest.fn();
   await renderComponent(<DatePicker {...PROPS} monthOnly onRangeChange={onRangeChange} />);
 
-  await pressControl('Next month');
+  await pressButton('Next month');
 
   expect(onRangeChange).toHaveBeenLastCalledWith({from: '2027-06-28', to: '2027-08-01'});
 });
 
 test('a new value replaces the paged week', async () => {
   await renderComponent(<DatePicker {...PROPS} />);
-  await pressControl('Next week');
+  await pressButton('Next week');
 
   screen.rerender(<DatePicker {...PROPS} value="2027-07-01" />);
 

@@ -1,7 +1,8 @@
 import {screen} from '@testing-library/react-native';
 import {useForm} from 'react-hook-form';
+import {pressButton, pressControl, typeText} from '../../../test/interactions';
 import {ChipsField, DateField, DateOfBirthField, MultiChoiceField, TimeField, TimeZoneField} from '..';
-import {enterText, pressControl, renderComponent} from './renderComponent';
+import {renderComponent} from './renderComponent';
 
 jest.mock('../../utilities/Locale', () => ({
   localeFormats: jest.requireActual('../../utilities/Locale').getLocaleFormats('en-US'),
@@ -20,9 +21,9 @@ async function renderField(FieldComponent, defaultValue, props) {
 test('a date of birth is padded in the form but stays as typed on screen', async () => {
   const getValue = await renderField(DateOfBirthField, '');
 
-  await enterText('Field, month', '3');
-  await enterText('Field, day', '2');
-  await enterText('Field, year', '1984');
+  await typeText('Field, month', '3');
+  await typeText('Field, day', '2');
+  await typeText('Field, year', '1984');
 
   expect(getValue()).toBe('1984-03-02');
   expect(screen.getByLabelText('Field, month')).toHaveDisplayValue('3');
@@ -37,8 +38,8 @@ test('a stored date of birth fills the inputs in locale order', async () => {
 test('chip text that was typed but not added is in the value', async () => {
   const getValue = await renderField(ChipsField, ['Glaucoma']);
 
-  await enterText('Field', 'Dry');
-  await enterText('Field', 'Dry eye ');
+  await typeText('Field', 'Dry');
+  await typeText('Field', 'Dry eye ');
 
   expect(getValue()).toEqual(['Glaucoma', 'Dry eye']);
 });
@@ -46,7 +47,7 @@ test('chip text that was typed but not added is in the value', async () => {
 test('commas separate chips and duplicates are dropped', async () => {
   const getValue = await renderField(ChipsField, ['Glaucoma']);
 
-  await enterText('Field', 'glaucoma, Children,, Low vision');
+  await typeText('Field', 'glaucoma, Children,, Low vision');
 
   expect(getValue()).toEqual(['Glaucoma', 'Children', 'Low vision']);
 });
@@ -54,8 +55,8 @@ test('commas separate chips and duplicates are dropped', async () => {
 test('typing past the name of an existing chip keeps that chip', async () => {
   const getValue = await renderField(ChipsField, ['Lenses']);
 
-  await enterText('Field', 'Lenses');
-  await enterText('Field', 'Lenses for sport');
+  await typeText('Field', 'Lenses');
+  await typeText('Field', 'Lenses for sport');
 
   expect(getValue()).toEqual(['Lenses', 'Lenses for sport']);
 });
@@ -68,8 +69,8 @@ test('a multiple choice toggles its options', async () => {
     ],
   });
 
-  await pressControl('Fitting', 'checkbox');
-  await pressControl('Exam', 'checkbox');
+  await pressControl('checkbox', 'Fitting');
+  await pressControl('checkbox', 'Exam');
 
   expect(getValue()).toEqual([2]);
 });
@@ -81,11 +82,11 @@ test.each([
 ])('picking %s, %s and :05 stores %s', async (meridiem, hour, expected) => {
   const getValue = await renderField(TimeField, '09:00');
 
-  await pressControl(/^Field/);
-  await pressControl(meridiem, 'radio');
-  await pressControl(hour, 'radio');
-  await pressControl(':05', 'radio');
-  await pressControl(/^Set/);
+  await pressButton(/^Field/);
+  await pressControl('radio', meridiem);
+  await pressControl('radio', hour);
+  await pressControl('radio', ':05');
+  await pressButton(/^Set/);
 
   expect(getValue()).toBe(expected);
 });
@@ -93,8 +94,8 @@ test.each([
 test('an optional date can be removed', async () => {
   const getValue = await renderField(DateField, '2027-04-08', {optional: true});
 
-  await pressControl(/^Field/);
-  await pressControl('Remove date');
+  await pressButton(/^Field/);
+  await pressButton('Remove date');
 
   expect(getValue()).toBeNull();
 });
@@ -102,9 +103,9 @@ test('an optional date can be removed', async () => {
 test('a time zone is found by city', async () => {
   const getValue = await renderField(TimeZoneField, '');
 
-  await pressControl(/^Field/);
-  await enterText('Search by city', 'melb');
-  await pressControl(/Melbourne/, 'radio');
+  await pressButton(/^Field/);
+  await typeText('Search by city', 'melb');
+  await pressControl('radio', /Melbourne/);
 
   expect(getValue()).toBe('Australia/Melbourne');
 });

@@ -3,10 +3,11 @@ import {createStackNavigator} from '@react-navigation/stack';
 import {screen} from '@testing-library/react-native';
 import {Profiler} from 'react';
 import {z} from 'zod';
+import {pressButton, typeText} from '../../../test/interactions';
 import {FormScreen, TextField, useSchemaForm, useSubmit} from '..';
 import {nameSchema} from '../../utilities/Schemas';
 import {useClientId} from '../../utilities/useClientId';
-import {enterText, pressControl, renderComponent} from './renderComponent';
+import {renderComponent} from './renderComponent';
 
 const Stack = createStackNavigator();
 const schema = z.object({name: nameSchema});
@@ -40,8 +41,8 @@ async function renderForm(save) {
 
 async function submitName(save) {
   const getRouteName = await renderForm(save);
-  await enterText('Name', 'Eye exam');
-  await pressControl('Save');
+  await typeText('Name', 'Eye exam');
+  await pressButton('Save');
   return getRouteName;
 }
 
@@ -49,7 +50,7 @@ test('invalid input is not sent', async () => {
   const save = jest.fn();
   await renderForm(save);
 
-  await pressControl('Save');
+  await pressButton('Save');
 
   expect(screen.getByText('Enter a name')).toBeOnTheScreen();
   expect(save).not.toHaveBeenCalled();
@@ -81,7 +82,7 @@ test('a retry sends the same client id', async () => {
   const save = jest.fn(async () => ({error: {status: 500, message: 'Server error'}}));
   await submitName(save);
 
-  await pressControl('Save');
+  await pressButton('Save');
 
   const [[firstBody], [secondBody]] = save.mock.calls;
   expect(secondBody.id).toBe(firstBody.id);
@@ -90,7 +91,7 @@ test('a retry sends the same client id', async () => {
 test('an unchanged form leaves without a question', async () => {
   const getRouteName = await renderForm();
 
-  await pressControl('Back');
+  await pressButton('Back');
 
   expect(getRouteName()).toBe('Home');
 });
@@ -100,10 +101,10 @@ test.each([
   ['Discard', 'Home'],
 ])('going back with unsaved input and answering "%s" ends on %s', async (answer, expected) => {
   const getRouteName = await renderForm();
-  await enterText('Name', 'Eye exam');
+  await typeText('Name', 'Eye exam');
 
-  await pressControl('Back');
-  await pressControl(answer);
+  await pressButton('Back');
+  await pressButton(answer);
 
   expect(getRouteName()).toBe(expected);
 });
@@ -111,7 +112,7 @@ test.each([
 test('going back after a failed save still asks', async () => {
   await submitName(async () => ({error: {status: 500, message: 'Server error'}}));
 
-  await pressControl('Back');
+  await pressButton('Back');
 
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
@@ -131,10 +132,10 @@ test('typing re-renders neither the screen nor another field', async () => {
     );
   }
   await renderComponent(<ContactScreen />);
-  await enterText('Name', 'M');
+  await typeText('Name', 'M');
   recordRender.mockClear();
 
-  await enterText('Name', 'Maya');
+  await typeText('Name', 'Maya');
 
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Maya');
   expect(recordRender).not.toHaveBeenCalled();

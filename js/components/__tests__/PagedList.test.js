@@ -1,7 +1,8 @@
 import {screen} from '@testing-library/react-native';
+import {pressButton} from '../../../test/interactions';
 import {PagedList} from '../PagedList';
 import {Text} from '../Text';
-import {pressControl, renderComponent} from './renderComponent';
+import {renderComponent} from './renderComponent';
 
 const PAGE = {
   results: [
@@ -45,7 +46,7 @@ test('offers a retry when the first request fails', async () => {
   const refetch = jest.fn();
   await renderList({error: {status: 500, message: 'Server error'}, refetch});
 
-  await pressControl('Try again');
+  await pressButton('Try again');
 
   expect(refetch).toHaveBeenCalledTimes(1);
 });
@@ -67,7 +68,7 @@ test('offers a retry when the next page fails', async () => {
   const loadMore = jest.fn();
   await renderList({currentData: {...PAGE, next: 'cursor'}, error: {status: 500}, loadMore});
 
-  await pressControl('Try again');
+  await pressButton('Try again');
 
   expect(loadMore).toHaveBeenCalledTimes(1);
 });

@@ -1,8 +1,9 @@
 import {act, screen} from '@testing-library/react-native';
 import {useForm} from 'react-hook-form';
 import {BackHandler, Platform} from 'react-native';
+import {pressButton, typeText} from '../../../test/interactions';
 import {Button, FormSheet, Sheet, TextField} from '..';
-import {enterText, pressControl, renderComponent} from './renderComponent';
+import {renderComponent} from './renderComponent';
 
 function NoteSheet({onClose}) {
   const form = useForm({defaultValues: {note: ''}});
@@ -59,10 +60,10 @@ test.each([
 ])('closing a form sheet with unsaved input and answering "%s" calls onClose %i times', async (answer, expected) => {
   const onClose = jest.fn();
   await renderComponent(<NoteSheet onClose={onClose} />);
-  await enterText('Note', 'Conference');
+  await typeText('Note', 'Conference');
 
-  await pressControl('Close');
-  await pressControl(answer);
+  await pressButton('Close');
+  await pressButton(answer);
 
   expect(onClose).toHaveBeenCalledTimes(expected);
 });

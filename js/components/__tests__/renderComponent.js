@@ -1,4 +1,5 @@
-import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {render} from '@testing-library/react-native';
+import {advanceTime} from '../../../test/render';
 import {ThemeProvider} from '../../theme';
 import {OverlayProvider} from '../OverlayProvider';
 
@@ -10,21 +11,7 @@ function Providers({children}) {
   );
 }
 
-function flushUpdates() {
-  return act(() => jest.advanceTimersByTimeAsync(1000));
-}
-
 export async function renderComponent(element) {
   render(element, {wrapper: Providers});
-  await flushUpdates();
-}
-
-export async function pressControl(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, {name}));
-  await flushUpdates();
-}
-
-export async function enterText(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await flushUpdates();
+  await advanceTime();
 }

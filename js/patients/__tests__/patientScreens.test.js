@@ -1,7 +1,7 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {buildList} from '../../../test/fixtures';
 import {expectFormLimitsToMatchApi} from '../../../test/formLimits';
-import {pressButton, typeText} from '../../../test/interactions';
+import {pressButton, pressControl, typeText} from '../../../test/interactions';
 import {buildExam, buildPatient, buildRecord, buildRecordStubs} from '../../../test/recordFixtures';
 import {advanceTime, renderApp, renderScreen} from '../../../test/render';
 import {ApiError, createNetworkError} from '../../../test/stubApi';
@@ -25,11 +25,6 @@ function renderRecord({role = 'optometrist', stubs, ...recordFields} = {}) {
     params: {patientId: 'patient-maya'},
     stubs: {...buildRecordStubs(recordFields), listHistoryEntries: buildList([]), ...stubs},
   });
-}
-
-async function pressTab(name) {
-  fireEvent.press(screen.getByRole('tab', {name}));
-  await advanceTime();
 }
 
 function createPendingResponse() {
@@ -144,7 +139,7 @@ describe('Patient record', () => {
   test('allergies stay in view on another tab', async () => {
     await renderRecord({highlights: ['Penicillin', 'Latex'].map((text) => ({id: text, kind: 'allergy', text}))});
 
-    await pressTab('History');
+    await pressControl('tab', 'History');
 
     expect(screen.getByText('2 allergies: Penicillin, Latex')).toBeOnTheScreen();
   });

@@ -1,8 +1,8 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {buildMe, PATIENT_ID, PRACTICE} from '../../../test/fixtures';
 import {expectFormLimitsToMatchApi} from '../../../test/formLimits';
-import {pressButton, typeText} from '../../../test/interactions';
-import {advanceTime, renderApp, setAppState} from '../../../test/render';
+import {pressButton, pressControl, typeText} from '../../../test/interactions';
+import {renderApp, setAppState} from '../../../test/render';
 import {ApiError} from '../../../test/stubApi';
 import * as settings from '../routes';
 import {contactDetailsSchema, passwordChangeSchema} from '../schemas';
@@ -13,11 +13,7 @@ function renderSettings({role = 'patient', stubs, ...options} = {}) {
   return renderApp({role, features: [settings], stubs: {getPatient: PATIENT, ...stubs}, ...options});
 }
 
-async function toggleEmail() {
-  fireEvent.press(screen.getByRole('switch', {name: /Email/}));
-  await advanceTime();
-  await advanceTime();
-}
+const toggleEmail = () => pressControl('switch', /Email/);
 
 test('the form limits match the API', () => {
   expectFormLimitsToMatchApi(passwordChangeSchema, 'PasswordChangeRequest');
@@ -44,19 +40,27 @@ test('a toggle moves back when its save fails', async () => {
   expect(screen.getByText('Too many tries.')).toBeOnTheScreen();
 });
 
-test('a denied permission shows "Push off" until it is granted in the system settings', async () => {
-  const {device} = await renderSettings({
-    prepareDevice: ({controls}) => controls.setPermission('notifications', 'denied'),
+describe('a denied notification permission', () => {
+  const prepareDevice = ({controls}) => controls.setPermission('notifications', 'denied');
+
+  test('links to the system settings', async () => {
+    const {device} = await renderSettings({prepareDevice});
+
+    await pressButton('Open settings');
+
+    expect(device.controls.getState().settingsOpenCount).toBe(1);
   });
-  expect(screen.getByText('Push off')).toBeOnTheScreen();
 
-  await pressButton('Open settings');
-  expect(device.controls.getState().settingsOpenCount).toBe(1);
-  await setAppState('background');
-  device.controls.setPermission('notifications', 'granted');
-  await setAppState('active');
+  test('shows "Push off" until it is granted', async () => {
+    const {device} = await renderSettings({prepareDevice});
+    expect(screen.getByText('Push off')).toBeOnTheScreen();
 
-  expect(screen.queryByText('Push off')).not.toBeOnTheScreen();
+    await setAppState('background');
+    device.controls.setPermission('notifications', 'granted');
+    await setAppState('active');
+
+    expect(screen.queryByText('Push off')).not.toBeOnTheScreen();
+  });
 });
 
 test('the practice can be called', async () => {
