@@ -22,7 +22,6 @@ export function Screen({
   eyebrow,
   subtitle,
   action,
-  onBack,
   header,
   footer,
   scroll = true,
@@ -45,7 +44,7 @@ export function Screen({
       {large ? (
         <LargeHeader title={title} eyebrow={eyebrow} subtitle={subtitle} action={action} />
       ) : (
-        <BackHeader title={title} action={action} onBack={onBack} />
+        <BackHeader title={title} action={action} />
       )}
       {header ? <View style={styles.header}>{header}</View> : null}
       {scroll ? (

@@ -30,13 +30,13 @@ export function LargeHeader({title, eyebrow, subtitle, action}) {
   );
 }
 
-export function BackHeader({title, action, onBack}) {
+export function BackHeader({title, action}) {
   const styles = useStyles();
   const navigation = useContext(NavigationContext);
-  const goBack = onBack ?? (navigation?.canGoBack() ? () => navigation.goBack() : null);
+  const canGoBack = navigation?.canGoBack();
   return (
-    <Row gap="none" style={[styles.back, !goBack && styles.withoutBackButton, !action && styles.withoutAction]}>
-      {goBack ? <IconButton icon="arrow-left" label="Back" onPress={goBack} /> : null}
+    <Row gap="none" style={[styles.back, !canGoBack && styles.withoutBackButton, !action && styles.withoutAction]}>
+      {canGoBack ? <IconButton icon="arrow-left" label="Back" onPress={() => navigation.goBack()} /> : null}
       <Text
         variant="rowTitle"
         role={title ? 'heading' : undefined}

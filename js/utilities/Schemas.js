@@ -59,8 +59,3 @@ export const dateOfBirthSchema = z
   .refine(isValidDate, {error: 'That date does not exist. Check the day and month', abort: true})
   .refine((date) => date >= EARLIEST_DATE_OF_BIRTH, 'Enter a year from 1900 onwards')
   .refine((date) => date <= getToday(getDeviceTimeZone()), 'A date of birth cannot be in the future');
-
-export const optionalDateOfBirthSchema = z
-  .string()
-  .transform((text) => text || undefined)
-  .pipe(dateOfBirthSchema.optional());

@@ -32,7 +32,7 @@ export const useInputStyles = createStyles(({colors, fonts, radius, sizes, spaci
 }));
 
 /** An outlined text input that is not bound to a form. */
-export function Input({leading, trailing, invalid = false, onFocus, onBlur, frameStyle, inputStyle, ...props}) {
+export function Input({leading, trailing, invalid = false, onFocus, onBlur, frameStyle, ...props}) {
   const {colors, isDark} = useTheme();
   const styles = useInputStyles();
   const [isFocused, setIsFocused] = useState(false);
@@ -61,7 +61,7 @@ export function Input({leading, trailing, invalid = false, onFocus, onBlur, fram
           setIsFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, props.multiline && styles.multiline, inputStyle]}
+        style={[styles.input, props.multiline && styles.multiline]}
         {...props}
       />
       {trailing}
