@@ -1,7 +1,18 @@
 import {useCallPractice} from '../booking/useCallPractice';
 import {VisitSummary} from '../booking/VisitSummary';
-import {Button, Card, Detail, Notice, QueryState, Row, Screen, SkeletonList, StatusBadge, Text} from '../components';
-import {hasQueryFailed} from '../components/QueryState';
+import {
+  Button,
+  Card,
+  Detail,
+  hasQueryFailed,
+  Notice,
+  QueryState,
+  Row,
+  Screen,
+  SkeletonList,
+  StatusBadge,
+  Text,
+} from '../components';
 import {getDateInZone, getToday} from '../utilities/DateTime';
 import {capitalizeText} from '../utilities/Formatting';
 import {formatDayDistance} from '../utilities/PlainDate';
@@ -13,7 +24,7 @@ import {useAppointmentQuery} from './queries';
 import {useAppointmentActions} from './useAppointmentActions';
 import {useAttendanceAction} from './useAttendanceAction';
 
-function isAhead({status, endAt}) {
+function isUpcoming({status, endAt}) {
   return status === 'booked' && Date.parse(endAt) > Date.now();
 }
 
@@ -33,10 +44,10 @@ function Details({appointment}) {
         </Text>
         <StatusBadge status={status} showIcon />
       </Row>
-      {isAhead(appointment) && !canCancel && (
+      {isUpcoming(appointment) && !canCancel && (
         <Notice message="It’s too close to this visit to change it in the app. Contact the practice to move or cancel it." />
       )}
-      {isAhead(appointment) && confirmedAt && <Notice tone="success" message="Confirmed. See you then." />}
+      {isUpcoming(appointment) && confirmedAt && <Notice tone="success" message="Confirmed. See you then." />}
       <WaitlistOffers entries={entries} />
       <VisitSummary visit={appointment} />
       <WaitlistStatus entries={entries} />
@@ -46,7 +57,7 @@ function Details({appointment}) {
           <Detail label="Reason for the visit">{reason}</Detail>
         </Card>
       ) : null}
-      {isAhead(appointment) && calendarProps && <Button variant="tonal" {...calendarProps} />}
+      {isUpcoming(appointment) && calendarProps && <Button variant="tonal" {...calendarProps} />}
       {callProps && <Button variant="tonal" {...callProps} />}
     </>
   );
@@ -79,7 +90,7 @@ export function AppointmentDetailsScreen({navigation, route}) {
     if (!appointment || appointment.status === 'checked_in') {
       return null;
     }
-    if (isAhead(appointment)) {
+    if (isUpcoming(appointment)) {
       return <ChangeButtons appointment={appointment} />;
     }
     return <Button label="Book again" requiresConnection onPress={openBooking} />;

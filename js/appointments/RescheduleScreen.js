@@ -4,8 +4,7 @@ import {SlotGridSkeleton} from '../booking/SlotGrid';
 import {SlotPicker} from '../booking/SlotPicker';
 import {CutoffNotice, SlotSummary} from '../booking/SlotSummary';
 import {useSlotPicker} from '../booking/useSlotPicker';
-import {Button, ChoiceRow, Column, QueryState, Row, Screen, Sheet, Text, useSnackbar} from '../components';
-import {hasQueryFailed} from '../components/QueryState';
+import {Button, Column, QueryScreen, RadioList, Row, Screen, Sheet, Text, useSnackbar} from '../components';
 import {createStyles} from '../theme';
 import {formatDateTime, getDateInZone} from '../utilities/DateTime';
 import {useSession} from '../utilities/SessionContext';
@@ -21,10 +20,11 @@ function OptometristChoice({appointment, value, onChange}) {
   const profiles = useListOptometristsQuery().currentData?.results ?? [];
   const current = {id: appointment.optometristId, displayName: appointment.optometristName};
   const others = profiles.filter(({id, serviceIds}) => id !== current.id && serviceIds.includes(appointment.serviceId));
+  const choices = [current, ...others, ANY_OPTOMETRIST];
 
-  function selectOption(option) {
+  function selectOptometrist(optometristId) {
     setIsOpen(false);
-    onChange(option);
+    onChange(choices.find(({id}) => id === optometristId));
   }
 
   return (
@@ -36,17 +36,12 @@ function OptometristChoice({appointment, value, onChange}) {
         <Button variant="text" compact label="Change" aria-label="Change optometrist" onPress={() => setIsOpen(true)} />
       )}
       <Sheet visible={isOpen} title="Choose an optometrist" onClose={() => setIsOpen(false)}>
-        <Column gap="none" role="radiogroup" aria-label="Optometrist">
-          {[current, ...others, ANY_OPTOMETRIST].map((option) => (
-            <ChoiceRow
-              key={option.id}
-              role="radio"
-              title={option.displayName}
-              checked={option.id === value.id}
-              onPress={() => selectOption(option)}
-            />
-          ))}
-        </Column>
+        <RadioList
+          label="Optometrist"
+          options={choices.map(({id, displayName}) => ({value: id, label: displayName}))}
+          value={value.id}
+          onChange={selectOptometrist}
+        />
       </Sheet>
     </Row>
   );
@@ -116,13 +111,10 @@ function RescheduleForm({appointment, navigation}) {
 
 export function RescheduleScreen({navigation, route}) {
   const query = useAppointmentQuery(route.params.appointmentId);
-  if (query.currentData && !hasQueryFailed(query)) {
-    return <RescheduleForm appointment={query.currentData} navigation={navigation} />;
-  }
   return (
-    <Screen title={TITLE}>
-      <QueryState query={query} skeleton={<SlotGridSkeleton />} />
-    </Screen>
+    <QueryScreen title={TITLE} query={query} skeleton={<SlotGridSkeleton />}>
+      {(appointment) => <RescheduleForm appointment={appointment} navigation={navigation} />}
+    </QueryScreen>
   );
 }
 

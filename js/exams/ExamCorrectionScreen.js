@@ -2,8 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {get} from 'react-hook-form';
 import {useCorrectExamMutation, useGetExamQuery} from '../api/generatedApi';
-import {FormScreen, Notice, Text, useSchemaForm, useSubmit} from '../components';
-import {PendingScreen} from '../patients/PendingScreen';
+import {FormScreen, Notice, QueryScreen, Text, useSchemaForm, useSubmit} from '../components';
 import {formatDate} from '../utilities/PlainDate';
 import {useClientId} from '../utilities/useClientId';
 import {ExamFields} from './ExamFields';
@@ -66,8 +65,8 @@ function CorrectionForm({exam}) {
 export function ExamCorrectionScreen({route}) {
   const query = useGetExamQuery({examId: route.params.examId});
   return (
-    <PendingScreen title="Correct exam" query={query}>
+    <QueryScreen title="Correct exam" query={query}>
       {(exam) => <CorrectionForm key={exam.id} exam={exam} />}
-    </PendingScreen>
+    </QueryScreen>
   );
 }

@@ -8,6 +8,7 @@ import {
   Column,
   IconButton,
   ListRow,
+  QueryScreen,
   Row,
   RowGroup,
   Screen,
@@ -16,7 +17,6 @@ import {
   Text,
 } from '../components';
 import {EnteredInErrorNotice, enteredInErrorStyles, useErrorMarking} from '../patients/enteredInError';
-import {PendingScreen} from '../patients/PendingScreen';
 import {formatTime, getDateInZone} from '../utilities/DateTime';
 import {joinDetails} from '../utilities/Formatting';
 import {formatDate} from '../utilities/PlainDate';
@@ -171,8 +171,8 @@ function ExamDetails({exam, onRefresh}) {
 export function ExamDetailsScreen({route}) {
   const query = useGetExamQuery({examId: route.params.examId});
   return (
-    <PendingScreen title="Exam" query={query}>
+    <QueryScreen title="Exam" query={query}>
       {(exam) => <ExamDetails exam={exam} onRefresh={query.refetch} />}
-    </PendingScreen>
+    </QueryScreen>
   );
 }

@@ -1,8 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useWatch} from 'react-hook-form';
 import {useCreateExamMutation, useGetPatientRecordQuery} from '../api/generatedApi';
-import {DateField, FormScreen, Row, useSchemaForm, useSubmit} from '../components';
-import {PendingScreen} from '../patients/PendingScreen';
+import {DateField, FormScreen, QueryScreen, Row, useSchemaForm, useSubmit} from '../components';
 import {AllergyChip} from '../patients/record/Highlights';
 import {buildNextExamValues, getDueDate} from '../recalls/nextExam';
 import {NextExamFields} from '../recalls/NextExamFields';
@@ -57,8 +56,8 @@ export function ExamFormScreen({route}) {
   const {patientId, appointmentId} = route.params;
   const query = useGetPatientRecordQuery({patientId});
   return (
-    <PendingScreen title="New exam" query={query}>
+    <QueryScreen title="New exam" query={query}>
       {(record) => <NewExamForm key={patientId} record={record} appointmentId={appointmentId} />}
-    </PendingScreen>
+    </QueryScreen>
   );
 }

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {Button, ChoiceRow, Column, ListRow, RowGroup, SectionHeader, Sheet} from '../components';
+import {Button, ListRow, RadioList, RowGroup, SectionHeader, Sheet} from '../components';
 import {joinDetails} from '../utilities/Formatting';
 
 const FIELD_LABELS = {
@@ -36,21 +36,19 @@ export function assignColumn(mapping, fieldName, columnIndex) {
 }
 
 function ColumnSheet({fieldName, columns, value, onSelect, onClose}) {
+  const options = columns.map((column) => ({
+    value: column.index,
+    label: getColumnName(column),
+    description: joinDetails(column.letter, column.example || 'Empty'),
+  }));
   return (
     <Sheet title={`Column for ${FIELD_LABELS[fieldName].toLowerCase()}`} onClose={onClose}>
-      <Column gap="none" role="radiogroup" aria-label="Columns in the file">
-        <ChoiceRow role="radio" title="None" checked={value === null} onPress={() => onSelect(null)} />
-        {columns.map((column) => (
-          <ChoiceRow
-            key={column.index}
-            role="radio"
-            title={getColumnName(column)}
-            subtitle={joinDetails(column.letter, column.example || 'Empty')}
-            checked={value === column.index}
-            onPress={() => onSelect(column.index)}
-          />
-        ))}
-      </Column>
+      <RadioList
+        label="Columns in the file"
+        options={[{value: null, label: 'None'}, ...options]}
+        value={value}
+        onChange={onSelect}
+      />
     </Sheet>
   );
 }

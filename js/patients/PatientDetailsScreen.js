@@ -1,10 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {useGetPatientRecordQuery, useUpdatePatientMutation} from '../api/generatedApi';
-import {FormScreen, useSchemaForm, useSubmit} from '../components';
+import {FormScreen, QueryScreen, useSchemaForm, useSubmit} from '../components';
 import {getChangedValues} from '../utilities/changedValues';
 import {PatientFields} from './PatientFields';
 import {patientSchema} from './patientSchema';
-import {PendingScreen} from './PendingScreen';
 
 function PatientDetailsForm({patient: {id, fullName, dateOfBirth, email, phone}}) {
   const navigation = useNavigation();
@@ -28,8 +27,8 @@ function PatientDetailsForm({patient: {id, fullName, dateOfBirth, email, phone}}
 export function PatientDetailsScreen({route}) {
   const query = useGetPatientRecordQuery({patientId: route.params.patientId});
   return (
-    <PendingScreen title="Edit details" query={query}>
+    <QueryScreen title="Edit details" query={query}>
       {({patient}) => <PatientDetailsForm key={patient.id} patient={patient} />}
-    </PendingScreen>
+    </QueryScreen>
   );
 }

@@ -10,6 +10,7 @@ import {
   IconButton,
   Notice,
   PagedList,
+  QueryScreen,
   Row,
   Screen,
   SectionHeader,
@@ -17,7 +18,6 @@ import {
   Text,
 } from '../components';
 import {EnteredInErrorNotice, useErrorMarking} from '../patients/enteredInError';
-import {PendingScreen} from '../patients/PendingScreen';
 import {formatTime, getDateInZone} from '../utilities/DateTime';
 import {joinDetails} from '../utilities/Formatting';
 import {formatDate} from '../utilities/PlainDate';
@@ -113,8 +113,8 @@ function PlanDetails({plan, query}) {
 export function PlanDetailsScreen({route}) {
   const query = useGetPlanQuery({planId: route.params.planId});
   return (
-    <PendingScreen title="Treatment plan" query={query}>
+    <QueryScreen title="Treatment plan" query={query}>
       {(plan) => <PlanDetails plan={plan} query={query} />}
-    </PendingScreen>
+    </QueryScreen>
   );
 }

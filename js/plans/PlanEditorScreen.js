@@ -1,8 +1,16 @@
 import {useNavigation} from '@react-navigation/native';
 import {useWatch} from 'react-hook-form';
 import {useGetPatientRecordQuery, useGetPlanQuery} from '../api/generatedApi';
-import {ChoiceField, DateField, FormScreen, MultilineField, Notice, TextField, useSnackbar} from '../components';
-import {PendingScreen} from '../patients/PendingScreen';
+import {
+  ChoiceField,
+  DateField,
+  FormScreen,
+  MultilineField,
+  Notice,
+  QueryScreen,
+  TextField,
+  useSnackbar,
+} from '../components';
 import {getToday} from '../utilities/DateTime';
 import {joinDetails} from '../utilities/Formatting';
 import {useSession} from '../utilities/SessionContext';
@@ -76,7 +84,7 @@ function NewPlanEditor({patientId}) {
 
 function ExistingPlanEditor({planId}) {
   return (
-    <PendingScreen title="Edit plan" query={useGetPlanQuery({planId})}>
+    <QueryScreen title="Edit plan" query={useGetPlanQuery({planId})}>
       {(plan) => (
         <PlanEditor
           key={plan.id}
@@ -85,7 +93,7 @@ function ExistingPlanEditor({planId}) {
           initialPlan={plan}
         />
       )}
-    </PendingScreen>
+    </QueryScreen>
   );
 }
 

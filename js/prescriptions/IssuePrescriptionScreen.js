@@ -7,6 +7,7 @@ import {
   DateField,
   FormScreen,
   Notice,
+  QueryScreen,
   Text,
   TextField,
   Tile,
@@ -14,7 +15,6 @@ import {
   useSchemaForm,
   useSubmit,
 } from '../components';
-import {PendingScreen} from '../patients/PendingScreen';
 import {getToday} from '../utilities/DateTime';
 import {formatCount} from '../utilities/Formatting';
 import {addMonths, formatDate} from '../utilities/PlainDate';
@@ -113,8 +113,8 @@ function IssueForm({examId, preview}) {
 export function IssuePrescriptionScreen({route}) {
   const {examId} = route.params;
   return (
-    <PendingScreen title="New prescription" query={useGetPrescriptionPreviewQuery({examId})}>
+    <QueryScreen title="New prescription" query={useGetPrescriptionPreviewQuery({examId})}>
       {(preview) => <IssueForm key={examId} examId={examId} preview={preview} />}
-    </PendingScreen>
+    </QueryScreen>
   );
 }

@@ -1,9 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useMarkPrescriptionInErrorMutation} from '../api/generatedApi';
-import {ActionMenu, Card, Detail, IconButton, Notice, Screen} from '../components';
+import {ActionMenu, Card, Detail, IconButton, Notice, QueryScreen, Screen} from '../components';
 import {EnteredInErrorNotice, useErrorMarking} from '../patients/enteredInError';
-import {PendingScreen} from '../patients/PendingScreen';
 import {formatDate} from '../utilities/PlainDate';
 import {useSession} from '../utilities/SessionContext';
 import {isWithdrawn, PrescriptionCard} from './PrescriptionCard';
@@ -43,7 +42,7 @@ export function PrescriptionScreen({route}) {
   const {isStaff} = useSession();
   const query = usePrescription(route.params);
   return (
-    <PendingScreen title="Prescription" query={query}>
+    <QueryScreen title="Prescription" query={query}>
       {(prescription) => (
         <Screen
           title={`Prescription · ${prescription.patientName}`}
@@ -71,6 +70,6 @@ export function PrescriptionScreen({route}) {
           </Card>
         </Screen>
       )}
-    </PendingScreen>
+    </QueryScreen>
   );
 }

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useController} from 'react-hook-form';
-import {ChoiceRow, Column, PickerButton, Sheet} from '../components';
+import {PickerButton, RadioList, Sheet} from '../components';
 
 /** One of `options` (`{value, label, description, disabled}`), chosen in a sheet so that the form stays short. */
 export function SelectField({name, label, options, initiallyOpen = false}) {
@@ -21,18 +21,7 @@ export function SelectField({name, label, options, initiallyOpen = false}) {
         onPress={() => setIsOpen(true)}
       />
       <Sheet visible={isOpen} title={label} onClose={() => setIsOpen(false)}>
-        <Column gap="none" role="radiogroup" aria-label={label}>
-          {options.map((option) => (
-            <ChoiceRow
-              key={String(option.value)}
-              title={option.label}
-              subtitle={option.description}
-              disabled={option.disabled}
-              checked={option.value === field.value}
-              onPress={() => selectValue(option.value)}
-            />
-          ))}
-        </Column>
+        <RadioList label={label} options={options} value={field.value} onChange={selectValue} />
       </Sheet>
     </>
   );

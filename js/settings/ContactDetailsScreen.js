@@ -1,5 +1,5 @@
 import {useGetPatientQuery, useUpdatePatientMutation} from '../api/generatedApi';
-import {Card, Detail, FormScreen, QueryState, Screen, Text, TextField, useSchemaForm, useSubmit} from '../components';
+import {Card, Detail, FormScreen, QueryScreen, Text, TextField, useSchemaForm, useSubmit} from '../components';
 import {getChangedValues} from '../utilities/changedValues';
 import {formatDate} from '../utilities/PlainDate';
 import {useSession} from '../utilities/SessionContext';
@@ -40,11 +40,9 @@ function ContactDetailsForm({patient, onSaved}) {
 export function ContactDetailsScreen({navigation}) {
   const {member} = useSession();
   const query = useGetPatientQuery({patientId: member.patientId});
-  return query.currentData ? (
-    <ContactDetailsForm patient={query.currentData} onSaved={() => navigation.goBack()} />
-  ) : (
-    <Screen title={TITLE}>
-      <QueryState query={query} />
-    </Screen>
+  return (
+    <QueryScreen title={TITLE} query={query}>
+      {(patient) => <ContactDetailsForm patient={patient} onSaved={() => navigation.goBack()} />}
+    </QueryScreen>
   );
 }

@@ -1,6 +1,7 @@
 import {useController} from 'react-hook-form';
 import {createStyles} from '../../theme';
 import {Icon} from '../Icon';
+import {Column} from '../Layout';
 import {ListRow, RowGroup} from '../ListRow';
 import {SwitchRow} from '../Switch';
 import {Tile, TileGrid} from '../Tile';
@@ -17,6 +18,24 @@ export function ChoiceRow({role = 'radio', checked, ...props}) {
     <Icon name={ICONS_BY_ROLE[role][checked ? 'checked' : 'unchecked']} color={checked ? 'primary' : 'outline'} />
   );
   return <ListRow role={role} aria-checked={checked} leading={icon} chevron={false} {...props} />;
+}
+
+/** Radio rows for `options` (`{value, label, description, disabled}`) that are not bound to a form. */
+export function RadioList({label, options, value, disabled = false, onChange}) {
+  return (
+    <Column gap="none" role="radiogroup" aria-label={label}>
+      {options.map((option) => (
+        <ChoiceRow
+          key={String(option.value)}
+          title={option.label}
+          subtitle={option.description}
+          disabled={disabled || option.disabled}
+          checked={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </Column>
+  );
 }
 
 function Choices({role, label, options, columns, isChecked, onPress}) {

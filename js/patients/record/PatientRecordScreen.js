@@ -1,13 +1,12 @@
 import {useState} from 'react';
 import {useWindowDimensions} from 'react-native';
 import {useGetNextExamQuery, useGetPatientRecordQuery} from '../../api/generatedApi';
-import {Column, IconButton, Row, Screen, Skeleton, Tabs} from '../../components';
+import {Column, IconButton, QueryScreen, Row, Screen, Skeleton, Tabs} from '../../components';
 import {DuplicateNotice} from '../../duplicates/DuplicateNotice';
 import {useExamPages} from '../../exams/ExamsTab';
 import {GuardianSummary} from '../../family/GuardianSummary';
 import {radius} from '../../theme';
 import {useSession} from '../../utilities/SessionContext';
-import {PendingScreen} from '../PendingScreen';
 import {ArchivedVisitsNotice} from './ArchivedVisitsNotice';
 import {Highlights} from './Highlights';
 import {DemographicsSheet, PatientIdentity} from './PatientIdentity';
@@ -90,8 +89,8 @@ export function PatientRecordScreen({route}) {
   useGetNextExamQuery({patientId});
 
   return (
-    <PendingScreen title="Patient record" query={query} skeleton={<RecordSkeleton />}>
+    <QueryScreen title="Patient record" query={query} skeleton={<RecordSkeleton />}>
       {(record) => <PatientRecord key={patientId} record={record} />}
-    </PendingScreen>
+    </QueryScreen>
   );
 }
