@@ -37,6 +37,7 @@ const test = baseTest.extend({
       return phone;
     });
     for (const phone of phones) {
+      await phone.network.abortHeldRequests();
       await phone.unrouteAll({behavior: 'ignoreErrors'});
       await phone.context().close();
     }

@@ -14,6 +14,7 @@ function matchesEndpoint(request, endpoint) {
 /** Returns controls that force the loading, error, empty and offline states of `page`. */
 function createNetworkControls(page) {
   const pendingRequests = new Set();
+  const heldRoutes = [];
   page.on('request', (request) => pendingRequests.add(request));
   page.on('requestfinished', (request) => pendingRequests.delete(request));
   page.on('requestfailed', (request) => pendingRequests.delete(request));
@@ -29,7 +30,13 @@ function createNetworkControls(page) {
 
   return {
     respond,
-    hold: (endpoint) => intercept(endpoint, (route) => pendingRequests.delete(route.request())),
+    hold: (endpoint) =>
+      intercept(endpoint, (route) => {
+        heldRoutes.push(route);
+        pendingRequests.delete(route.request());
+      }),
+    // `unrouteAll` sends held requests on to the API. `abort` rejects for a request that `restore` already released.
+    abortHeldRequests: () => Promise.allSettled(heldRoutes.splice(0).map((route) => route.abort())),
     fail: (endpoint) => respond(endpoint, SERVER_ERROR, 500),
     returnEmptyList: (endpoint) => respond(endpoint, {results: [], next: null}),
     editResponse: (endpoint, editBody) =>
