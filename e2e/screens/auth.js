@@ -1,5 +1,8 @@
 const {createAccount, createPractice} = require('../support');
 const {fillField, tapButton} = require('../support/interactions');
+const {buildStateScenarios} = require('../support/screenStates');
+
+const exceedIdleTimeout = (phone) => phone.clock.setFixedTime(Date.now() + 16 * 60 * 1000);
 
 async function openCodeRequest(phone) {
   await tapButton(phone, 'Create an account');
@@ -7,7 +10,8 @@ async function openCodeRequest(phone) {
 }
 
 module.exports = [
-  {name: 'sign-in'},
+  ...buildStateScenarios({name: 'sign-in', states: ['offline']}),
+  {name: 'sign-in-invalid', steps: (phone) => tapButton(phone, 'Sign in')},
   {
     name: 'sign-in-failed',
     async steps(phone) {
@@ -31,6 +35,15 @@ module.exports = [
   },
   {name: 'welcome', createAccount},
   {
+    name: 'welcome-invalid',
+    createAccount,
+    async steps(phone) {
+      await fillField(phone, 'Invite code', 'ABCD2345');
+      await tapButton(phone, 'Join practice');
+      await phone.getByText('Invite no longer valid').waitFor();
+    },
+  },
+  {
     name: 'invite-details',
     createAccount,
     async steps(phone) {
@@ -41,10 +54,13 @@ module.exports = [
       await phone.getByRole('heading', {name: 'Who is the patient?'}).waitFor();
     },
   },
+  {name: 'account-loading', role: 'patient', beforeLaunch: ({network}) => network.hold('GET /me')},
   {name: 'account-error', role: 'patient', beforeLaunch: ({network}) => network.fail('GET /me')},
+  {name: 'locked', role: 'optometrist', beforeLaunch: exceedIdleTimeout},
   {
-    name: 'locked',
+    name: 'locked-invalid',
     role: 'optometrist',
-    beforeLaunch: (phone) => phone.clock.setFixedTime(Date.now() + 16 * 60 * 1000),
+    beforeLaunch: exceedIdleTimeout,
+    steps: (phone) => tapButton(phone, 'Unlock'),
   },
 ];

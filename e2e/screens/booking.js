@@ -1,5 +1,6 @@
 const {openTimeStep} = require('../support/appointments');
 const {tapFirstButton} = require('../support/interactions');
+const {buildStateScenarios} = require('../support/screenStates');
 
 const VISIT = {serviceName: 'Comprehensive eye exam', optometristName: 'Dr. Amara Okafor'};
 
@@ -19,17 +20,36 @@ async function openConfirmStep(phone) {
   await tapFirstButton(phone, 'Continue');
 }
 
+async function confirmBooking(phone) {
+  await openConfirmStep(phone);
+  await tapFirstButton(phone, 'Confirm booking');
+}
+
 module.exports = [
-  {name: 'service', role: 'patient', steps: (phone) => tapFirstButton(phone, 'Book an appointment')},
-  {
+  ...buildStateScenarios({
+    name: 'service',
+    role: 'patient',
+    steps: (phone) => tapFirstButton(phone, 'Book an appointment'),
+    endpoint: 'GET /services',
+    states: ['loading', 'empty'],
+  }),
+  ...buildStateScenarios({
     name: 'optometrist',
+    endpoint: 'GET /optometrists',
+    states: ['empty'],
     role: 'patient',
     async steps(phone) {
       await tapFirstButton(phone, 'Book an appointment');
       await tapFirstButton(phone, VISIT.serviceName);
     },
+  }),
+  ...buildStateScenarios({name: 'time', role: 'patient', steps: selectSlot, states: ['offline']}),
+  {
+    name: 'time-error',
+    role: 'patient',
+    beforeLaunch: ({network}) => network.fail('GET /slots'),
+    steps: (phone) => openTimeStep(phone, VISIT),
   },
-  {name: 'time', role: 'patient', steps: selectSlot},
   {
     name: 'time-loading',
     role: 'patient',
@@ -47,12 +67,22 @@ module.exports = [
   },
   {name: 'confirm', role: 'patient', steps: openConfirmStep},
   {
+    name: 'confirm-saving',
+    role: 'patient',
+    beforeLaunch: ({network}) => network.hold('POST /appointments'),
+    steps: confirmBooking,
+  },
+  {
+    name: 'confirm-error',
+    role: 'patient',
+    beforeLaunch: ({network}) => network.fail('POST /appointments'),
+    steps: confirmBooking,
+  },
+  {
     name: 'slot-taken',
     role: 'patient',
-    async steps(phone) {
-      await openConfirmStep(phone);
-      await phone.network.respond('POST /appointments', {code: 'slot_taken', message: 'That time was just taken'}, 409);
-      await tapFirstButton(phone, 'Confirm booking');
-    },
+    beforeLaunch: ({network}) =>
+      network.respond('POST /appointments', {code: 'slot_taken', message: 'That time was just taken'}, 409),
+    steps: confirmBooking,
   },
 ];

@@ -1,4 +1,5 @@
 const {openTab, tapLastButton} = require('../support/interactions');
+const {buildStateScenarios} = require('../support/screenStates');
 
 async function openCare(phone, section = 'Plans') {
   await openTab(phone, 'My care');
@@ -50,19 +51,43 @@ function addColleagueVersion(plan) {
 }
 
 const patientScenarios = [
-  {name: 'plans', steps: (phone) => openCare(phone)},
+  ...buildStateScenarios({
+    name: 'plans',
+    steps: (phone) => openCare(phone),
+    endpoint: 'GET /plans',
+    states: ['loading', 'empty', 'error', 'offline'],
+  }),
   {
     name: 'plans-unbooked',
     beforeLaunch: ({network}) => network.editResponse('GET /plans', addUnbookedPlans),
     steps: (phone) => openCare(phone),
   },
   {
-    name: 'plans-empty',
-    beforeLaunch: ({network}) => network.returnEmptyList('GET /plans'),
-    steps: (phone) => openCare(phone),
+    name: 'past-plan',
+    async steps(phone) {
+      await openCare(phone);
+      await tapLastButton(phone, /Completed/);
+    },
   },
-  {name: 'prescriptions', steps: (phone) => openCare(phone, 'Prescriptions')},
-  {name: 'history', steps: (phone) => openCare(phone, 'History')},
+  ...buildStateScenarios({
+    name: 'prescriptions',
+    steps: (phone) => openCare(phone, 'Prescriptions'),
+    endpoint: 'GET /prescriptions',
+    states: ['empty'],
+  }),
+  {
+    name: 'prescription',
+    async steps(phone) {
+      await openCare(phone, 'Prescriptions');
+      await tapLastButton(phone, 'Details');
+    },
+  },
+  ...buildStateScenarios({
+    name: 'history',
+    steps: (phone) => openCare(phone, 'History'),
+    endpoint: 'GET /history',
+    states: ['empty'],
+  }),
 ];
 
 const staffScenarios = [
@@ -70,6 +95,14 @@ const staffScenarios = [
   {name: 'record-prescriptions', steps: (phone) => openRecordTab(phone, 'Rx')},
   {name: 'plan-details', steps: openPlan},
   {name: 'plan-editor', steps: openEditor},
+  {
+    name: 'plan-editor-invalid',
+    async steps(phone) {
+      await openEditor(phone);
+      await phone.getByRole('textbox', {name: 'Title'}).clear();
+      await tapLastButton(phone, 'Save plan');
+    },
+  },
   {
     name: 'plan-conflict',
     async steps(phone) {

@@ -22,6 +22,7 @@ module.exports = [
       network.respond(ENDPOINT, {export: {...EXPORT, status}}),
     ),
   ),
+  createPracticeScenario('practice-loading', ({network}) => network.hold(ENDPOINT)),
   createPracticeScenario('practice-error', ({network}) => network.fail(ENDPOINT)),
   {
     name: 'own-record',

@@ -1,10 +1,20 @@
 const {createAccount, createPractice} = require('../support');
 const {CHILD, switchPerson} = require('../support/family');
 const {fillDateOfBirth, fillField, openTab, tapButton} = require('../support/interactions');
+const {buildStateScenarios} = require('../support/screenStates');
 
 async function openFamily(phone) {
   await openTab(phone, 'Settings');
   await tapButton(phone, 'Family');
+}
+
+function tapInFamily(...buttonNames) {
+  return async (phone) => {
+    await openFamily(phone);
+    for (const name of buttonNames) {
+      await tapButton(phone, name);
+    }
+  };
 }
 
 async function openRecord(phone, fullName) {
@@ -50,16 +60,12 @@ module.exports = [
     steps: (phone) => openTab(phone, 'Messages'),
   },
   {name: 'nobody', role: 'patient', beforeLaunch: removeDependants({patientId: null})},
-  {name: 'family', role: 'patient', steps: openFamily},
+  ...buildStateScenarios({name: 'family', role: 'patient', steps: openFamily, states: ['offline']}),
   {name: 'family-empty', role: 'patient', beforeLaunch: removeDependants(), steps: openFamily},
-  {
-    name: 'add-child',
-    role: 'patient',
-    async steps(phone) {
-      await openFamily(phone);
-      await tapButton(phone, 'Add a child');
-    },
-  },
+  {name: 'remove-dependant', role: 'patient', steps: tapInFamily('Remove Leo Chen')},
+  {name: 'enter-code', role: 'patient', steps: tapInFamily('Enter an invite code')},
+  {name: 'add-child', role: 'patient', steps: tapInFamily('Add a child')},
+  {name: 'add-child-invalid', role: 'patient', steps: tapInFamily('Add a child', 'Add child')},
   {
     name: 'join-for-child',
     createAccount,

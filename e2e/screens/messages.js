@@ -1,8 +1,14 @@
 const {createPractice} = require('../support');
-const {tapFirstButton} = require('../support/interactions');
+const {fillField, tapButton, tapFirstButton} = require('../support/interactions');
+const {buildStateScenarios} = require('../support/screenStates');
 
 const openMessages = (phone) => phone.getByRole('tab', {name: /Messages/}).click();
 const returnEmptyList = ({network}) => network.returnEmptyList('GET /messages');
+
+async function openMessage(phone) {
+  await openMessages(phone);
+  await tapFirstButton(phone, /Bring sunglasses/);
+}
 
 async function openComposer(phone) {
   await openMessages(phone);
@@ -26,22 +32,20 @@ async function createPatientWithLongMessage() {
 }
 
 module.exports = [
-  {name: 'inbox', role: 'patient', steps: openMessages},
-  {name: 'inbox-empty', role: 'patient', beforeLaunch: returnEmptyList, steps: openMessages},
-  {
-    name: 'inbox-error',
+  ...buildStateScenarios({
+    name: 'inbox',
     role: 'patient',
-    beforeLaunch: ({network}) => network.fail('GET /messages'),
     steps: openMessages,
-  },
-  {
+    endpoint: 'GET /messages',
+    states: ['loading', 'empty', 'error'],
+  }),
+  ...buildStateScenarios({
     name: 'message',
     role: 'patient',
-    async steps(phone) {
-      await openMessages(phone);
-      await tapFirstButton(phone, /Bring sunglasses/);
-    },
-  },
+    steps: openMessage,
+    endpoint: 'GET /messages/*-*-*',
+    states: ['loading'],
+  }),
   {
     name: 'message-long',
     createAccount: createPatientWithLongMessage,
@@ -58,12 +62,15 @@ module.exports = [
     steps: openMessages,
   },
   {name: 'sent-empty', role: 'admin', beforeLaunch: returnEmptyList, steps: openMessages},
+  {name: 'sent-message', role: 'admin', steps: openMessage},
+  ...buildStateScenarios({name: 'compose', role: 'admin', steps: openComposer, states: ['offline']}),
   {
-    name: 'sent-message',
+    name: 'compose-unsaved',
     role: 'admin',
     async steps(phone) {
-      await openMessages(phone);
-      await tapFirstButton(phone, /Bring sunglasses/);
+      await openComposer(phone);
+      await fillField(phone, 'Subject', 'Holiday hours');
+      await tapButton(phone, 'Back');
     },
   },
   {name: 'choose-patient', role: 'admin', steps: openPatientChooser},

@@ -26,5 +26,6 @@ module.exports = [
     },
   },
   {name: 'loading', role: 'admin', beforeLaunch: ({network}) => network.hold('GET /overview'), steps: openOverview},
+  {name: 'error', role: 'admin', beforeLaunch: ({network}) => network.fail('GET /overview'), steps: openOverview},
   {name: 'empty', createAccount: async () => (await createPractice()).admin, steps: openOverview},
 ];

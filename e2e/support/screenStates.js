@@ -1,3 +1,4 @@
+const MIN_SNACKBAR_DURATION_MS = 4000;
 const INTERCEPT_METHOD_BY_STATE = {loading: 'hold', empty: 'returnEmptyList', error: 'fail'};
 
 function buildOfflineScenario(scenario) {
@@ -38,4 +39,13 @@ function buildStateScenarios({endpoint, states, ...scenario}) {
   return [scenario, ...stateScenarios];
 }
 
-module.exports = {buildStateScenarios};
+/** Ignores the long timeouts that are set from now on, so that the next snackbar shows in every variant. */
+function keepSnackbarVisible(phone) {
+  return phone.evaluate((minDurationMs) => {
+    const {setTimeout} = window;
+    window.setTimeout = (callback, delayMs, ...args) =>
+      delayMs >= minDurationMs ? 0 : setTimeout(callback, delayMs, ...args);
+  }, MIN_SNACKBAR_DURATION_MS);
+}
+
+module.exports = {buildStateScenarios, keepSnackbarVisible};
