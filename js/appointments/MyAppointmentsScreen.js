@@ -95,7 +95,7 @@ export function MyAppointmentsScreen({navigation, route}) {
     if (nextVisit) {
       return <NextVisitCard key={nextVisit.id} appointment={nextVisit} onPress={() => openDetails(nextVisit)} />;
     }
-    if (upcoming && dueDate) {
+    if (dueDate) {
       return <DueVisitCard dueDate={dueDate} />;
     }
     return (
@@ -127,12 +127,14 @@ export function MyAppointmentsScreen({navigation, route}) {
         renderItem={(row) => <AppointmentRow {...row} onPress={() => openDetails(row.appointment)} />}
         onRefresh={() => Promise.all([upcomingQuery.refetch(), pastQuery.refetch()])}
         header={
-          <>
-            <WaitlistOffers entries={waitlistEntries} />
-            {renderNextVisit()}
-            {bookedVisit && <EarlierTimePrompt appointment={bookedVisit} entries={waitlistEntries} />}
-            {upcoming && <WaitlistStatus entries={waitlistEntries} />}
-          </>
+          upcoming && (
+            <>
+              <WaitlistOffers entries={waitlistEntries} />
+              {renderNextVisit()}
+              {bookedVisit && <EarlierTimePrompt appointment={bookedVisit} entries={waitlistEntries} />}
+              <WaitlistStatus entries={waitlistEntries} />
+            </>
+          )
         }
         skeleton={<ListSkeleton hasNextVisit={!upcoming} />}
         empty={

@@ -1,4 +1,4 @@
-import {EmptyState, Icon, ListRow, QueryState, RowGroup} from '../components';
+import {EmptyState, Icon, ListRow, QueryState, RowGroup, SkeletonList} from '../components';
 import {PatientSwitch} from '../family/PatientSwitch';
 import {formatDuration} from '../utilities/Formatting';
 import {BookingStep, STEPS} from './BookingStep';
@@ -11,6 +11,7 @@ export function ServiceStep({servicesQuery, value, onSelect}) {
       <PatientSwitch />
       <QueryState
         query={servicesQuery}
+        skeleton={<SkeletonList hasAvatar={false} />}
         empty={
           <EmptyState
             icon="glasses"

@@ -1,4 +1,4 @@
-import {Avatar, ListRow, RowGroup} from '../components';
+import {Avatar, ListRow, RowGroup, Text} from '../components';
 import {OptometristAvatar} from '../practice/optometrists/OptometristAvatar';
 import {countMinutesBetween, formatTimeRange, getDateInZone} from '../utilities/DateTime';
 import {formatDuration} from '../utilities/Formatting';
@@ -25,11 +25,11 @@ export function VisitSummary({visit: {patientId, startAt, endAt, serviceName, op
           subtitle="Patient"
         />
       )}
-      <ListRow
-        leading={<RowIcon name="calendar-outline" />}
-        title={formatLongDate(getDateInZone(startAt, timeZone))}
-        subtitle={formatTimeRange(startAt, endAt, timeZone)}
-      />
+      <ListRow leading={<RowIcon name="calendar-outline" />} title={formatLongDate(getDateInZone(startAt, timeZone))}>
+        <Text variant="bodyStrong" color="primary">
+          {formatTimeRange(startAt, endAt, timeZone)}
+        </Text>
+      </ListRow>
       <ListRow
         leading={<RowIcon name="glasses" />}
         title={serviceName}

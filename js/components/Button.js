@@ -1,8 +1,11 @@
-import {ActivityIndicator, useWindowDimensions} from 'react-native';
+import {useContext} from 'react';
+import {ActivityIndicator} from 'react-native';
 import {createStyles, useTheme} from '../theme';
 import {useConnection} from '../utilities/ConnectionContext';
 import {usePendingCallback} from '../utilities/usePendingCallback';
+import {useFontScale} from './FontScale';
 import {Icon} from './Icon';
+import {IsConfirmingContext} from './IsConfirmingContext';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
@@ -29,12 +32,14 @@ function useButton({variant, onPress, busy = false, disabled = false, requiresCo
   const {isOffline} = useConnection();
   const [handlePress, isPending] = usePendingCallback(onPress);
   const isBusy = busy || isPending;
+  // Behind a question, `onPress` waits for the user and nothing is in progress yet.
+  const isConfirming = useContext(IsConfirmingContext);
   const isDisabled = disabled || (requiresConnection && isOffline);
   const {color, fill, opacity} = isDisabled ? VARIANTS[variant].disabled : VARIANTS[variant];
   return {
     color,
     fillStyle: {backgroundColor: colors[fill], opacity},
-    spinner: isBusy ? <ActivityIndicator aria-hidden color={colors[color]} /> : null,
+    spinner: isBusy && !isConfirming ? <ActivityIndicator aria-hidden color={colors[color]} /> : null,
     touchableProps: {onPress: () => handlePress(), disabled: isDisabled || isBusy, 'aria-busy': isBusy, ...otherProps},
   };
 }
@@ -43,7 +48,7 @@ function useButton({variant, onPress, busy = false, disabled = false, requiresCo
 export function Button({label, icon, variant = 'primary', compact = false, style, ...props}) {
   const styles = useStyles();
   const {color, fillStyle, spinner, touchableProps} = useButton({variant, ...props});
-  const hasIcon = useWindowDimensions().fontScale <= MAX_FONT_SCALE_WITH_ICON && Boolean(icon);
+  const hasIcon = useFontScale() <= MAX_FONT_SCALE_WITH_ICON && Boolean(icon);
   const isInline = compact && !VARIANTS[variant].fill;
   const isProminent = variant === 'primary' && !compact;
   return (

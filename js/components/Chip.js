@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 import {createStyles, useTheme} from '../theme';
-import {Icon} from './Icon';
+import {InlineIcon} from './Icon';
 import {Text} from './Text';
 
 export const APPOINTMENT_STATUSES = {
@@ -17,7 +17,7 @@ export function Chip({label, icon, tone = 'neutral', style}) {
   const styles = useStyles();
   return (
     <View style={[styles.chip, {backgroundColor: tones[tone].backgroundColor}, style]}>
-      {icon ? <Icon name={icon} size={16} color={tone} /> : null}
+      {icon ? <InlineIcon name={icon} color={tone} /> : null}
       <Text variant="label" color={tone} style={styles.label}>
         {label}
       </Text>

@@ -2,6 +2,7 @@ import {createContext, useCallback, useContext, useState} from 'react';
 import {ScrollView, View} from 'react-native';
 import {createStyles} from '../theme';
 import {Button} from './Button';
+import {IsConfirmingContext} from './IsConfirmingContext';
 import {ModalHost, ModalLayer} from './ModalLayer';
 import {Text} from './Text';
 
@@ -12,7 +13,7 @@ function ConfirmDialog({title, message, confirmLabel = 'OK', cancelLabel = 'Canc
   return (
     <ModalLayer onDismiss={() => onAnswer(false)} style={styles.layer}>
       <View role="alertdialog" aria-label={title} style={styles.dialog}>
-        <ScrollView contentContainerStyle={styles.content}>
+        <ScrollView contentContainerStyle={[styles.content, cancelLabel && styles.withCancel]}>
           <Text variant="section" role="heading" aria-level={2}>
             {title}
           </Text>
@@ -45,10 +46,12 @@ export function ConfirmProvider({children}) {
 
   return (
     <ConfirmContext.Provider value={confirm}>
-      <ModalHost>
-        {children}
-        {request ? <ConfirmDialog {...request.options} onAnswer={answerRequest} /> : null}
-      </ModalHost>
+      <IsConfirmingContext.Provider value={Boolean(request)}>
+        <ModalHost>
+          {children}
+          {request ? <ConfirmDialog {...request.options} onAnswer={answerRequest} /> : null}
+        </ModalHost>
+      </IsConfirmingContext.Provider>
     </ConfirmContext.Provider>
   );
 }
@@ -58,9 +61,19 @@ export function useConfirm() {
   return useContext(ConfirmContext);
 }
 
-const useStyles = createStyles(({colors, radius, spacing}) => ({
+const useStyles = createStyles(({colors, isDark, radius, spacing}) => ({
   layer: {alignItems: 'center', justifyContent: 'center', padding: spacing.xl},
-  dialog: {width: '100%', maxWidth: 400, maxHeight: '85%', borderRadius: radius.sheet, backgroundColor: colors.surface},
-  content: {gap: spacing.sm, padding: spacing.xl, paddingBottom: spacing.lg},
+  dialog: {
+    width: '100%',
+    maxWidth: 400,
+    maxHeight: '85%',
+    borderRadius: radius.sheet,
+    backgroundColor: colors.surface,
+    // The dark scrim alone does not separate the dialog from the cards behind it.
+    borderWidth: 1,
+    borderColor: isDark ? colors.outline : colors.surface,
+  },
+  content: {gap: spacing.sm, padding: spacing.xl},
+  withCancel: {paddingBottom: spacing.lg},
   confirm: {marginTop: spacing.lg},
 }));

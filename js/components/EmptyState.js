@@ -6,6 +6,8 @@ import {Text} from './Text';
 
 // In a shorter window, divided by the font scale, the rings would push the action out of view.
 const MIN_HEIGHT_FOR_RINGS = 700;
+// Times the font scale. Centred lines that span the screen leave single words on the last one.
+const MAX_TEXT_WIDTH = 300;
 
 /** `action` and `secondaryAction` hold the props of a Button. `compact` omits the rings, for use inside a card or a sheet. */
 export function EmptyState({
@@ -20,6 +22,7 @@ export function EmptyState({
   const styles = useStyles();
   const {height, fontScale} = useWindowDimensions();
   const hasRings = !compact && height / fontScale >= MIN_HEIGHT_FOR_RINGS;
+  const textStyle = {maxWidth: MAX_TEXT_WIDTH * fontScale};
   return (
     <View style={[styles.container, !compact && styles.fullHeight, hasRings && styles.raised]}>
       {!hasRings ? (
@@ -30,11 +33,11 @@ export function EmptyState({
           <Avatar icon={icon} tone={tone} size={96} />
         </View>
       )}
-      <Text variant={compact ? 'rowTitle' : 'section'} role="heading" aria-level={2} align="center">
+      <Text variant={compact ? 'rowTitle' : 'section'} role="heading" aria-level={2} align="center" style={textStyle}>
         {title}
       </Text>
       {message ? (
-        <Text color="textSecondary" align="center">
+        <Text color="textSecondary" align="center" style={textStyle}>
           {message}
         </Text>
       ) : null}

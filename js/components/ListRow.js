@@ -12,7 +12,10 @@ const MIN_CONTENT_WIDTH = 120;
 // Above this scale, `leading` and a chevron together leave too little room for a long word.
 const MAX_FONT_SCALE_WITH_BOTH = 1.5;
 
-/** A row without horizontal padding, for a RowGroup, a PagedList, a Card or a Sheet. `chip` goes under the text. */
+/**
+ * A row without horizontal padding, for a RowGroup, a PagedList, a Card or a Sheet. `chip` goes under the text.
+ * `trailing` moves under the text when it needs the room; `accessory`, a small control, stays at the end.
+ */
 export function ListRow({
   title,
   subtitle,
@@ -20,6 +23,7 @@ export function ListRow({
   leading,
   chip,
   trailing,
+  accessory,
   onPress,
   chevron,
   destructive,
@@ -31,7 +35,7 @@ export function ListRow({
   const {fontScale} = useWindowDimensions();
   const Container = onPress ? Touchable : View;
   const fitsChevron = !leading || fontScale <= MAX_FONT_SCALE_WITH_BOTH;
-  const hasChevron = fitsChevron && (chevron ?? Boolean(onPress && !trailing));
+  const hasChevron = fitsChevron && (chevron ?? Boolean(onPress && !trailing && !accessory));
   const stateColor = disabled ? 'textDisabled' : destructive ? 'error' : undefined;
   return (
     <Container style={styles.row} {...(onPress && {onPress, disabled})} {...props}>
@@ -51,6 +55,7 @@ export function ListRow({
         </View>
         {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       </View>
+      {accessory}
       {hasChevron && <Icon name="chevron-right" />}
     </Container>
   );

@@ -1,10 +1,13 @@
 import {View} from 'react-native';
 import {createStyles, useTheme} from '../theme';
 import {useAnnouncement} from '../utilities/useAnnouncement';
-import {Icon} from './Icon';
+import {useFontScale} from './FontScale';
+import {InlineIcon} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
+// With less room for the text than this, times the font scale, the action moves under it.
+const MIN_CONTENT_WIDTH = 160;
 const TONE_ICONS = {error: 'alert-circle-outline', warning: 'alert-outline', success: 'check-circle-outline'};
 
 /** A tinted callout. `action` is `{label, onPress}`. Screen readers announce the 'error' tone when it appears. */
@@ -18,6 +21,7 @@ export function Notice({
 }) {
   const {tones} = useTheme();
   const styles = useStyles();
+  const fontScale = useFontScale();
   const isError = tone === 'error';
   useAnnouncement(isError ? message : null);
   return (
@@ -25,24 +29,26 @@ export function Notice({
       {...(isError && {role: 'alert', 'aria-live': 'assertive'})}
       style={[styles.notice, {backgroundColor: tones[tone].backgroundColor}, style]}
     >
-      <Icon name={icon} size={18} color={tone} />
-      <View style={styles.content}>
-        {title ? (
-          <Text variant="bodyStrong" color={tone}>
-            {title}
+      <InlineIcon name={icon} size={18} color={tone} />
+      <View style={styles.body}>
+        <View style={[styles.content, {flexBasis: MIN_CONTENT_WIDTH * fontScale}]}>
+          {title ? (
+            <Text variant="bodyStrong" color={tone}>
+              {title}
+            </Text>
+          ) : null}
+          <Text variant={title ? 'secondary' : 'label'} color={tone}>
+            {message}
           </Text>
+        </View>
+        {action ? (
+          <Touchable onPress={action.onPress} style={styles.action}>
+            <Text variant="label" color={tone} style={styles.actionLabel}>
+              {action.label}
+            </Text>
+          </Touchable>
         ) : null}
-        <Text variant={title ? 'secondary' : 'label'} color={tone}>
-          {message}
-        </Text>
       </View>
-      {action ? (
-        <Touchable onPress={action.onPress} style={styles.action}>
-          <Text variant="label" color={tone} style={styles.actionLabel}>
-            {action.label}
-          </Text>
-        </Touchable>
-      ) : null}
     </View>
   );
 }
@@ -55,7 +61,22 @@ const useStyles = createStyles(({radius, sizes, spacing}) => ({
     paddingHorizontal: spacing.md,
     borderRadius: radius.field,
   },
-  content: {flex: 1, paddingVertical: spacing.md},
-  action: {justifyContent: 'center', minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, maxWidth: '40%'},
-  actionLabel: {textDecorationLine: 'underline', textAlign: 'right'},
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    paddingVertical: spacing.md,
+  },
+  content: {flexGrow: 1, flexShrink: 1},
+  // The negative margin extends the touch target into the body's padding.
+  action: {
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    maxWidth: '100%',
+    marginVertical: -spacing.sm,
+  },
+  actionLabel: {textDecorationLine: 'underline'},
 }));

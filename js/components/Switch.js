@@ -42,7 +42,7 @@ export function SwitchRow({label, hint, icon, ...props}) {
       title={label}
       subtitle={hint}
       icon={icon}
-      trailing={<SwitchTrack value={props.value} disabled={switchProps.disabled} />}
+      accessory={<SwitchTrack value={props.value} disabled={switchProps.disabled} />}
       {...switchProps}
     />
   );

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {View} from 'react-native';
 import {useGetUnreadCountQuery} from '../api/generatedApi';
-import {Avatar, Chip, Icon, ListRow, Notice, Row, Sheet, Text, Touchable} from '../components';
+import {Avatar, Chip, Icon, ListRow, Notice, Sheet, Text, Touchable} from '../components';
 import {createStyles, MAX_BAR_FONT_SCALE} from '../theme';
 import {getToday} from '../utilities/DateTime';
 import {formatAge} from '../utilities/Formatting';
@@ -28,11 +28,9 @@ function PersonRow({patientId, showsUnreadCount, onPress}) {
       leading={<PersonAvatar dependant={dependant} size={44} />}
       title={dependant?.fullName ?? 'Myself'}
       subtitle={dependant && formatAge(dependant.dateOfBirth, getToday(timeZone))}
-      trailing={
-        <Row>
-          {unreadCount > 0 && <Chip tone="primary" label={`${unreadCount} unread`} />}
-          <Icon name={isSelected ? 'radiobox-marked' : 'radiobox-blank'} color={isSelected ? 'primary' : 'outline'} />
-        </Row>
+      trailing={unreadCount > 0 && <Chip tone="primary" label={`${unreadCount} unread`} />}
+      accessory={
+        <Icon name={isSelected ? 'radiobox-marked' : 'radiobox-blank'} color={isSelected ? 'primary' : 'outline'} />
       }
       onPress={onPress}
     />

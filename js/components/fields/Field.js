@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 import {createStyles} from '../../theme';
-import {Icon} from '../Icon';
+import {InlineIcon} from '../Icon';
 import {Row} from '../Layout';
 import {Text} from '../Text';
 
@@ -16,7 +16,7 @@ export function FieldError({message}) {
   }
   return (
     <Row role="alert" aria-live="polite" gap="xs">
-      <Icon name="alert-circle-outline" size={18} color="error" />
+      <InlineIcon name="alert-circle-outline" size={18} color="error" />
       <Text variant="secondary" color="error" style={styles.message}>
         {message}
       </Text>
