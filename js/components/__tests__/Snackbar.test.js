@@ -1,7 +1,8 @@
 import {screen, within} from '@testing-library/react-native';
+import {pressButton} from '../../../test/interactions';
 import {Button} from '../Button';
 import {useSnackbar} from '../Snackbar';
-import {pressControl, renderComponent} from './renderComponent';
+import {renderComponent} from './renderComponent';
 
 jest.mock('react-native-keyboard-controller', () => {
   const {View} = require('react-native');
@@ -18,6 +19,6 @@ function SaveButton() {
 
 test('a snackbar stays above the keyboard', async () => {
   await renderComponent(<SaveButton />);
-  await pressControl('Save');
+  await pressButton('Save');
   expect(within(screen.getByTestId('above-keyboard')).getByText('Draft saved')).toBeOnTheScreen();
 });
