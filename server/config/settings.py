@@ -172,6 +172,8 @@ CHANNEL_LAYERS = {
 CELERY_BROKER_URL = REDIS_URL
 CELERY_BROKER_TRANSPORT_OPTIONS = {
     "global_keyprefix": f"{REDIS_KEY_PREFIX}:",
+    # With it, a worker that holds unacknowledged tasks exits when Redis goes down. The sweeps make up for a lost task.
+    "ack_emulation": False,
     "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
 }
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
