@@ -28,7 +28,7 @@ function buildSlot(startAt) {
 }
 
 export function buildSlotList(starts, cutoffBoundary = '2027-01-11T00:00:00Z') {
-  return {slots: starts.map(buildSlot), cutoffBoundary};
+  return {date: starts[0]?.slice(0, 10), slots: starts.map(buildSlot), cutoffBoundary};
 }
 
 export function buildAppointment({startAt = '2027-01-14T15:15:00Z', ...fields} = {}) {
@@ -58,6 +58,12 @@ export function buildAppointmentStubs(appointments) {
   };
 }
 
+function listSlots({query}) {
+  const firstOpenDate = query.optometristId === OKAFOR.id ? '2027-01-14' : '2027-01-12';
+  const date = query.findFirstOpenDate && query.date < firstOpenDate ? firstOpenDate : query.date;
+  return buildSlotList([`${date}T15:00:00Z`, `${date}T15:15:00Z`]);
+}
+
 /** Dr. Lindqvist is first free on Tuesday and Dr. Okafor on Thursday. Every date has 10:00 AM and 10:15 AM. */
 export const BOOKING_STUBS = {
   ...buildAppointmentStubs([]),
@@ -71,7 +77,7 @@ export const BOOKING_STUBS = {
     bookingOpensOn: null,
   },
   listSlotDays: {dates: ['2027-01-12', '2027-01-14', '2027-01-15'], lastBookableDate: '2027-04-10'},
-  listSlots: ({query}) => buildSlotList([`${query.date}T15:00:00Z`, `${query.date}T15:15:00Z`]),
+  listSlots,
 };
 
 export async function pressRadio(name) {

@@ -18,12 +18,12 @@ export function createBookingRoutes(data) {
     return data.openSlots.filter((slot) => (!optometristId || slot.optometristId === optometristId) && !isBooked(slot));
   }
 
-  function listSlots({query: {serviceId, optometristId, date}}) {
-    const starts = listOpenSlots(optometristId)
-      .filter((slot) => slot.date === date)
-      .map(({startAt}) => startAt);
+  function listSlots({query: {serviceId, optometristId, date: requestedDate, findFirstOpenDate}}) {
+    const openSlots = listOpenSlots(optometristId);
+    const date = (findFirstOpenDate && openSlots.find((slot) => slot.date >= requestedDate)?.date) || requestedDate;
+    const starts = openSlots.filter((slot) => slot.date === date).map(({startAt}) => startAt);
     const slots = listUnique(starts).map((startAt) => ({startAt, endAt: getEndAt(startAt, serviceId)}));
-    return {slots, cutoffBoundary: getNow()};
+    return {date, slots, cutoffBoundary: getNow()};
   }
 
   function listSlotDays({query: {optometristId, from, to}}) {

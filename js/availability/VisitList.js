@@ -31,7 +31,7 @@ function VisitCard({visit, onReassign}) {
         <Button
           variant="tonal"
           {...getButtonProps('Move')}
-          onPress={() => navigation.navigate('MoveAppointment', {appointmentId: visit.id})}
+          onPress={() => navigation.navigate('MoveAppointment', {appointmentId: visit.id, appointment: visit})}
         />
         <Button variant="tonal" {...getButtonProps('Reassign')} onPress={onReassign} />
         {visit.canCancel && (

@@ -95,7 +95,9 @@ export function BookScreen({navigation, route: {params = {}}}) {
   const optometrist = optometrists?.find(({id}) => id === optometristId);
   const step = Math.min(requestedStep, getLastAllowedStep({service, optometristId, optometrist}));
 
-  const picker = useSlotPicker({serviceId, optometristId, fromDate, skip: step < STEPS.time});
+  // Not by `step`, so that the slots of preselected choices load alongside the lists that validate them.
+  const needsSlots = requestedStep >= STEPS.time && optometristId !== undefined;
+  const picker = useSlotPicker({serviceId, optometristId, fromDate, skip: !needsSlots});
   const openingsQuery = useLiveSlotQuery(
     useListNextOpeningsQuery,
     {serviceId, fromDate},

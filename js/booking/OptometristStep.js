@@ -18,7 +18,11 @@ import {formatCount, formatDuration, joinDetails} from '../utilities/Formatting'
 import {useSession} from '../utilities/SessionContext';
 import {BookingStep, STEPS} from './BookingStep';
 import {useCallPractice} from './useCallPractice';
-import {findOpening} from './useSlotPicker';
+
+/** Returns the first of `openings` with `optometristId`, or with anyone if that is not set. */
+function findOpening(openings, optometristId) {
+  return openings.find((opening) => !optometristId || opening.optometristId === optometristId);
+}
 
 function NextOpening({openingsQuery, optometristId, prefix, icon}) {
   const styles = useStyles();

@@ -36,7 +36,10 @@ export function SlotPicker({picker}) {
   const styles = useStyles();
   const {timeZone, isStaff} = useSession();
   const today = getToday(timeZone);
-  const [range, setRange] = useState(() => getCalendarRange(picker.date ?? today));
+  // A reported range holds for the date that was selected then. Until there is a date, the likeliest month loads.
+  const [paging, setPaging] = useState(null);
+  const isPaged = picker.date && paging?.date === picker.date;
+  const range = isPaged ? paging.range : getCalendarRange(picker.date ?? picker.fromDate ?? today);
   const daysQuery = useLiveSlotQuery(
     useListSlotDaysQuery,
     {...picker.visit, ...range},
@@ -50,7 +53,7 @@ export function SlotPicker({picker}) {
         <DatePicker
           value={picker.date}
           onChange={picker.selectDate}
-          onRangeChange={setRange}
+          onRangeChange={(visibleRange) => setPaging({date: picker.date, range: visibleRange})}
           today={today}
           minDate={today}
           // The same for every range, so the previous response serves while the next one loads.
@@ -63,7 +66,7 @@ export function SlotPicker({picker}) {
       </Card>
       <QueryState
         compact
-        query={picker.date ? picker.slotsQuery : {}}
+        query={picker.slotsQuery}
         skeleton={<SlotGridSkeleton />}
         isEmpty={({slots}) => slots.length === 0}
         empty={<EmptyDay picker={picker} />}

@@ -1,12 +1,12 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useState} from 'react';
-import {useListNextOpeningsQuery, useListSlotsQuery} from '../api/generatedApi';
+import {useListSlotsQuery} from '../api/generatedApi';
 import {useRefetchOnFocus} from '../api/useRefetchOnFocus';
-import {getDateInZone, getToday} from '../utilities/DateTime';
+import {getToday} from '../utilities/DateTime';
 import {useSession} from '../utilities/SessionContext';
 
 const POLLING_INTERVAL_MS = 30000;
-const NO_SELECTION = {date: null, slot: null, isRefused: false};
+const NO_SELECTION = {date: null, initialSlotList: null, slot: null, isRefused: false};
 
 /** Runs a query hook of the `slots` resource, and keeps it current also while live updates are unavailable. */
 export function useLiveSlotQuery(useQuery, queryArgument, {skip = false} = {}) {
@@ -17,18 +17,12 @@ export function useLiveSlotQuery(useQuery, queryArgument, {skip = false} = {}) {
   return query;
 }
 
-/** Returns the first of `openings` with `optometristId`, or with anyone if that is not set. */
-export function findOpening(openings, optometristId) {
-  return openings.find((opening) => !optometristId || opening.optometristId === optometristId);
-}
-
-function getInitialDate({openings, bookingOpensOn}, {optometristId, fromDate, timeZone}) {
-  const opening = findOpening(openings, optometristId);
-  const today = getToday(timeZone);
-  if (opening) {
-    return getDateInZone(opening.startAt, timeZone);
-  }
-  return fromDate > today && !bookingOpensOn ? fromDate : today;
+/** Loads the first date, from `fromDate` on, that has a slot, together with its slots. */
+export function useFirstSlotsQuery({serviceId, optometristId, excludeAppointmentId, fromDate}, {skip}) {
+  const today = getToday(useSession().timeZone);
+  const visit = {serviceId, optometristId, excludeAppointmentId};
+  const date = fromDate > today ? fromDate : today;
+  return useLiveSlotQuery(useListSlotsQuery, {...visit, date, findFirstOpenDate: true}, {skip});
 }
 
 /**
@@ -39,25 +33,29 @@ function getInitialDate({openings, bookingOpensOn}, {optometristId, fromDate, ti
  * Call `reportSlotTaken` when the server refuses the selection.
  */
 export function useSlotPicker({serviceId, optometristId, excludeAppointmentId, fromDate, skip = false}) {
-  const {timeZone} = useSession();
   const visit = {serviceId, optometristId: optometristId ?? undefined, excludeAppointmentId};
   const key = JSON.stringify([visit, fromDate]);
   const [storedSelection, setSelection] = useState({key, ...NO_SELECTION});
   const selection = storedSelection.key === key ? storedSelection : {key, ...NO_SELECTION};
   const isSkipped = skip || !serviceId;
 
-  const openingsQuery = useListNextOpeningsQuery(
-    {serviceId, excludeAppointmentId, fromDate},
-    {skip: isSkipped || selection.date !== null},
-  );
-  const initialDate = getInitialDate(openingsQuery.currentData ?? {openings: []}, {optometristId, fromDate, timeZone});
-  if (!isSkipped && !selection.date && !openingsQuery.isFetching && !openingsQuery.isUninitialized) {
+  const firstSlotsQuery = useFirstSlotsQuery({...visit, fromDate}, {skip: isSkipped || selection.date !== null});
+  if (!isSkipped && !selection.date && firstSlotsQuery.currentData && !firstSlotsQuery.isFetching) {
     // Stored once, so that a later refetch cannot change the date on screen.
-    setSelection({...selection, date: initialDate});
+    setSelection({...selection, date: firstSlotsQuery.currentData.date, initialSlotList: firstSlotsQuery.currentData});
   }
-  // The likeliest date, by the cached openings if there are any, loads alongside the current openings.
-  const requestedDate = selection.date ?? initialDate;
-  const slotsQuery = useLiveSlotQuery(useListSlotsQuery, {...visit, date: requestedDate}, {skip: isSkipped});
+  const dateQuery = useLiveSlotQuery(
+    useListSlotsQuery,
+    {...visit, date: selection.date},
+    {skip: isSkipped || selection.date === null},
+  );
+  // The initial slots are shown only until the date's own query, which keeps them current, has a result or fails.
+  if (selection.initialSlotList && (dateQuery.currentData || dateQuery.error) && !dateQuery.isFetching) {
+    setSelection({...selection, initialSlotList: null});
+  }
+  const slotsQuery = selection.date
+    ? {...dateQuery, currentData: selection.initialSlotList ?? dateQuery.currentData}
+    : {...firstSlotsQuery, currentData: undefined};
 
   const {slots, cutoffBoundary} = slotsQuery.currentData ?? {};
   const selectedSlot = selection.slot;
@@ -66,6 +64,7 @@ export function useSlotPicker({serviceId, optometristId, excludeAppointmentId, f
   return {
     visit,
     slotsQuery,
+    fromDate,
     date: selection.date,
     selectedSlot: openSlot ?? selectedSlot,
     slot: isSlotTaken ? null : (openSlot ?? selectedSlot),

@@ -95,7 +95,7 @@ export function AppointmentSheet({appointment, onClose, showRecordLink = true}) 
             variant="tonal"
             label="Move"
             requiresConnection
-            onPress={() => openScreen('MoveAppointment', {appointmentId})}
+            onPress={() => openScreen('MoveAppointment', {appointmentId, appointment})}
           />
         )}
         {canReschedule && (

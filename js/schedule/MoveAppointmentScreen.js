@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useGetAppointmentQuery, useListOptometristsQuery, useUpdateAppointmentMutation} from '../api/generatedApi';
+import {useFirstSlotsQuery} from '../booking/useSlotPicker';
 import {
   Avatar,
   FormScreen,
@@ -82,9 +83,18 @@ function MoveForm({appointment, optometrists}) {
   );
 }
 
+/** With the optional parameter `appointment`, the caller's copy of it, the slots load alongside the appointment. */
 export function MoveAppointmentScreen({route}) {
-  const appointmentQuery = useGetAppointmentQuery({appointmentId: route.params.appointmentId});
+  const {timeZone} = useSession();
+  const {appointmentId} = route.params;
+  const appointmentQuery = useGetAppointmentQuery({appointmentId});
   const query = combineQueries([appointmentQuery, useListOptometristsQuery()]);
+  const {serviceId, optometristId, startAt} = appointmentQuery.currentData ?? route.params.appointment ?? {};
+  const fromDate = startAt && getDateInZone(startAt, timeZone);
+  useFirstSlotsQuery(
+    {serviceId, optometristId, excludeAppointmentId: appointmentId, fromDate},
+    {skip: !serviceId || Boolean(query.currentData)},
+  );
   if (!query.currentData) {
     return (
       <Screen title={TITLE}>

@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {useGetAppointmentQuery} from '../api/generatedApi';
 import {createPagedQuery} from '../api/pagedQuery';
 import {useRefetchOnFocus} from '../api/useRefetchOnFocus';
 import {ActionMenu, Chip, EmptyState, ListRow, PagedList, Screen, SkeletonList, Text, useDialer} from '../components';
@@ -32,6 +33,8 @@ function EntryMenu({entry, navigation, onClose}) {
   const dialNumber = useDialer();
   const leaveWaitlist = useLeaveWaitlist();
   const {patientId, patientName, patientPhone, appointmentId} = entry;
+  // The move screen needs the appointment before it can request slots.
+  useGetAppointmentQuery({appointmentId}, {skip: !appointmentId});
   const removalDialog = {
     title: 'Remove from the waitlist?',
     message: `${patientName} will no longer hear about openings. Their appointments stay as they are.`,

@@ -15,9 +15,8 @@ const STUBS = {
   ...PRACTICE_STUBS,
   listPatients: buildList([PATIENT]),
   getPatient: PATIENT,
-  listNextOpenings: {openings: [{optometristId: OKAFOR.id, startAt: SLOT.startAt}]},
   listSlotDays: {dates: [TODAY]},
-  listSlots: {slots: [SLOT]},
+  listSlots: {date: TODAY, slots: [SLOT]},
   getAppointment: buildVisit(),
   createAppointment: buildVisit(),
   updateAppointment: buildVisit(),
@@ -130,6 +129,20 @@ test('reports a slot that the server refuses as taken', async () => {
   await pressButton('Book visit');
 
   expect(screen.getByText('That time was just taken')).toBeOnTheScreen();
+});
+
+test('the slots of a move load alongside the appointment, and are not requested twice', async () => {
+  const params = {appointmentId: 'visit-1', appointment: buildVisit()};
+  let resolveAppointment;
+  const getAppointment = () => new Promise((resolve) => (resolveAppointment = resolve));
+  const {api} = await renderScreen(MoveAppointmentScreen, {role: 'admin', params, stubs: {...STUBS, getAppointment}});
+  await advanceTime();
+  api.stub({listSlots: () => new Promise(() => {})});
+
+  resolveAppointment(buildVisit());
+  await advanceTime();
+
+  expect(screen.getByRole('radio', {name: '2:00 PM'})).toBeOnTheScreen();
 });
 
 test('moves a visit to a slot that is searched without the visit itself', async () => {
