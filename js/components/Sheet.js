@@ -1,5 +1,5 @@
 import {useEffect, useMemo, useRef, useState} from 'react';
-import {Animated, Easing, Keyboard, PanResponder, ScrollView, TextInput, View} from 'react-native';
+import {Animated, Easing, FlatList, Keyboard, PanResponder, ScrollView, TextInput, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createStyles, spacing} from '../theme';
 import {IconButton} from './Button';
@@ -46,7 +46,15 @@ function SheetScrollView({children}) {
   );
 }
 
-function SheetPanel({onClose, title, label = title, footer, scroll = true, children}) {
+function SheetBody({list, scroll, children}) {
+  const styles = useStyles();
+  if (list) {
+    return <FlatList initialNumToRender={15} style={styles.scroll} contentContainerStyle={styles.list} {...list} />;
+  }
+  return scroll ? <SheetScrollView>{children}</SheetScrollView> : <View style={styles.fill}>{children}</View>;
+}
+
+function SheetPanel({onClose, title, label = title, footer, list, scroll = true, children}) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [offset] = useState(() => new Animated.Value(ENTRY_OFFSET));
@@ -85,7 +93,7 @@ function SheetPanel({onClose, title, label = title, footer, scroll = true, child
           <IconButton icon="close" label="Close" onPress={onClose} />
         </Row>
       ) : null}
-      {scroll ? <SheetScrollView>{children}</SheetScrollView> : <View style={styles.fill}>{children}</View>}
+      <SheetBody {...{list, scroll}}>{children}</SheetBody>
       {footer ? <View style={styles.footer}>{footer}</View> : null}
     </Animated.View>
   );
@@ -93,7 +101,8 @@ function SheetPanel({onClose, title, label = title, footer, scroll = true, child
 
 /**
  * A bottom sheet. Without a `title`, pass `label` for screen readers.
- * With `scroll={false}` it takes the full height and has no padding, for a virtualised list.
+ * `list` holds the props of a FlatList that takes the place of `children`; the sheet is as high as its rows need.
+ * With `scroll={false}` it takes the full height and has no padding, for a list under a search field.
  */
 export function Sheet({visible = true, dimmed, ...props}) {
   const styles = useStyles();
@@ -123,5 +132,6 @@ const useStyles = createStyles(({colors, isDark, radius}) => ({
   header: {paddingLeft: spacing.lg, paddingRight: spacing.xs, paddingBottom: spacing.xs},
   scroll: {flexGrow: 0},
   content: {gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg},
+  list: {gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg},
   footer: {gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.md},
 }));

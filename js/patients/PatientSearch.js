@@ -15,13 +15,15 @@ const MAX_SEARCH_LENGTH = 200;
 
 const usePatientPages = createPagedQuery('listPatients');
 
-function useDebouncedText(text) {
-  const [debouncedText, setDebouncedText] = useState(text);
+/** Holds the typed text and reports it to `onSearch` after a pause, so that a keystroke does not render the list. */
+function DebouncedSearchField({onSearch, ...props}) {
+  const [text, setText] = useState('');
+  const searchText = text.trim();
   useEffect(() => {
-    const timer = setTimeout(() => setDebouncedText(text), SEARCH_DEBOUNCE_MS);
+    const timer = setTimeout(() => onSearch(searchText), SEARCH_DEBOUNCE_MS);
     return () => clearTimeout(timer);
-  }, [text]);
-  return debouncedText;
+  }, [searchText, onSearch]);
+  return <SearchField value={text} onChangeText={setText} {...props} />;
 }
 
 /** Keeps the previous rows while the next search loads, so that the list does not flash on each keystroke. */
@@ -96,9 +98,8 @@ export function PatientSearch({
 }) {
   const styles = useStyles();
   const today = getToday(useSession().timeZone);
-  const [text, setText] = useState('');
+  const [searchText, setSearchText] = useState('');
   const [isAdding, setIsAdding] = useState(false);
-  const searchText = useDebouncedText(text.trim());
   const query = usePatientPages({q: searchText || undefined, archived});
   const patients = useLatestResults(query);
   const {isOffline} = useConnection();
@@ -122,11 +123,10 @@ export function PatientSearch({
   return (
     <Column flex={1} gap="sm">
       <Column gap="xs" style={styles.controls}>
-        <SearchField
+        <DebouncedSearchField
           label="Search patients"
           placeholder="Name or date of birth"
-          value={text}
-          onChangeText={setText}
+          onSearch={setSearchText}
           maxLength={MAX_SEARCH_LENGTH}
           autoFocus={autoFocus}
         />
@@ -145,7 +145,7 @@ export function PatientSearch({
           />
         )}
       />
-      {isAdding && <AddPatientSheet searchText={text} onAdd={onSelect} onClose={() => setIsAdding(false)} />}
+      {isAdding && <AddPatientSheet searchText={searchText} onAdd={onSelect} onClose={() => setIsAdding(false)} />}
     </Column>
   );
 }

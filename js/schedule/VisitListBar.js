@@ -34,6 +34,11 @@ export function VisitListBar({visits, cancelledVisits, onOpenVisit}) {
     onOpenVisit(visit);
   }
 
+  function renderUnconfirmedVisit({item: visit}) {
+    const detail = joinDetails(formatTime(visit.startAt, timeZone), !visit.reminderSentAt && 'Not reminded');
+    return <AttendanceRow visit={visit} title={visit.patientName} detail={detail} />;
+  }
+
   return (
     <View style={styles.bar}>
       {unconfirmedVisits.length > 0 && (
@@ -50,22 +55,25 @@ export function VisitListBar({visits, cancelledVisits, onOpenVisit}) {
           onPress={() => setOpenList('cancelled')}
         />
       )}
-      <Sheet visible={openList === 'unconfirmed'} title="Not confirmed yet" onClose={closeList}>
-        {unconfirmedVisits.map((visit) => (
-          <AttendanceRow
-            key={visit.id}
-            visit={visit}
-            title={visit.patientName}
-            detail={joinDetails(formatTime(visit.startAt, timeZone), !visit.reminderSentAt && 'Not reminded')}
-          />
-        ))}
-        {unconfirmedVisits.length === 0 && <Text>Everyone has confirmed.</Text>}
-      </Sheet>
-      <Sheet visible={openList === 'cancelled'} title="Cancelled visits" onClose={closeList}>
-        {cancelledVisits.map((visit) => (
-          <VisitRow key={visit.id} visit={visit} detail={visit.optometristName} onPress={openVisit} />
-        ))}
-      </Sheet>
+      <Sheet
+        visible={openList === 'unconfirmed'}
+        title="Not confirmed yet"
+        onClose={closeList}
+        list={{
+          data: unconfirmedVisits,
+          renderItem: renderUnconfirmedVisit,
+          ListEmptyComponent: <Text>Everyone has confirmed.</Text>,
+        }}
+      />
+      <Sheet
+        visible={openList === 'cancelled'}
+        title="Cancelled visits"
+        onClose={closeList}
+        list={{
+          data: cancelledVisits,
+          renderItem: ({item: visit}) => <VisitRow visit={visit} detail={visit.optometristName} onPress={openVisit} />,
+        }}
+      />
     </View>
   );
 }

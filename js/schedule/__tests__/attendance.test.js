@@ -14,12 +14,12 @@ const CONFIRMED = buildVisit({
   confirmedAt: getInstant('08:00'),
 });
 
-function renderSchedule() {
+function renderSchedule(visits = [UNCONFIRMED, CONFIRMED]) {
   return renderScreen(ScheduleScreen, {
     role: 'admin',
     stubs: {
       getSchedule: {columns: [buildColumn(OKAFOR)]},
-      listAppointments: buildList([UNCONFIRMED, CONFIRMED]),
+      listAppointments: buildList(visits),
       confirmAttendance: UNCONFIRMED,
       clearConfirmation: {},
     },
@@ -42,6 +42,14 @@ test('the desk calls a patient from the list of unconfirmed visits', async () =>
   await pressButton('Call Maya Chen');
 
   expect(device.controls.getState().dialedNumbers).toEqual([UNCONFIRMED.patientPhone]);
+});
+
+test('a long list of unconfirmed visits renders only its first rows', async () => {
+  await renderSchedule(Array.from({length: 40}, (_, index) => ({...UNCONFIRMED, id: `visit-${index}`})));
+
+  await pressButton('40 not confirmed');
+
+  expect(screen.getAllByLabelText('Call Maya Chen')).toHaveLength(15);
 });
 
 test('the desk records a confirmation given by phone', async () => {
