@@ -41,18 +41,22 @@ class ServerProcesses:
             "worker": [*celery, "worker", "--pool", "threads", "--concurrency", "2", "--without-mingle"],
             "beat": [*celery, "beat", "--schedule", working_directory / "schedule"],
         }
-        self._processes = []
+        self._processes = {}
         self._celery = celery
 
     def start(self, *names):
         for name in names:
-            self._processes.append(subprocess.Popen(self._commands[name], cwd=settings.BASE_DIR, env=self._environment))
+            self._processes[name] = subprocess.Popen(self._commands[name], cwd=settings.BASE_DIR, env=self._environment)
+
+    def kill(self, name):
+        process = self._processes.pop(name)
+        process.kill()
+        process.wait()
 
     def try_queue_task(self, task_name):
         command = [*self._celery, "call", task_name]
         return subprocess.run(command, cwd=settings.BASE_DIR, env=self._environment).returncode == 0
 
     def stop_all(self):
-        for process in self._processes:
-            process.kill()
-            process.wait()
+        for name in list(self._processes):
+            self.kill(name)

@@ -5,6 +5,8 @@ import socket
 from http.client import HTTPConnection
 
 import pytest
+from django.db import connection as database_connection
+from django.db import transaction
 
 from messaging.models import Push
 from scheduling.models import Appointment
@@ -47,6 +49,29 @@ def test_worker_sends_a_reminder_by_push_and_smtp(processes, due_appointment, pa
     assert smtp_server.get_headers("To") == [patient_member.account.email]
     assert Push.objects.get().title == "Appointment reminder"
     assert Appointment.objects.get().reminder_sent_at is not None
+
+
+def count_blocked_queries():
+    with database_connection.cursor() as cursor:
+        cursor.execute("SELECT count(*) FROM pg_locks WHERE NOT granted AND relation = 'core_outboxentry'::regclass")
+        return cursor.fetchone()[0]
+
+
+def test_busy_worker_with_a_prefetched_task_survives_a_redis_restart(processes, due_appointment, smtp_server):
+    processes.start("redis")
+    for _ in range(3):
+        wait_until(lambda: processes.try_queue_task("core.tasks.purge_outbox"))
+    with transaction.atomic(), database_connection.cursor() as cursor:
+        cursor.execute("LOCK TABLE core_outboxentry")
+        processes.start("worker")
+        wait_until(lambda: count_blocked_queries() == 2)
+        processes.kill("redis")
+        processes.start("redis")
+        wait_until(lambda: processes.try_queue_task("scheduling.tasks.send_reminders"))
+
+    wait_until(lambda: smtp_server.messages)
+
+    assert smtp_server.get_headers("Subject") == ["Appointment reminder"]
 
 
 def test_booking_succeeds_without_redis_and_smtp_and_is_confirmed_on_recovery(
