@@ -50,13 +50,13 @@ function Details({appointment}) {
       {isUpcoming(appointment) && confirmedAt && <Notice tone="success" message="Confirmed. See you then." />}
       <WaitlistOffers entries={entries} />
       <VisitSummary visit={appointment} />
-      <WaitlistStatus entries={entries} />
-      <EarlierTimePrompt appointment={appointment} entries={entries} />
       {reason ? (
         <Card>
           <Detail label="Reason for the visit">{reason}</Detail>
         </Card>
       ) : null}
+      <WaitlistStatus entries={entries} />
+      <EarlierTimePrompt appointment={appointment} entries={entries} />
       {isUpcoming(appointment) && calendarProps && <Button variant="tonal" {...calendarProps} />}
       {callProps && <Button variant="tonal" {...callProps} />}
     </>

@@ -8,13 +8,12 @@ import {
   EmptyState,
   ListRow,
   PagedList,
-  Skeleton,
+  SkeletonCard,
   SkeletonList,
   StatusBadge,
 } from '../components';
 import {PatientScreen} from '../family/PatientScreen';
 import {DueVisitCard} from '../recalls/DueVisitCard';
-import {radius} from '../theme';
 import {formatTime, getDateInZone} from '../utilities/DateTime';
 import {joinDetails} from '../utilities/Formatting';
 import {formatDateAs} from '../utilities/PlainDate';
@@ -60,7 +59,7 @@ function buildRows(upcoming, past) {
 function ListSkeleton({hasNextVisit}) {
   return (
     <Column>
-      {hasNextVisit && <Skeleton height={216} borderRadius={radius.card} />}
+      {hasNextVisit && <SkeletonCard />}
       <SkeletonList rowCount={3} hasAvatar />
     </Column>
   );

@@ -30,4 +30,4 @@ export function BookingStep({as: Container = Screen, step, heading, subheading, 
   );
 }
 
-const useStyles = createStyles(({spacing}) => ({counter: {paddingLeft: spacing.sm}}));
+const useStyles = createStyles(({spacing}) => ({counter: {paddingLeft: spacing.lg, paddingRight: spacing.md}}));

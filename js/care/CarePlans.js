@@ -1,10 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {Button, Chip, EmptyState, ListRow, PagedList, RowGroup, Sheet, Skeleton} from '../components';
+import {Button, Chip, EmptyState, ListRow, PagedList, RowGroup, Sheet, SkeletonCard} from '../components';
 import {FollowUpVisitChip} from '../plans/FollowUpVisitChip';
 import {PlanCard, PlanStatusChip} from '../plans/PlanCard';
 import {usePlanPages} from '../plans/PlansTab';
-import {radius} from '../theme';
 import {getDateInZone} from '../utilities/DateTime';
 import {joinDetails} from '../utilities/Formatting';
 import {formatDate, formatDateAs} from '../utilities/PlainDate';
@@ -58,7 +57,7 @@ export function CarePlans({patientId}) {
     <PagedList
       query={usePlanPages({patientId})}
       grouped={false}
-      skeleton={<Skeleton height={380} borderRadius={radius.card} />}
+      skeleton={<SkeletonCard detailCount={5} />}
       empty={
         <EmptyState
           icon="clipboard-text-outline"

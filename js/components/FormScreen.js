@@ -44,11 +44,14 @@ export function UnsavedChangesGuard({form}) {
   return null;
 }
 
-/** Shows the failure that `useSubmit` could not put under a field, or points to the invalid fields. */
-export function FormError({control}) {
+/**
+ * Shows the failure that `useSubmit` could not put under a field.
+ * With `reportsFieldErrors` it also points to invalid fields, which can be scrolled out of view.
+ */
+export function FormError({control, reportsFieldErrors = false}) {
   const {errors, isSubmitted} = useFormState({control});
   const {root, ...fieldErrors} = errors;
-  const hasFieldErrors = isSubmitted && Object.keys(fieldErrors).length > 0;
+  const hasFieldErrors = reportsFieldErrors && isSubmitted && Object.keys(fieldErrors).length > 0;
   const message = root?.server?.message ?? (hasFieldErrors ? 'Check the highlighted fields.' : null);
   return message ? <Notice tone="error" message={message} /> : null;
 }
@@ -61,7 +64,7 @@ export function SubmitButton({control, ...props}) {
 function FormFooter({form, onSubmit, submitLabel = 'Save', submitProps, children}) {
   return (
     <>
-      <FormError control={form.control} />
+      <FormError reportsFieldErrors control={form.control} />
       {children}
       <SubmitButton control={form.control} label={submitLabel} onPress={onSubmit} {...submitProps} />
     </>

@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {KeyboardAwareScrollView, KeyboardStickyView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createStyles, spacing} from '../theme';
+import {BarFontScale} from './FontScale';
 import {OfflineBanner} from './OfflineBanner';
 import {BackHeader, LargeHeader} from './ScreenHeader';
 import {useRefreshControl} from './useRefreshControl';
@@ -66,7 +67,7 @@ export function Screen({
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
             style={[styles.footer, !isAboveTabBar && styles.raisedFooter, {paddingBottom: spacing.md + bottomInset}]}
           >
-            {footer}
+            <BarFontScale>{footer}</BarFontScale>
           </View>
         </KeyboardStickyView>
       ) : null}

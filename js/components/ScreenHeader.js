@@ -46,11 +46,7 @@ export function BackHeader({title, action}) {
       >
         {title}
       </Text>
-      {action ? (
-        <Row gap="none" style={action.type !== IconButton && styles.textAction}>
-          {action}
-        </Row>
-      ) : null}
+      {action}
     </Row>
   );
 }
@@ -61,5 +57,4 @@ const useStyles = createStyles(({spacing}) => ({
   withoutBackButton: {paddingLeft: spacing.lg},
   withoutAction: {paddingRight: spacing.lg},
   titles: {flex: 1},
-  textAction: {paddingLeft: spacing.sm, paddingRight: spacing.md},
 }));

@@ -55,7 +55,7 @@ export function LockScreen({onUnlock}) {
   return (
     <BrandScreen
       title="Fovea is locked"
-      message="Patient records lock after 15 minutes without use."
+      message={'Patient records lock after 15 minutes without\u00a0use.'}
       footer={<Button variant="text" label="Sign out" onPress={confirmSignOut} />}
     >
       {canUsePhoneLock && <Button icon="fingerprint" label="Biometrics or passcode" onPress={unlockWithPhone} />}

@@ -1,4 +1,4 @@
-import {Card, Chip, Column, Detail, Divider, Icon, ProgressBar, Row, Text} from '../components';
+import {Card, Chip, Column, Detail, Divider, InlineIcon, ProgressBar, Row, Text} from '../components';
 import {enteredInErrorStyles} from '../patients/enteredInError';
 import {createStyles} from '../theme';
 import {getDateInZone} from '../utilities/DateTime';
@@ -61,7 +61,7 @@ function PlanItem({item: {text, dueDate, done}, textStyle}) {
   const state = done ? 'Done' : dueDate ? `Due ${formatDate(dueDate)}` : 'To do';
   return (
     <Row gap="md" align="flex-start" accessible>
-      <Icon name={done ? 'check-circle' : 'circle-outline'} color={done ? 'success' : 'outline'} />
+      <InlineIcon size={24} name={done ? 'check-circle' : 'circle-outline'} color={done ? 'success' : 'outline'} />
       <Column gap="none" flex={1}>
         <Text style={textStyle}>{text}</Text>
         <Text variant="secondary">{state}</Text>

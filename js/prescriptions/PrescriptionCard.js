@@ -2,7 +2,6 @@ import {Card, Chip, Column, Detail, Row, Text} from '../components';
 import {formatPupillaryDistance, isMeasured} from '../exams/formatting';
 import {RefractionTable} from '../exams/RefractionTable';
 import {enteredInErrorStyles} from '../patients/enteredInError';
-import {joinDetails} from '../utilities/Formatting';
 import {formatDate} from '../utilities/PlainDate';
 
 const STATUSES = {
@@ -47,6 +46,7 @@ export function PrescribedValues({values: {od, os, pupillaryDistance}, struckThr
 }
 
 export function PrescriptionCard({prescription, children}) {
+  const validity = describeValidity(prescription);
   return (
     <Card>
       <Column gap="xs">
@@ -56,7 +56,10 @@ export function PrescriptionCard({prescription, children}) {
           </Text>
           <PrescriptionStatusChip status={prescription.status} />
         </Row>
-        <Text variant="secondary">{joinDetails(prescription.prescriberName, describeValidity(prescription))}</Text>
+        <Column gap="none">
+          {validity ? <Text>{validity}</Text> : null}
+          <Text variant="secondary">{prescription.prescriberName}</Text>
+        </Column>
       </Column>
       <PrescribedValues values={prescription} struckThrough={isWithdrawn(prescription)} />
       {prescription.remarks ? <Detail label="Remarks">{prescription.remarks}</Detail> : null}

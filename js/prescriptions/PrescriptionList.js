@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {Button, EmptyState, ListRow, Notice, PagedList, Row} from '../components';
+import {Button, EmptyState, ListRow, Notice, PagedList, Row, SkeletonCard} from '../components';
 import {formatDate} from '../utilities/PlainDate';
 import {useSession} from '../utilities/SessionContext';
 import {PrescriptionCard, PrescriptionStatusChip} from './PrescriptionCard';
@@ -53,6 +53,7 @@ export function PrescriptionList({patientId, header, emptyState}) {
           </>
         )
       }
+      skeleton={<SkeletonCard />}
       empty={!current && <EmptyState icon="glasses" title="No prescriptions yet" {...emptyState} />}
       getSectionTitle={() => (current ? 'Other prescriptions' : 'Past prescriptions')}
       renderItem={(prescription) => (

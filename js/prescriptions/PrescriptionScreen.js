@@ -61,13 +61,13 @@ export function PrescriptionScreen({route}) {
             />
           )}
           <PrescriptionCard prescription={prescription} />
-          {!isStaff && <ValueExplanations prescription={prescription} />}
           <Card>
             <Detail label="Exam date">{formatDate(prescription.examDate)}</Detail>
             <Detail label="Issued">{formatDate(prescription.issuedOn)}</Detail>
             <Detail label="Expiry date">{formatDate(prescription.expiresOn)}</Detail>
             <Detail label="Prescriber’s license number">{prescription.licenseNumber}</Detail>
           </Card>
+          {!isStaff && <ValueExplanations prescription={prescription} />}
         </Screen>
       )}
     </QueryScreen>

@@ -1,6 +1,7 @@
 import {useGetPatientQuery, useUpdatePatientMutation} from '../api/generatedApi';
 import {Card, Detail, FormScreen, QueryScreen, Text, TextField, useSchemaForm, useSubmit} from '../components';
 import {getChangedValues} from '../utilities/changedValues';
+import {formatPhoneNumber} from '../utilities/PhoneNumbers';
 import {formatDate} from '../utilities/PlainDate';
 import {useSession} from '../utilities/SessionContext';
 import {contactDetailsSchema} from './schemas';
@@ -10,7 +11,7 @@ const TITLE = 'Contact details';
 function ContactDetailsForm({patient, onSaved}) {
   const {account} = useSession();
   const [updatePatient] = useUpdatePatientMutation();
-  const savedValues = {email: patient.email, phone: patient.phone};
+  const savedValues = {email: patient.email, phone: formatPhoneNumber(patient.phone)};
   const form = useSchemaForm(contactDetailsSchema, savedValues, {values: savedValues});
   const submit = useSubmit(
     form,

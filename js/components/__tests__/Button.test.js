@@ -1,7 +1,9 @@
 import {screen} from '@testing-library/react-native';
+import {ActivityIndicator} from 'react-native';
 import {pressButton} from '../../../test/interactions';
 import {ConnectionContext} from '../../utilities/ConnectionContext';
 import {Button} from '../Button';
+import {useConfirm} from '../ConfirmDialog';
 import {renderComponent} from './renderComponent';
 
 test('does not fire again while the first press is pending', async () => {
@@ -13,6 +15,20 @@ test('does not fire again while the first press is pending', async () => {
 
   expect(onPress).toHaveBeenCalledTimes(1);
   expect(screen.getByRole('button', {name: 'Save'})).toBeBusy();
+});
+
+test('shows no spinner until its confirmation is answered', async () => {
+  function DeleteButton() {
+    const confirm = useConfirm();
+    return <Button label="Delete" onPress={() => confirm({title: 'Delete?'}).then(() => new Promise(() => {}))} />;
+  }
+  await renderComponent(<DeleteButton />);
+
+  await pressButton('Delete');
+  expect(screen.UNSAFE_queryByType(ActivityIndicator)).toBeNull();
+
+  await pressButton('OK');
+  expect(screen.UNSAFE_queryByType(ActivityIndicator)).not.toBeNull();
 });
 
 test('only a button that requires a connection is disabled offline', async () => {

@@ -5,6 +5,7 @@ import {Profiler} from 'react';
 import {z} from 'zod';
 import {pressButton, typeText} from '../../../test/interactions';
 import {FormScreen, TextField, useSchemaForm, useSubmit} from '..';
+import {MAX_BAR_FONT_SCALE} from '../../theme';
 import {nameSchema} from '../../utilities/Schemas';
 import {useClientId} from '../../utilities/useClientId';
 import {renderComponent} from './renderComponent';
@@ -139,4 +140,11 @@ test('typing re-renders neither the screen nor another field', async () => {
 
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Maya');
   expect(recordRender).not.toHaveBeenCalled();
+});
+
+test('the footer limits its font scale and the fields do not', async () => {
+  await renderForm(jest.fn());
+
+  expect(screen.getByText('Save')).toHaveProp('maxFontSizeMultiplier', MAX_BAR_FONT_SCALE);
+  expect(screen.getByText('Name').props.maxFontSizeMultiplier).toBeUndefined();
 });
