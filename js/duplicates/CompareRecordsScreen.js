@@ -16,7 +16,9 @@ import {
   useMutationFeedback,
 } from '../components';
 import {formatDate} from '../utilities/PlainDate';
-import {DETAIL_FIELDS, DetailChoices, RecordContents, SIDE_LABELS, SIDES} from './ComparisonTable';
+import {DETAIL_FIELDS, DetailChoices} from './DetailChoices';
+import {RecordContents} from './RecordContents';
+import {SIDE_LABELS, SIDES} from './sides';
 
 /** Prefers record A, except where only record B has a value or is current. */
 function getDefaultSelection({record: {patient: first}, duplicate: {patient: second}}) {

@@ -1,17 +1,11 @@
 import {useWindowDimensions, View} from 'react-native';
-import {Card, Column, Divider, Icon, Row, Text, Touchable} from '../components';
+import {Card, Column, Icon, Row, Text, Touchable} from '../components';
 import {createStyles} from '../theme';
-import {getDateInZone} from '../utilities/DateTime';
-import {formatCount} from '../utilities/Formatting';
 import {formatPhoneNumber} from '../utilities/PhoneNumbers';
-import {formatDate} from '../utilities/PlainDate';
-import {useSession} from '../utilities/SessionContext';
+import {SIDE_LABELS, SIDES} from './sides';
 
 // With less room than this, times the font scale, the two choices stack.
 const MIN_CHOICE_WIDTH = 150;
-
-export const SIDES = ['record', 'duplicate'];
-export const SIDE_LABELS = {record: 'Record A', duplicate: 'Record B'};
 
 export const DETAIL_FIELDS = [
   {name: 'fullName', label: 'Name', format: (value) => value},
@@ -46,14 +40,6 @@ function DetailChoice({text, groupedText, side, isSelected, onPress}) {
   );
 }
 
-function RowLabel({children}) {
-  return (
-    <Text variant="label" color="textSecondary">
-      {children}
-    </Text>
-  );
-}
-
 /** `selection` maps each field of DETAIL_FIELDS to the side whose value stays. */
 export function DetailChoices({comparison, selection, onSelect}) {
   return (
@@ -62,7 +48,9 @@ export function DetailChoices({comparison, selection, onSelect}) {
         const texts = SIDES.map((side) => format(comparison[side].patient[name]));
         return (
           <Column key={name} gap="xs">
-            <RowLabel>{texts[0] === texts[1] ? `${label}, same on both` : label}</RowLabel>
+            <Text variant="label" color="textSecondary">
+              {texts[0] === texts[1] ? `${label}, same on both` : label}
+            </Text>
             {texts[0] === texts[1] ? (
               <Text>{group(texts[0])}</Text>
             ) : (
@@ -82,53 +70,6 @@ export function DetailChoices({comparison, selection, onSelect}) {
           </Column>
         );
       })}
-    </Card>
-  );
-}
-
-const joinLines = (lines) => lines.filter(Boolean).join('\n') || 'None';
-const formatNonZeroCount = (count, ...nouns) => count > 0 && formatCount(count, ...nouns);
-
-function describeContents(summary, timeZone) {
-  const formatDay = (instant) => formatDate(getDateInZone(instant, timeZone));
-  return {
-    Added: formatDay(summary.patient.createdAt),
-    Logins: joinLines([summary.accountEmail, ...summary.guardianEmails.map((email) => `${email} (guardian)`)]),
-    Visits: joinLines([
-      formatNonZeroCount(summary.visitCount, 'visit'),
-      formatNonZeroCount(summary.upcomingVisitCount, 'upcoming', 'upcoming'),
-      summary.lastVisitAt && `Last ${formatDay(summary.lastVisitAt)}`,
-    ]),
-    Care: joinLines([
-      formatNonZeroCount(summary.examCount, 'exam'),
-      formatNonZeroCount(summary.historyCount, 'history entry', 'history entries'),
-      formatNonZeroCount(summary.planCount, 'plan'),
-      formatNonZeroCount(summary.prescriptionCount, 'prescription'),
-    ]),
-  };
-}
-
-export function RecordContents({comparison}) {
-  const styles = useStyles();
-  const {timeZone} = useSession();
-  const contents = SIDES.map((side) => describeContents(comparison[side], timeZone));
-  return (
-    <Card>
-      {Object.keys(contents[0]).map((label, rowIndex) => (
-        <Column key={label} gap="xs">
-          {rowIndex > 0 && <Divider />}
-          <RowLabel>{label}</RowLabel>
-          <Row align="flex-start">
-            {SIDES.map((side, index) => (
-              <View key={side} style={styles.side}>
-                <Text variant="secondary" color="text" accessibilityHint={SIDE_LABELS[side]}>
-                  {contents[index][label]}
-                </Text>
-              </View>
-            ))}
-          </Row>
-        </Column>
-      ))}
     </Card>
   );
 }
