@@ -7,9 +7,12 @@ export function OptometristFormScreen({route}) {
   const servicesQuery = useListServicesQuery();
   const optometristsQuery = useListOptometristsQuery(undefined, {skip: !optometristId});
   const availabilityQuery = useGetAvailabilityQuery({optometristId}, {skip: !optometristId});
+  const optometrist = optometristsQuery.currentData?.results.find(({id}) => id === optometristId);
   const title = optometristId ? 'Edit optometrist' : 'New optometrist';
 
-  const queries = optometristId ? [servicesQuery, optometristsQuery, availabilityQuery] : [servicesQuery];
+  // A cached list can predate the profile, and a form without its profile would create another.
+  const profileQuery = {...optometristsQuery, currentData: optometrist};
+  const queries = optometristId ? [servicesQuery, availabilityQuery, profileQuery] : [servicesQuery];
   const pendingQuery = queries.find(({currentData}) => !currentData);
   if (pendingQuery) {
     return (
@@ -22,7 +25,7 @@ export function OptometristFormScreen({route}) {
     <OptometristForm
       title={title}
       services={servicesQuery.currentData.results}
-      optometrist={optometristsQuery.currentData?.results.find(({id}) => id === optometristId)}
+      optometrist={optometrist}
       savedHours={availabilityQuery.currentData?.weeklyHours}
     />
   );
