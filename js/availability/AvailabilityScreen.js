@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {z} from 'zod';
-import {useGetAvailabilityQuery, useReplaceWeeklyHoursMutation} from '../api/generatedApi';
+import {useGetAvailabilityQuery} from '../api/generatedApi';
 import {useRefetchOnFocus} from '../api/useRefetchOnFocus';
 import {FormScreen, Notice, QueryState, Screen, SkeletonList, useSchemaForm, useSubmit} from '../components';
 import {hasQueryFailed} from '../components/QueryState';
@@ -19,8 +19,7 @@ const hoursSchema = z.object({weeklyHours: weeklyHoursSchema});
 function AvailabilityForm({optometristId, availability, screenProps}) {
   const navigation = useNavigation();
   const form = useSchemaForm(hoursSchema, {weeklyHours: availability.weeklyHours});
-  useSavedHours(form, availability.weeklyHours);
-  const [replaceWeeklyHours] = useReplaceWeeklyHoursMutation();
+  const saveHours = useSavedHours(form, availability.weeklyHours);
   const [timeOffEditor, setTimeOffEditor] = useState(null);
   const [saveResult, setSaveResult] = useState(null);
   const {outsideHoursCount} = availability;
@@ -35,7 +34,7 @@ function AvailabilityForm({optometristId, availability, screenProps}) {
     navigation.navigate('AffectedVisits', {optometristId});
   }
 
-  const submit = useSubmit(form, (weeklyHoursRequest) => replaceWeeklyHours({optometristId, weeklyHoursRequest}), {
+  const submit = useSubmit(form, ({weeklyHours}) => saveHours(optometristId, weeklyHours), {
     onSuccess: (effects) => showSaveResult('Hours saved', effects),
   });
 

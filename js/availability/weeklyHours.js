@@ -32,13 +32,22 @@ export function replaceDayRanges(weeklyHours, weekdays, ranges) {
   ].sort((first, second) => first.weekday - second.weekday);
 }
 
+function hasSameRanges(firstHours, secondHours, weekday) {
+  return areValuesEqual(getDayRanges(firstHours, weekday), getDayRanges(secondHours, weekday));
+}
+
 /** Returns `editedHours` for the weekdays on which they differ from `baseHours`, and `newHours` for the others. */
 export function mergeWeeklyHours({baseHours, editedHours, newHours}) {
-  return WEEKDAY_NAMES.flatMap((_, weekday) => {
-    const editedRanges = getDayRanges(editedHours, weekday);
-    const isEdited = !areValuesEqual(editedRanges, getDayRanges(baseHours, weekday));
-    return isEdited ? editedRanges : getDayRanges(newHours, weekday);
-  });
+  return WEEKDAY_NAMES.flatMap((_, weekday) =>
+    getDayRanges(hasSameRanges(editedHours, baseHours, weekday) ? newHours : editedHours, weekday),
+  );
+}
+
+/** Returns `newHours` for the weekdays on which `editedHours` show them, and `baseHours` for the others. */
+export function advanceBaseHours({baseHours, editedHours, newHours}) {
+  return WEEKDAY_NAMES.flatMap((_, weekday) =>
+    getDayRanges(hasSameRanges(editedHours, newHours, weekday) ? newHours : baseHours, weekday),
+  );
 }
 
 /** Splits the longest of `ranges` with a one-hour break before its midpoint. Returns null if it is too short. */

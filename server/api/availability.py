@@ -19,7 +19,7 @@ from api.availability_format import (
     load_counted_page,
     load_effects,
     load_time_off_effects,
-    parse_clock_time,
+    parse_hours_ranges,
 )
 from api.common.fields import InstantField, LineField
 from api.common.pagination import PageQuerySerializer
@@ -27,7 +27,6 @@ from api.common.permissions import is_admin, is_staff
 from api.common.serializers import BaseSerializer, ClientIdSerializer
 from api.common.views import ApiView
 from scheduling.availability import (
-    HoursRange,
     create_time_off,
     delete_time_off,
     get_managed_optometrist,
@@ -48,6 +47,9 @@ def check_whole_minute(instant: datetime) -> None:
 
 class WeeklyHoursSerializer(BaseSerializer):
     weekly_hours = serializers.ListField(child=HoursRangeSerializer(), max_length=MAX_RANGE_COUNT)
+    base_weekly_hours = serializers.ListField(
+        child=HoursRangeSerializer(), max_length=MAX_RANGE_COUNT, required=False, help_text="The hours before the edit."
+    )
 
 
 class TimeOffValuesSerializer(BaseSerializer):
@@ -89,13 +91,14 @@ class WeeklyHoursView(ApiView):
         responses=AvailabilityEffectsSerializer,
     )
     def put(self, request: Request, optometrist_id: UUID) -> Response:
-        """Moves and cancels no appointment."""
+        """Moves and cancels no appointment. Overwriting a change since `baseWeeklyHours` is 409 `stale_version`."""
         optometrist = get_managed_optometrist(self.member, optometrist_id)
-        ranges = [
-            HoursRange(hours["weekday"], parse_clock_time(hours["start"]), parse_clock_time(hours["end"]))
-            for hours in self.validate_body(WeeklyHoursSerializer)["weekly_hours"]
-        ]
-        replace_weekly_hours(optometrist=optometrist, ranges=ranges)
+        values = self.validate_body(WeeklyHoursSerializer)
+        replace_weekly_hours(
+            optometrist=optometrist,
+            ranges=parse_hours_ranges(values["weekly_hours"]),
+            base_ranges=parse_hours_ranges(values["base_weekly_hours"]) if "base_weekly_hours" in values else None,
+        )
         return Response(load_effects(self.member, optometrist, self.member.practice.get_local_date()))
 
 

@@ -13,7 +13,7 @@ from api.common.pagination import get_page
 from api.common.serializers import BaseSerializer
 from members.models import Member
 from practices.models import Optometrist
-from scheduling.availability import get_upcoming_time_off
+from scheduling.availability import HoursRange, get_upcoming_time_off
 from scheduling.availability_effects import find_affected_visits, get_slot_preview
 from scheduling.models import Appointment, TimeOff
 
@@ -74,6 +74,13 @@ class AvailabilityEffectsSerializer(BaseSerializer):
 
 class SavedTimeOffSerializer(TimeOffSerializer, AvailabilityEffectsSerializer):
     pass
+
+
+def parse_hours_ranges(weekly_hours: list[dict[str, Any]]) -> list[HoursRange]:
+    return [
+        HoursRange(hours["weekday"], parse_clock_time(hours["start"]), parse_clock_time(hours["end"]))
+        for hours in weekly_hours
+    ]
 
 
 def parse_clock_time(clock_time: str) -> int:

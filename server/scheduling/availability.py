@@ -1,5 +1,6 @@
 """Weekly hours and time off. A change holds the optometrist's lock, so a booking sees all of it or none of it."""
 
+import calendar
 from collections.abc import Mapping, Sequence
 from itertools import pairwise
 from typing import Any, NamedTuple
@@ -45,10 +46,15 @@ def get_upcoming_time_off(optometrist: Optometrist) -> QuerySet[TimeOff]:
 
 
 @transaction.atomic
-def replace_weekly_hours(*, optometrist: Optometrist, ranges: Sequence[HoursRange]) -> None:
+def replace_weekly_hours(
+    *, optometrist: Optometrist, ranges: Sequence[HoursRange], base_ranges: Sequence[HoursRange] | None = None
+) -> None:
+    """`base_ranges` are the hours that the caller edited. Any change since then must also be in `ranges`."""
     _check_no_overlap(ranges)
     _lock_optometrist(optometrist)
-    old_ranges = optometrist.weekly_hours.values_list(*HoursRange._fields)
+    old_ranges = [HoursRange(*row) for row in optometrist.weekly_hours.values_list(*HoursRange._fields)]
+    if base_ranges is not None:
+        _check_no_lost_update(old_ranges, base_ranges=base_ranges, new_ranges=ranges)
     record_added_hours(optometrist, old_hours=old_ranges, new_hours=ranges)
     _reset_approvals_on_weekdays(optometrist, {weekday for weekday, _, _ in set(old_ranges) - set(ranges)})
     optometrist.weekly_hours.all().delete()
@@ -124,6 +130,20 @@ def _check_no_overlap(ranges: Sequence[HoursRange]) -> None:
     for (_, earlier), (index, later) in pairwise(sorted(enumerate(ranges), key=lambda item: item[1])):
         if earlier.weekday == later.weekday and later.start_minute < earlier.end_minute:
             raise InvalidInputError(fields={f"weekly_hours.{index}.start": "These hours overlap others on that day."})
+
+
+def _check_no_lost_update(
+    saved_ranges: Sequence[HoursRange], *, base_ranges: Sequence[HoursRange], new_ranges: Sequence[HoursRange]
+) -> None:
+    weekdays = _find_changed_weekdays(base_ranges, saved_ranges) & _find_changed_weekdays(saved_ranges, new_ranges)
+    if weekdays:
+        day_names = ", ".join(calendar.day_name[weekday] for weekday in sorted(weekdays))
+        message = f"Someone else just changed the hours for {day_names}. Save again to use the hours shown here."
+        raise ConflictError(message, code="stale_version")
+
+
+def _find_changed_weekdays(old_ranges: Sequence[HoursRange], new_ranges: Sequence[HoursRange]) -> set[int]:
+    return {hours.weekday for hours in set(old_ranges) ^ set(new_ranges)}
 
 
 def _check_time_off(time_off: TimeOff) -> None:

@@ -71,7 +71,41 @@ describe('weekly hours', () => {
 
     await pressButton('Save hours');
 
-    expect(api.getRequests('replaceWeeklyHours')[0].body).toEqual({weeklyHours: [TUESDAY_HOURS, fridayHours]});
+    expect(api.getRequests('replaceWeeklyHours')[0].body).toEqual({
+      weeklyHours: [TUESDAY_HOURS, fridayHours],
+      baseWeeklyHours: [fridayHours],
+    });
+  });
+
+  test('someone else’s change of an edited weekday is overwritten only by a second save', async () => {
+    const conflict = new ApiError(409, 'stale_version', 'Someone else just changed the hours for Tuesday.');
+    const {api} = await renderAvailability({replaceWeeklyHours: conflict});
+    const otherHours = [MONDAY_HOURS, {...TUESDAY_HOURS, end: '13:00'}];
+    await pressControl('switch', 'Tuesday');
+    api.stub({getAvailability: {...AVAILABILITY, weeklyHours: otherHours}});
+    await emitLiveChange(['availability']);
+
+    await pressButton('Save hours');
+    expect(screen.getByText(conflict.message)).toBeOnTheScreen();
+    await pressButton('Save hours');
+
+    expect(api.getRequests('replaceWeeklyHours').map(({body}) => body)).toEqual([
+      {weeklyHours: [MONDAY_HOURS, TUESDAY_HOURS], baseWeeklyHours: [MONDAY_HOURS]},
+      {weeklyHours: [MONDAY_HOURS, TUESDAY_HOURS], baseWeeklyHours: otherHours},
+    ]);
+  });
+
+  test('a save that is refused after a missed live event keeps the edit and shows the other change', async () => {
+    const conflict = new ApiError(409, 'stale_version', 'Someone else just changed the hours for Monday.');
+    const {api} = await renderAvailability({replaceWeeklyHours: conflict});
+    await pressControl('switch', 'Tuesday');
+    api.stub({getAvailability: {...AVAILABILITY, weeklyHours: []}});
+
+    await pressButton('Save hours');
+    expect(screen.getByText(conflict.message)).toBeOnTheScreen();
+    await pressButton('Save hours');
+
+    expect(api.getRequests('replaceWeeklyHours')[1].body).toEqual({weeklyHours: [TUESDAY_HOURS], baseWeeklyHours: []});
   });
 });
 

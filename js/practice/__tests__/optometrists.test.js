@@ -87,7 +87,10 @@ describe('existing profile', () => {
 
     await pressButton('Save profile');
 
-    expect(api.getRequests('replaceWeeklyHours')[0].body).toEqual({weeklyHours: [wednesdayHours]});
+    expect(api.getRequests('replaceWeeklyHours')[0].body).toEqual({
+      weeklyHours: [wednesdayHours],
+      baseWeeklyHours: [...AVAILABILITY.weeklyHours, wednesdayHours],
+    });
   });
 
   test('a refused change of hours stays shown, with the input, after the saved profile is refetched', async () => {

@@ -80,10 +80,10 @@ export function OptometristForm({title, optometrist, savedHours, services}) {
   const navigation = useNavigation();
   const {member, timeZone} = useSession();
   const showSnackbar = useSnackbar();
-  const saveOptometrist = useSaveOptometrist(optometrist);
   const savedValues = optometrist ? getSavedValues(optometrist, savedHours, member) : getNewValues(services);
   const form = useSchemaForm(optometristSchema, savedValues, {values: savedValues, resetOptions: RESET_OPTIONS});
-  useSavedHours(form, savedHours);
+  const saveHours = useSavedHours(form, savedHours);
+  const saveOptometrist = useSaveOptometrist(optometrist, saveHours);
 
   function leaveForm({optometristId, affectedCount, isDeactivationBlocked}) {
     if (isDeactivationBlocked) {

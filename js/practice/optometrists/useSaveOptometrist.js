@@ -2,7 +2,6 @@ import {useRef} from 'react';
 import {
   useCreateOptometristMutation,
   useRemoveOptometristPhotoMutation,
-  useReplaceWeeklyHoursMutation,
   useSetOptometristPhotoMutation,
   useUpdateOptometristMutation,
 } from '../../api/generatedApi';
@@ -21,14 +20,13 @@ function buildPhotoUpload(file) {
  * Returns a function that saves the form's values and resolves to `{error}` or
  * `{data: {optometristId, affectedCount, isDeactivationBlocked}}`. It stops at the first request that fails. Each
  * request is idempotent, so calling it again completes the save. `optometrist` is undefined for a new profile;
- * for an existing one, a value that is omitted stays as it is.
+ * for an existing one, a value that is omitted stays as it is. `saveHours` comes from `useSavedHours`.
  */
-export function useSaveOptometrist(optometrist) {
+export function useSaveOptometrist(optometrist, saveHours) {
   const [clientId] = useClientId();
   const isCreatedRef = useRef(Boolean(optometrist));
   const [createOptometrist] = useCreateOptometristMutation();
   const [updateOptometrist] = useUpdateOptometristMutation();
-  const [replaceWeeklyHours] = useReplaceWeeklyHoursMutation();
   const [setPhoto] = useSetOptometristPhotoMutation();
   const [removePhoto] = useRemoveOptometristPhotoMutation();
   const optometristId = optometrist?.id ?? clientId;
@@ -40,10 +38,6 @@ export function useSaveOptometrist(optometrist) {
     const result = await (isCreatedRef.current ? update() : createOrUpdate({create, update}));
     isCreatedRef.current ||= !result.error;
     return result;
-  }
-
-  function saveHours(weeklyHours) {
-    return weeklyHours ? replaceWeeklyHours({optometristId, weeklyHoursRequest: {weeklyHours}}) : {};
   }
 
   function savePhoto(photo) {
@@ -64,7 +58,10 @@ export function useSaveOptometrist(optometrist) {
     if (profileResult.error) {
       return profileResult;
     }
-    const [hoursResult, photoResult] = await Promise.all([saveHours(weeklyHours), savePhoto(photo)]);
+    const [hoursResult, photoResult] = await Promise.all([
+      weeklyHours ? saveHours(optometristId, weeklyHours) : {},
+      savePhoto(photo),
+    ]);
     if (hoursResult.error || photoResult.error) {
       return {error: hoursResult.error ?? photoResult.error};
     }

@@ -21,9 +21,12 @@ def post_time_off(client, optometrist, start, end, **fields):
     return client.post(f"/optometrists/{optometrist.id}/time-off", {**build_period(start, end), **fields})
 
 
-def put_monday_hours(client, optometrist, *ranges):
-    weekly_hours = [{"weekday": 0, "start": text[:5], "end": text[6:]} for text in ranges]
-    return client.put(f"/optometrists/{optometrist.id}/hours", {"weeklyHours": weekly_hours})
+def build_monday_hours(*ranges):
+    return [{"weekday": 0, "start": text[:5], "end": text[6:]} for text in ranges]
+
+
+def put_monday_hours(client, optometrist, *ranges, **body):
+    return client.put(f"/optometrists/{optometrist.id}/hours", {"weeklyHours": build_monday_hours(*ranges), **body})
 
 
 def get_availability(client, optometrist):

@@ -1,6 +1,12 @@
 import pytest
 
-from tests.availability.support import get_availability, get_ids, get_preview_times, put_monday_hours
+from tests.availability.support import (
+    build_monday_hours,
+    get_availability,
+    get_ids,
+    get_preview_times,
+    put_monday_hours,
+)
 from tests.support.factories import OptometristFactory
 
 
@@ -11,6 +17,27 @@ def test_saved_hours_are_read_back_in_order(optometrist_client, optometrist):
         {"weekday": 0, "start": "09:30", "end": "12:00"},
         {"weekday": 0, "start": "13:00", "end": "24:00"},
     ]
+
+
+def test_save_cannot_overwrite_a_change_since_its_base(optometrist_client, owner_client, optometrist):
+    base_hours = build_monday_hours("09:00-12:00")
+    put_monday_hours(owner_client, optometrist, "10:00-12:00", baseWeeklyHours=base_hours)
+
+    response = put_monday_hours(optometrist_client, optometrist, "09:00-13:00", baseWeeklyHours=base_hours)
+
+    assert (response.status_code, response.json()["code"]) == (409, "stale_version")
+    assert "Monday" in response.json()["message"]
+    assert get_availability(owner_client, optometrist)["weeklyHours"] == build_monday_hours("10:00-12:00")
+
+
+def test_repeated_save_does_not_conflict_with_itself(optometrist_client, optometrist):
+    base_hours = build_monday_hours("09:00-12:00")
+
+    responses = [
+        put_monday_hours(optometrist_client, optometrist, "10:00-12:00", baseWeeklyHours=base_hours) for _ in range(2)
+    ]
+
+    assert [response.status_code for response in responses] == [200, 200]
 
 
 def test_save_returns_the_new_open_slots(optometrist_client, optometrist, create_visit):
