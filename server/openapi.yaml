@@ -1516,7 +1516,8 @@ paths:
   /optometrists/{optometristId}/hours:
     put:
       operationId: replaceWeeklyHours
-      description: Moves and cancels no appointment.
+      description: Moves and cancels no appointment. Overwriting a change since `baseWeeklyHours`
+        is 409 `stale_version`.
       parameters:
       - in: path
         name: optometristId
@@ -4494,6 +4495,25 @@ components:
             * `2000` - 2000
           x-spec-enum-id: f3ddc81facca1382
           nullable: true
+        codePage:
+          enum:
+          - cp1252
+          - cp1250
+          - cp1254
+          - cp1251
+          - mac-roman
+          - null
+          type: string
+          x-spec-enum-id: fb2ae536ad67bd43
+          nullable: true
+          description: |-
+            Ignored for Unicode.
+
+            * `cp1252` - cp1252
+            * `cp1250` - cp1250
+            * `cp1254` - cp1254
+            * `cp1251` - cp1251
+            * `mac-roman` - mac-roman
       required:
       - century
       - columns
@@ -4527,6 +4547,25 @@ components:
             * `2000` - 2000
           x-spec-enum-id: f3ddc81facca1382
           nullable: true
+        codePage:
+          enum:
+          - cp1252
+          - cp1250
+          - cp1254
+          - cp1251
+          - mac-roman
+          - null
+          type: string
+          x-spec-enum-id: fb2ae536ad67bd43
+          nullable: true
+          description: |-
+            Ignored for Unicode.
+
+            * `cp1252` - cp1252
+            * `cp1250` - cp1250
+            * `cp1254` - cp1254
+            * `cp1251` - cp1251
+            * `mac-roman` - mac-roman
       required:
       - century
       - columns
@@ -4580,9 +4619,14 @@ components:
           - $ref: '#/components/schemas/DateExample'
           nullable: true
           description: A date that fits both centuries.
+        nameExample:
+          allOf:
+          - $ref: '#/components/schemas/NameExample'
+          nullable: true
+          description: A name whose letters depend on the code page.
         isComplete:
           type: boolean
-          description: False while a column or a date choice is missing.
+          description: False while a column, a date choice or the code page is missing.
         firstRows:
           type: array
           items:
@@ -4606,6 +4650,7 @@ components:
       - invalidCount
       - isComplete
       - missingFields
+      - nameExample
       - newCount
       - options
       - orderExample
@@ -4946,6 +4991,45 @@ components:
       required:
       - next
       - results
+    NameExample:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        rowNumber:
+          type: integer
+        readings:
+          type: array
+          items:
+            $ref: '#/components/schemas/NameReading'
+      required:
+      - readings
+      - rowNumber
+    NameReading:
+      type: object
+      description: Describes one request or response shape. Serializers validate and
+        format; they never query or save.
+      properties:
+        codePage:
+          enum:
+          - cp1252
+          - cp1250
+          - cp1254
+          - cp1251
+          - mac-roman
+          type: string
+          description: |-
+            * `cp1252` - cp1252
+            * `cp1250` - cp1250
+            * `cp1254` - cp1254
+            * `cp1251` - cp1251
+            * `mac-roman` - mac-roman
+          x-spec-enum-id: fb2ae536ad67bd43
+        text:
+          type: string
+      required:
+      - codePage
+      - text
     NewAppointmentRequest:
       type: object
       description: Describes one request or response shape. Serializers validate and
@@ -7286,6 +7370,12 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/HoursRangeRequest'
+          maxItems: 70
+        baseWeeklyHours:
+          type: array
+          items:
+            $ref: '#/components/schemas/HoursRangeRequest'
+          description: The hours before the edit.
           maxItems: 70
       required:
       - weeklyHours

@@ -19,7 +19,7 @@ import {formatCount, joinDetails} from '../utilities/Formatting';
 import {formatPhoneNumber} from '../utilities/PhoneNumbers';
 import {formatDate} from '../utilities/PlainDate';
 import {ColumnMapping} from './ColumnMapping';
-import {DateQuestions} from './DateQuestions';
+import {FileQuestions} from './FileQuestions';
 import {RowErrorItem} from './ImportErrorsScreen';
 import {RowCounts} from './RowCounts';
 
@@ -59,9 +59,12 @@ function FirstErrors({preview}) {
   );
 }
 
-function getSubmitLabel({isComplete, missingFields, newCount}) {
+function getSubmitLabel({isComplete, missingFields, nameExample, options, newCount}) {
+  if (missingFields.length > 0) {
+    return 'Match the columns first';
+  }
   if (!isComplete) {
-    return missingFields.length > 0 ? 'Match the columns first' : 'Choose the dates first';
+    return nameExample && !options.codePage ? 'Choose the spelling first' : 'Choose the dates first';
   }
   return newCount > 0 ? `Import ${formatCount(newCount, 'patient')}` : 'Nobody new to import';
 }
@@ -127,7 +130,7 @@ export function ImportReview({initialPreview, onClose, onConfirm}) {
           message={`Choose the column for ${missingFields.map((name) => MISSING_FIELD_NAMES[name]).join(' and ')}.`}
         />
       )}
-      <DateQuestions preview={preview} disabled={isUpdating} onChange={changeOptions} />
+      <FileQuestions preview={preview} disabled={isUpdating} onChange={changeOptions} />
       {isComplete && <RowCounts counts={preview} newLabel="New" />}
       <ColumnMapping preview={preview} disabled={isUpdating} onChange={changeOptions} />
       {isComplete && preview.firstRows.length > 0 && (

@@ -6,6 +6,7 @@ from rest_framework import serializers
 
 from api.common.pagination import build_page_serializer
 from api.common.serializers import BaseSerializer
+from imports.code_pages import CodePage
 from imports.dates import DateOrder
 from imports.models import ImportStatus
 from imports.rows import Outcome
@@ -13,6 +14,7 @@ from imports.services import Preview
 
 PREVIEW_ROW_COUNT = 5
 PREVIEW_ERROR_COUNT = 3
+CODE_PAGES = [code_page.value for code_page in CodePage]
 
 
 def build_column_field() -> serializers.IntegerField:
@@ -42,6 +44,7 @@ class ImportOptionsSerializer(BaseSerializer):
     columns = ColumnMappingSerializer()
     date_order = serializers.ChoiceField([order.value for order in DateOrder], allow_null=True)
     century = serializers.ChoiceField([1900, 2000], allow_null=True)
+    code_page = serializers.ChoiceField(CODE_PAGES, required=False, allow_null=True, help_text="Ignored for Unicode.")
 
 
 class ImportCountsSerializer(BaseSerializer):
@@ -91,6 +94,16 @@ class DateExampleSerializer(BaseSerializer):
     month_first = serializers.DateField(allow_null=True)
 
 
+class NameReadingSerializer(BaseSerializer):
+    code_page = serializers.ChoiceField(CODE_PAGES)
+    text = serializers.CharField()
+
+
+class NameExampleSerializer(BaseSerializer):
+    row_number = serializers.IntegerField()
+    readings = NameReadingSerializer(many=True)
+
+
 class ImportPreviewSerializer(ImportCountsSerializer):
     id = serializers.UUIDField()
     file_name = serializers.CharField()
@@ -101,7 +114,8 @@ class ImportPreviewSerializer(ImportCountsSerializer):
     date_order = serializers.CharField(allow_null=True, help_text="The chosen order, or the only possible one.")
     order_example = DateExampleSerializer(allow_null=True, help_text="A date that both orders can read.")
     century_example = DateExampleSerializer(allow_null=True, help_text="A date that fits both centuries.")
-    is_complete = serializers.BooleanField(help_text="False while a column or a date choice is missing.")
+    name_example = NameExampleSerializer(allow_null=True, help_text="A name whose letters depend on the code page.")
+    is_complete = serializers.BooleanField(help_text="False while a column, a date choice or the code page is missing.")
     first_rows = ImportRowSerializer(many=True)
     first_errors = RowErrorSerializer(many=True)
     error_count = serializers.IntegerField()
@@ -122,8 +136,6 @@ def format_preview(preview: Preview) -> dict[str, Any]:
         "id": patient_import.id,
         "file_name": patient_import.file_name,
         "options": patient_import.options,
-        "row_count": len(preview.table.rows),
-        "columns": preview.table.describe_columns(),
         "new_count": analysis.new_count,
         "duplicate_count": analysis.duplicate_count,
         "is_complete": analysis.is_complete,

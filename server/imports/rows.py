@@ -12,9 +12,10 @@ from django.db.models.expressions import RawSQL
 from openpyxl.utils import get_column_letter
 
 from imports import cells
+from imports.code_pages import NameExample, apply_code_page, find_ambiguous_name
 from imports.columns import NAME_PART_FIELDS, ColumnMapping
 from imports.dates import DateReadings, parse_date_readings
-from imports.tables import Table, shorten_text
+from imports.tables import Column, Table, shorten_text
 from patients.models import get_normalized_name
 from practices.models import Practice
 
@@ -25,6 +26,8 @@ class ImportOptions:
     date_order: str | None = None
     # 1900 or 2000, for the two-digit years that are possible in both.
     century: int | None = None
+    # A `CodePage`, for a file that is not Unicode.
+    code_page: str | None = None
 
 
 class Outcome(StrEnum):
@@ -66,6 +69,8 @@ class DateExample:
 
 @dataclass
 class Analysis:
+    columns: list[Column]
+    row_count: int
     # "name" and "date_of_birth", when they have no column. No row is read then.
     missing_fields: list[str]
     valid_rows: list[ValidRow] = field(default_factory=list)
@@ -78,6 +83,9 @@ class Analysis:
     century_example: DateExample | None = None
     # Rows that wait for `date_order` or `century`.
     undecided_count: int = 0
+    # The first name whose letters depend on the code page.
+    name_example: NameExample | None = None
+    needs_code_page: bool = False
 
     @property
     def new_rows(self) -> list[ValidRow]:
@@ -93,18 +101,26 @@ class Analysis:
 
     @property
     def is_complete(self) -> bool:
-        return not self.missing_fields and self.undecided_count == 0
+        return not self.missing_fields and not self.needs_code_page and self.undecided_count == 0
 
 
 def analyze_table(table: Table, options: ImportOptions, practice: Practice) -> Analysis:
-    analysis = Analysis(find_missing_fields(options.columns))
+    name_example = find_ambiguous_name(table, options.columns)
+    table = apply_code_page(table, options.code_page)
+    analysis = Analysis(
+        table.describe_columns(),
+        len(table.rows),
+        _find_missing_fields(options.columns),
+        name_example=name_example,
+        needs_code_page=name_example is not None and options.code_page is None,
+    )
     if not analysis.missing_fields:
         RowReader(table, options, analysis, today=practice.get_local_date()).read_rows()
         _mark_duplicates(analysis.valid_rows, practice, keeps_namesakes=table.is_fovea_export)
     return analysis
 
 
-def find_missing_fields(columns: ColumnMapping) -> list[str]:
+def _find_missing_fields(columns: ColumnMapping) -> list[str]:
     has_name = columns["full_name"] is not None or None not in (columns["first_name"], columns["last_name"])
     has_date = columns["date_of_birth"] is not None
     return [name for name, is_present in [("name", has_name), ("date_of_birth", has_date)] if not is_present]

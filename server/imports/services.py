@@ -15,7 +15,7 @@ from core.database import get_or_raise_not_found, save_changes
 from core.errors import ConflictError, InvalidInputError
 from imports.columns import match_columns
 from imports.models import ErrorPage, ImportStatus, PatientImport
-from imports.rows import Analysis, ImportOptions, RowError, analyze_table, find_missing_fields
+from imports.rows import Analysis, ImportOptions, RowError, analyze_table
 from imports.tables import (
     ImportExpiredError,
     Table,
@@ -33,10 +33,14 @@ DRAFT_LIFETIME = timedelta(hours=2)
 RUN_LIFETIME = timedelta(hours=24)
 
 
+class ImportStartedError(ConflictError):
+    default_code = "import_started"
+    default_message = "This import has already started."
+
+
 @dataclass(frozen=True)
 class Preview:
     patient_import: PatientImport
-    table: Table
     analysis: Analysis
 
 
@@ -78,12 +82,8 @@ def confirm_import(*, actor: Member, import_id: UUID, options: ImportOptions) ->
     if patient_import.status != ImportStatus.DRAFT and has_same_options:
         return patient_import
     _check_is_draft(patient_import)
-    if not has_same_options:
-        _build_preview(patient_import, load_table(import_id), options)
-    if find_missing_fields(options.columns):
-        raise InvalidInputError("Choose the columns for the name and the date of birth.", code="columns_required")
-    if not patient_import.is_complete:
-        raise InvalidInputError("Choose how to read the dates of birth.", code="date_format_required")
+    if not has_same_options or not patient_import.is_complete:
+        _check_is_complete(_build_preview(patient_import, load_table(import_id), options).analysis)
     changes = {"status": ImportStatus.RUNNING, "confirmed_by": actor, "expires_at": timezone.now() + RUN_LIFETIME}
     save_changes(patient_import, changes)
     patient_import.error_pages.all().delete()
@@ -95,7 +95,7 @@ def confirm_import(*, actor: Member, import_id: UUID, options: ImportOptions) ->
 def discard_import(*, actor: Member, import_id: UUID) -> None:
     patient_import = _lock_import(actor, import_id)
     if patient_import.status != ImportStatus.DRAFT:
-        raise ConflictError("This import has already started.", code="import_started")
+        raise ImportStartedError
     patient_import.delete()
     delete_table_after_commit(import_id)
 
@@ -125,9 +125,19 @@ def purge_expired_imports() -> None:
 
 def _check_is_draft(patient_import: PatientImport) -> None:
     if patient_import.status != ImportStatus.DRAFT:
-        raise ConflictError("This import has already started.", code="import_started")
+        raise ImportStartedError
     if patient_import.expires_at <= timezone.now():
         raise ImportExpiredError
+
+
+def _check_is_complete(analysis: Analysis) -> None:
+    if analysis.missing_fields:
+        raise InvalidInputError("Choose the columns for the name and the date of birth.", code="columns_required")
+    if analysis.needs_code_page:
+        message = "This file doesn’t say which letters its names use. Choose a spelling, or save it as CSV UTF-8."
+        raise InvalidInputError(message, code="code_page_required")
+    if not analysis.is_complete:
+        raise InvalidInputError("Choose how to read the dates of birth.", code="date_format_required")
 
 
 @transaction.atomic
@@ -140,7 +150,7 @@ def _build_preview(patient_import: PatientImport, table: Table, options: ImportO
     changes = {"options": asdict(options), "is_complete": analysis.is_complete, **get_counts(analysis)}
     save_changes(patient_import, changes)
     _replace_error_pages(patient_import, analysis.errors)
-    return Preview(patient_import, table, analysis)
+    return Preview(patient_import, analysis)
 
 
 def _replace_error_pages(patient_import: PatientImport, errors: list[RowError]) -> None:

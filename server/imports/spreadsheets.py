@@ -23,18 +23,9 @@ MAX_COLUMN_COUNT = 256
 MAX_ROW_NUMBER = 1_048_576
 MAX_CELL_COUNT = 10_000_000
 
-ENCODINGS = [
-    "utf-8",
-    "utf-8-sig",
-    "utf-16",
-    "utf-16-le",
-    "utf-16-be",
-    "cp1252",
-    "cp1250",
-    "cp1251",
-    "cp1254",
-    "mac-roman",
-]
+# Latin-1 keeps each byte as one character, for `imports.code_pages` to decode.
+SINGLE_BYTE_ENCODING = "iso8859-1"
+ENCODINGS = ["ascii", "utf-8", "utf-8-sig", "utf-16", "utf-16-le", "utf-16-be", SINGLE_BYTE_ENCODING]
 DELIMITERS = [",", ";", "\t", "|"]
 SNIFFED_CHARACTER_COUNT = 20_000
 ZIP_SIGNATURE = b"PK\x03\x04"
@@ -50,15 +41,21 @@ class UnreadableFileError(InvalidInputError):
     default_message = "We couldn’t read that file. Save it as CSV or Excel (.xlsx), without a password, and try again."
 
 
-def read_rows(content: bytes) -> list[Row]:
-    """Return the rows that are not empty."""
+def read_rows(content: bytes) -> tuple[list[Row], bool]:
+    """Return the rows that are not empty, and whether they were read as SINGLE_BYTE_ENCODING."""
     if content.startswith(ZIP_SIGNATURE):
-        return _read_workbook(content)
-    return _collect_rows(_read_csv(_decode_text(content)))
+        return _read_workbook(content), False
+    encoding = chardet.detect(
+        content,
+        include_encodings=ENCODINGS,
+        no_match_encoding=SINGLE_BYTE_ENCODING,
+        compat_names=False,
+        max_bytes=MAX_FILE_BYTES,
+    )["encoding"]
+    return _collect_rows(_read_csv(_decode_text(content, encoding))), encoding == SINGLE_BYTE_ENCODING
 
 
-def _decode_text(content: bytes) -> str:
-    encoding = chardet.detect(content, include_encodings=ENCODINGS, max_bytes=MAX_FILE_BYTES)["encoding"]
+def _decode_text(content: bytes, encoding: str | None) -> str:
     if encoding is None:
         raise UnreadableFileError
     try:

@@ -1,4 +1,4 @@
-"""A file's headers and data rows. They are stored as JSON, so a file is decoded once however often it is previewed."""
+"""A file's headers and data rows. They are stored as JSON, so a file is parsed once however often it is previewed."""
 
 from contextlib import suppress
 from dataclasses import dataclass
@@ -37,6 +37,8 @@ class Table:
     # One for each column, and "" for a column without a header.
     headers: list[str]
     rows: list[Row]
+    # Each character stands for one byte of the file, until `imports.code_pages.apply_code_page` decodes it.
+    is_single_byte: bool = False
 
     @property
     def is_fovea_export(self) -> bool:
@@ -59,7 +61,7 @@ def shorten_text(text: str) -> str:
 
 
 def parse_table(content: bytes) -> Table:
-    rows = read_rows(content)
+    rows, is_single_byte = read_rows(content)
     header_cells, data_index = _find_header(rows[:HEADER_SEARCH_ROW_COUNT])
     # A printed report repeats its header on every page.
     data_rows = [row for row in rows[data_index:] if row[1] != header_cells]
@@ -69,7 +71,7 @@ def parse_table(content: bytes) -> Table:
         raise TooLargeError(TOO_MANY_ROWS_MESSAGE)
     column_count = max(len(cells) for _, cells in data_rows)
     headers = [cell.strip() for cell in header_cells] + [""] * (column_count - len(header_cells))
-    return Table(headers, data_rows)
+    return Table(headers, data_rows, is_single_byte)
 
 
 def _find_header(rows: list[Row]) -> tuple[list[str], int]:

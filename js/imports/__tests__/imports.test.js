@@ -37,6 +37,7 @@ const PREVIEW = {
   dateOrder: null,
   orderExample: null,
   centuryExample: null,
+  nameExample: null,
   isComplete: true,
   firstRows: [],
   firstErrors: [],
@@ -82,6 +83,25 @@ test('an ambiguous date order is answered before the import can start', async ()
 
   expect(api.getRequests('confirmImport')).toMatchObject([{body: {dateOrder: 'day_first'}}]);
   expect(navigation.getCurrentRoute().name).toBe('ImportProgress');
+});
+
+test('an ambiguous spelling is answered before the import can start', async () => {
+  const readings = [
+    {codePage: 'cp1252', text: 'Ewa Kamiñska'},
+    {codePage: 'cp1250', text: 'Ewa Kamińska'},
+  ];
+  const nameExample = {rowNumber: 2, readings};
+  const {api} = await uploadFile({
+    createImport: {...PREVIEW, nameExample, isComplete: false},
+    setImportOptions: ({body}) => ({...PREVIEW, nameExample, options: body}),
+    confirmImport: RUNNING_IMPORT,
+  });
+  expect(screen.getByRole('button', {name: 'Choose the spelling first'})).toBeDisabled();
+
+  await pressControl('radio', /Kamińska/);
+  await pressButton('Import 2 patients');
+
+  expect(api.getRequests('confirmImport')).toMatchObject([{body: {codePage: 'cp1250'}}]);
 });
 
 test('going back asks, then deletes the upload', async () => {

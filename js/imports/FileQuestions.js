@@ -1,6 +1,14 @@
 import {Card, ChoiceRow, Column, Text} from '../components';
 import {formatDate, formatMonthDay} from '../utilities/PlainDate';
 
+const CODE_PAGE_NAMES = {
+  cp1252: 'Western European',
+  cp1250: 'Central European',
+  cp1254: 'Turkish',
+  cp1251: 'Cyrillic',
+  'mac-roman': 'Saved on an older Mac',
+};
+
 function Question({title, hint, choices, value, disabled, onSelect}) {
   return (
     <Card>
@@ -37,11 +45,25 @@ function getCenturyChoices({dayFirst, monthFirst}) {
   return [2000, 1900].map((century) => ({value: century, title: `Born in ${century + Number(shortYear)}`}));
 }
 
-/** Asks what the dates of birth leave open: the order of day and month, and the century of a two-digit year. */
-export function DateQuestions({preview, disabled, onChange}) {
-  const {orderExample, centuryExample} = preview;
+/** Asks what the file leaves open: its code page, the order of day and month, and the century of a two-digit year. */
+export function FileQuestions({preview, disabled, onChange}) {
+  const {nameExample, orderExample, centuryExample} = preview;
   return (
     <>
+      {nameExample && (
+        <Question
+          title="How is this name spelled?"
+          hint={`It’s in row ${nameExample.rowNumber}. Your answer applies to every name. If none is right, save the file as CSV UTF-8 instead.`}
+          choices={nameExample.readings.map(({codePage, text}) => ({
+            value: codePage,
+            title: text,
+            subtitle: CODE_PAGE_NAMES[codePage],
+          }))}
+          value={preview.options.codePage}
+          disabled={disabled}
+          onSelect={(codePage) => onChange({codePage})}
+        />
+      )}
       {orderExample && (
         <Question
           title={`Which date is ${orderExample.text}?`}
