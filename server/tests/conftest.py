@@ -31,6 +31,11 @@ def patient_member(practice):
 
 
 @pytest.fixture
+def patient(patient_member):
+    return patient_member.patient
+
+
+@pytest.fixture
 def anonymous_client(db):
     return ApiClient()
 
@@ -48,6 +53,13 @@ def optometrist_client(optometrist_member):
 @pytest.fixture
 def patient_client(patient_member):
     return ApiClient(patient_member.account)
+
+
+@pytest.fixture
+def media_directory(settings, tmp_path):
+    """An empty MEDIA_ROOT."""
+    settings.MEDIA_ROOT = tmp_path
+    return tmp_path
 
 
 @pytest.fixture

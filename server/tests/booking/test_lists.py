@@ -1,11 +1,10 @@
 from datetime import date, timedelta
 
 import pytest
-from django.db import connection
-from django.test.utils import CaptureQueriesContext
 
 from api.common.pagination import PAGE_SIZE
 from tests.booking.support import MONDAY, TUESDAY, Clinic
+from tests.support.queries import count_queries
 
 pytestmark = pytest.mark.django_db
 
@@ -70,26 +69,20 @@ def test_visit_that_crosses_midnight_is_listed_on_both_dates(clinic):
     assert list_ids(clinic.staff, date=TUESDAY) == get_ids(visit)
 
 
-def count_queries(send_request):
-    with CaptureQueriesContext(connection) as queries:
-        assert send_request().status_code < 300
-    return len(queries)
-
-
 def test_whole_day_is_one_page_from_one_query(clinic):
     for index in range(PAGE_SIZE + 2):
         clinic.add_appointment(f"{index // 2:02}:{index % 2 * 30:02}")
 
     assert len(list_ids(clinic.staff, date=MONDAY)) == PAGE_SIZE + 2
     # The other query authenticates.
-    assert count_queries(lambda: clinic.staff.get("/appointments", {"date": MONDAY})) == 2
+    assert count_queries(clinic.staff.get, "/appointments", {"date": MONDAY}) == 2
 
 
 def test_booking_query_count_does_not_depend_on_optometrists_or_history(clinic):
     clinic.add_optometrist()
-    small_count = count_queries(lambda: clinic.book("09:00", optometristId=None))
+    small_count = count_queries(clinic.book, "09:00", optometristId=None)
     for optometrist in [clinic.add_optometrist() for _ in range(5)]:
         clinic.add_appointment("12:00", optometrist=optometrist)
         clinic.add_own_appointment("10:00", optometrist=optometrist, date="2026-06-15", status="completed")
 
-    assert count_queries(lambda: clinic.book("10:00", optometristId=None)) == small_count
+    assert count_queries(clinic.book, "10:00", optometristId=None) == small_count

@@ -1,12 +1,11 @@
 from datetime import timedelta
 
 import pytest
-from django.db import connection
-from django.test.utils import CaptureQueriesContext
 
 from tests.booking.support import MONDAY, TUESDAY, Clinic
 from tests.scheduling.factories import TimeOffFactory
 from tests.support.factories import OptometristFactory
+from tests.support.queries import count_queries
 
 pytestmark = pytest.mark.django_db
 
@@ -215,15 +214,13 @@ def test_first_open_date_is_searched_from_today_for_a_date_that_cannot_be_booked
 
 @pytest.mark.parametrize("path", ["/slots", "/slots/days", "/slots/next"])
 def test_query_count_does_not_depend_on_optometrists_days_or_history(clinic, path):
-    def count_queries(last_date):
+    def count_slot_queries(last_date):
         query = {"serviceId": clinic.service.id, "date": MONDAY, "from": MONDAY, "to": last_date}
-        with CaptureQueriesContext(connection) as queries:
-            assert clinic.patient.get(path, query).status_code == 200
-        return len(queries)
+        return count_queries(clinic.patient.get, path, query)
 
-    small_count = count_queries(MONDAY)
+    small_count = count_slot_queries(MONDAY)
     for optometrist in [clinic.add_optometrist() for _ in range(5)]:
         clinic.add_appointment("10:00", optometrist=optometrist)
         clinic.add_appointment("10:00", optometrist=optometrist, date="2026-06-15", status="completed")
 
-    assert count_queries("2027-08-31") == small_count == 4
+    assert count_slot_queries("2027-08-31") == small_count == 4

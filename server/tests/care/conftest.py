@@ -5,11 +5,6 @@ from tests.records.factories import ExamFactory
 
 
 @pytest.fixture
-def patient(patient_member):
-    return patient_member.patient
-
-
-@pytest.fixture
 def exam(practice, patient, optometrist_member):
     """Today's exam, from which `optometrist_client` can issue a prescription."""
     save_changes(optometrist_member.optometrist, {"license_number": "OPT-4821"})

@@ -1,8 +1,5 @@
 from datetime import timedelta
 
-from django.db import connection
-from django.test.utils import CaptureQueriesContext
-
 
 def save_plan(client, patient, base=None, **content):
     """Save a new plan, or a version on top of the response body `base`."""
@@ -19,9 +16,3 @@ def issue_prescription(client, exam, **values):
 
 def list_results(client, path, **query):
     return client.get(path, query).json()["results"]
-
-
-def count_queries(client, path):
-    with CaptureQueriesContext(connection) as queries:
-        assert client.get(path).status_code == 200
-    return len(queries)

@@ -6,10 +6,11 @@ import pytest
 from clinical.models import PlanVersion
 from patients.models import AuditEntry
 from tests.care.factories import PlanFactory
-from tests.care.support import count_queries, list_results, save_plan
+from tests.care.support import list_results, save_plan
 from tests.support.client import ApiClient
 from tests.support.concurrency import run_concurrently
 from tests.support.factories import OptometristMemberFactory, PatientFactory
+from tests.support.queries import count_queries
 
 ITEM = {"id": str(uuid4()), "text": "Warm compress nightly", "dueDate": "2030-02-01", "done": True}
 
@@ -114,10 +115,10 @@ def test_open_plans_precede_completed_ones_across_pages(patient_client, patient)
 def test_query_count_does_not_grow_with_plans(patient_client, patient):
     PlanFactory(patient=patient, content__follow_up_date="2030-04-08")
     patient_client.get("/plans")
-    expected_count = count_queries(patient_client, "/plans")
+    expected_count = count_queries(patient_client.get, "/plans")
     PlanFactory.create_batch(5, patient=patient, content__follow_up_date="2030-04-08")
 
-    assert count_queries(patient_client, "/plans") == expected_count
+    assert count_queries(patient_client.get, "/plans") == expected_count
 
 
 def test_staff_reads_and_changes_are_audited(optometrist_client, patient):

@@ -9,14 +9,12 @@ from clinical.models import Plan, Prescription
 from core.database import save_changes
 from patients.models import AuditEntry
 from tests.care.factories import PlanFactory, PrescriptionFactory
-from tests.care.support import count_queries, issue_prescription, list_results
+from tests.care.support import issue_prescription, list_results
 from tests.records.factories import ExamFactory
+from tests.records.support import correct_exam
 from tests.support.client import ApiClient
 from tests.support.concurrency import run_concurrently
-
-
-def correct_exam(client, exam):
-    client.post(f"/exams/{exam.id}/versions", {"baseVersion": 1, "od": {"sphere": -3}})
+from tests.support.queries import count_queries
 
 
 def test_patient_reads_the_values_of_the_exam(optometrist_client, patient_client, exam):
@@ -39,7 +37,7 @@ def test_later_edits_leave_it_unchanged(optometrist_client, optometrist_member, 
     issue_prescription(optometrist_client, exam)
     expected = list_results(patient_client, "/prescriptions")
 
-    correct_exam(optometrist_client, exam)
+    correct_exam(optometrist_client, exam, od={"sphere": -3})
     save_changes(patient, {"full_name": "New Name"})
     optometrist_member.delete()
 
@@ -49,7 +47,7 @@ def test_later_edits_leave_it_unchanged(optometrist_client, optometrist_member, 
 def test_staff_are_told_when_the_exam_was_corrected(optometrist_client, exam):
     prescription = issue_prescription(optometrist_client, exam).json()
 
-    correct_exam(optometrist_client, exam)
+    correct_exam(optometrist_client, exam, od={"sphere": -3})
 
     assert not prescription["examCorrected"]
     assert optometrist_client.get(f"/prescriptions/{prescription['id']}").json()["examCorrected"]
@@ -57,7 +55,7 @@ def test_staff_are_told_when_the_exam_was_corrected(optometrist_client, exam):
 
 def test_correction_supersedes_the_original(optometrist_client, patient_client, exam):
     original = issue_prescription(optometrist_client, exam).json()
-    correct_exam(optometrist_client, exam)
+    correct_exam(optometrist_client, exam, od={"sphere": -3})
 
     issue_prescription(optometrist_client, exam, examVersion=2, supersedesId=original["id"])
 
@@ -66,7 +64,7 @@ def test_correction_supersedes_the_original(optometrist_client, patient_client, 
 
 
 def test_values_that_the_prescriber_did_not_see_are_not_issued(optometrist_client, exam):
-    correct_exam(optometrist_client, exam)
+    correct_exam(optometrist_client, exam, od={"sphere": -3})
 
     assert issue_prescription(optometrist_client, exam).json()["code"] == "stale_version"
 
@@ -165,10 +163,10 @@ def test_deleting_the_patient_removes_prescriptions_and_plans(owner_client, pati
 def test_query_count_does_not_grow_with_prescriptions(owner_client, patient):
     path = f"/prescriptions?patientId={patient.id}"
     owner_client.get(path)
-    expected_count = count_queries(owner_client, path)
+    expected_count = count_queries(owner_client.get, path)
     PrescriptionFactory.create_batch(5, patient=patient)
 
-    assert count_queries(owner_client, path) == expected_count
+    assert count_queries(owner_client.get, path) == expected_count
 
 
 def test_issuing_and_sharing_are_audited(optometrist_client, exam):

@@ -2,10 +2,5 @@ import pytest
 
 
 @pytest.fixture(autouse=True)
-def media_directory(settings, tmp_path):
-    settings.MEDIA_ROOT = tmp_path
-
-
-@pytest.fixture
-def patient(patient_member):
-    return patient_member.patient
+def isolate_storage(media_directory):
+    """The purge deletes, and the tests count, every file in the storage."""

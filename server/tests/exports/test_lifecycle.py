@@ -14,6 +14,7 @@ from exports.models import PracticeExport
 from exports.services import EXPORT_LIFETIME
 from tests.exports.support import build_export, download_files, get_latest_export, read_rows, start_export
 from tests.records.factories import HistoryEntryFactory
+from tests.records.support import delete_patient
 from tests.support.client import ApiClient
 from tests.support.concurrency import run_concurrently
 from tests.support.factories import AdminFactory, PatientFactory
@@ -33,10 +34,6 @@ def run_export_with_interruption(monkeypatch, export_id, callback):
     with monkeypatch.context() as patch:
         patch.setattr(archive, "_write_table", write_table_and_interrupt)
         run_export(export_id)
-
-
-def delete_patient(client, patient, confirmed_name=None):
-    return client.post(f"/patients/{patient.id}/deletion", {"confirmedName": confirmed_name or patient.full_name})
 
 
 def get_download_status(client, export_id):

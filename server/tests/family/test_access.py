@@ -25,7 +25,7 @@ def ended_guardianship(guardianship):
     return guardianship
 
 
-def renew(staff_client, guardianship):
+def renew_link(staff_client, guardianship):
     return staff_client.post(f"/guardianships/{guardianship.id}/renewal")
 
 
@@ -77,7 +77,7 @@ def test_staff_see_an_ended_link_on_both_records(owner_client, patient_member, e
 
 
 def test_renewal_restores_booking_without_care_access(owner_client, patient_client, ended_guardianship):
-    renew(owner_client, ended_guardianship)
+    renew_link(owner_client, ended_guardianship)
 
     [dependant] = list_dependants(patient_client)
     assert (dependant["endsOn"], dependant["canReadCare"]) == (None, False)
@@ -87,19 +87,19 @@ def test_renewal_shortly_before_the_birthday_prevents_the_end(practice, owner_cl
     date_of_birth = practice.get_local_date() - timedelta(days=6574 - 30)
     save_changes(guardianship.patient, {"date_of_birth": date_of_birth})
 
-    renew(owner_client, guardianship)
+    renew_link(owner_client, guardianship)
 
     assert list_dependants(patient_client)[0]["endsOn"] is None
 
 
 def test_renewal_years_before_the_birthday_is_refused(owner_client, guardianship):
-    assert renew(owner_client, guardianship).json()["code"] == "renewal_too_early"
+    assert renew_link(owner_client, guardianship).json()["code"] == "renewal_too_early"
 
 
 def test_renewal_respects_the_dependant_limit(owner_client, patient_member, ended_guardianship):
     GuardianshipFactory.create_batch(MAX_DEPENDANT_COUNT, member=patient_member)
 
-    assert renew(owner_client, ended_guardianship).json()["code"] == "dependant_limit"
+    assert renew_link(owner_client, ended_guardianship).json()["code"] == "dependant_limit"
 
 
 def test_care_access_cannot_be_granted_on_an_ended_link(owner_client, ended_guardianship):
@@ -114,7 +114,7 @@ def test_staff_learn_whether_a_guardian_can_read_messages(owner_client, child, g
 
 
 def test_every_staff_change_is_audited(owner_client, ended_guardianship):
-    renew(owner_client, ended_guardianship)
+    renew_link(owner_client, ended_guardianship)
     set_care_access(owner_client, ended_guardianship, can_read_care=True)
     set_care_access(owner_client, ended_guardianship, can_read_care=False)
     owner_client.delete(f"/guardianships/{ended_guardianship.id}")

@@ -11,6 +11,7 @@ from messaging.recipients import Recipients, get_recipients
 from messaging.services import send_message
 from scheduling.reminders import enqueue_due_reminders
 from tests.family.support import get_birth_date, set_care_access
+from tests.messaging.support import run_reminder_job
 from tests.scheduling.factories import AppointmentFactory
 from tests.support.factories import PatientMemberFactory
 from tests.support.live import open_live_socket, receive_event
@@ -31,11 +32,6 @@ def revoke_link(guardianship, owner):
 
 def make_patient_adult(guardianship, owner):
     save_changes(guardianship.patient, {"date_of_birth": get_birth_date(19)})
-
-
-def run_reminder_job():
-    enqueue_due_reminders()
-    send_due_entries()
 
 
 async def list_resources_after(socket, owner_client, path, body):

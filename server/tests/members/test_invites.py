@@ -13,7 +13,7 @@ INVALID_MESSAGE = "Invite no longer valid"
 DETAILS = {"fullName": "Maya Chen", "dateOfBirth": "1984-03-02"}
 
 
-def redeem(code, account=None, **details):
+def redeem_code(code, account=None, **details):
     return ApiClient(account or AccountFactory()).post("/invites/redeem", {"code": code, **details})
 
 
@@ -21,7 +21,7 @@ def test_acceptance_check_11_expired_invite_is_no_longer_valid(owner_client, tim
     code = owner_client.post("/invites", {"role": "patient"}).json()["code"]
     time_machine.move_to(timezone.now() + timedelta(days=7, seconds=1))
 
-    assert redeem(code, **DETAILS).json()["message"] == INVALID_MESSAGE
+    assert redeem_code(code, **DETAILS).json()["message"] == INVALID_MESSAGE
 
 
 @pytest.mark.parametrize(
@@ -31,14 +31,14 @@ def test_acceptance_check_11_expired_invite_is_no_longer_valid(owner_client, tim
 def test_name_has_the_limit_of_the_record_that_it_creates(practice, role, name_length, expected_status):
     invite = InviteFactory(practice=practice, role=role)
 
-    assert redeem(invite.code, **{**DETAILS, "fullName": "é" * name_length}).status_code == expected_status
+    assert redeem_code(invite.code, **{**DETAILS, "fullName": "é" * name_length}).status_code == expected_status
 
 
 def test_unknown_used_and_revoked_codes_get_the_same_refusal(practice):
     used_invite = InviteFactory(practice=practice, used_at=timezone.now())
     revoked_invite = InviteFactory(practice=practice, revoked=True)
 
-    bodies = [redeem(code, **DETAILS).json() for code in ["AAAAAAAA", used_invite.code, revoked_invite.code]]
+    bodies = [redeem_code(code, **DETAILS).json() for code in ["AAAAAAAA", used_invite.code, revoked_invite.code]]
 
     assert bodies == [{"code": "invite_invalid", "message": INVALID_MESSAGE, "fields": {"code": INVALID_MESSAGE}}] * 3
 
@@ -46,11 +46,11 @@ def test_unknown_used_and_revoked_codes_get_the_same_refusal(practice):
 def test_code_ignores_case_spaces_and_hyphens(practice):
     InviteFactory(practice=practice, code="ACDE3467")
 
-    assert redeem(" ac de-3467 ", **DETAILS).status_code == 200
+    assert redeem_code(" ac de-3467 ", **DETAILS).status_code == 200
 
 
 def test_patient_code_without_a_record_asks_for_name_and_date_of_birth(practice):
-    body = redeem(InviteFactory(practice=practice).code).json()
+    body = redeem_code(InviteFactory(practice=practice).code).json()
 
     assert (body["code"], list(body["fields"])) == ("details_required", ["fullName", "dateOfBirth"])
 
@@ -59,7 +59,7 @@ def test_patient_code_without_a_record_never_links_an_existing_one(practice):
     account = AccountFactory()
     namesake = PatientFactory(practice=practice, full_name="Maya Chen", email=account.email)
 
-    member = redeem(InviteFactory(practice=practice).code, account, **DETAILS).json()["member"]
+    member = redeem_code(InviteFactory(practice=practice).code, account, **DETAILS).json()["member"]
 
     assert member["patientId"] != str(namesake.id)
     assert practice.patients.get(id=member["patientId"]).full_name == "Maya Chen"
@@ -68,26 +68,26 @@ def test_patient_code_without_a_record_never_links_an_existing_one(practice):
 def test_patient_code_for_a_record_links_it_with_its_date_of_birth(practice):
     invite = InviteFactory(practice=practice, patient=PatientFactory(practice=practice))
 
-    assert redeem(invite.code, dateOfBirth="1984-03-02").json()["member"]["patientId"] == str(invite.patient_id)
+    assert redeem_code(invite.code, dateOfBirth="1984-03-02").json()["member"]["patientId"] == str(invite.patient_id)
 
 
 @pytest.mark.parametrize(("wrong_date_count", "expected_status"), [(4, 200), (5, 400)])
 def test_five_wrong_dates_revoke_the_code(practice, wrong_date_count, expected_status):
     invite = InviteFactory(practice=practice, patient=PatientFactory(practice=practice))
     for _ in range(wrong_date_count):
-        redeem(invite.code, dateOfBirth="1990-01-01")
+        redeem_code(invite.code, dateOfBirth="1990-01-01")
 
-    assert redeem(invite.code, dateOfBirth="1984-03-02").status_code == expected_status
+    assert redeem_code(invite.code, dateOfBirth="1984-03-02").status_code == expected_status
 
 
 def test_optometrist_code_links_its_profile(practice):
     invite = InviteFactory(practice=practice, role="optometrist", optometrist=OptometristFactory(practice=practice))
 
-    assert redeem(invite.code).json()["member"]["optometristId"] == str(invite.optometrist_id)
+    assert redeem_code(invite.code).json()["member"]["optometristId"] == str(invite.optometrist_id)
 
 
 def test_optometrist_code_without_a_profile_creates_one(practice):
-    redeem(InviteFactory(practice=practice, role="optometrist").code, fullName="Dr. Priya Raman")
+    redeem_code(InviteFactory(practice=practice, role="optometrist").code, fullName="Dr. Priya Raman")
 
     assert practice.optometrists.get().display_name == "Dr. Priya Raman"
 

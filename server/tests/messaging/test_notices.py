@@ -22,7 +22,7 @@ def set_clock(time_machine):
 
 
 @pytest.fixture
-def book(practice, patient_member):
+def book_visit(practice, patient_member):
     Practice.objects.update(time_zone="Australia/Melbourne")
     service = ServiceFactory(practice=practice, name="Glaucoma review")
     create_hours(OptometristFactory(practice=practice, service_ids=[service.id]), "09:00-17:00")
@@ -40,8 +40,8 @@ def read_calendar(email):
     return Calendar.from_ical(attachment.get_content())
 
 
-def test_each_change_sends_one_notice_on_every_channel(book, patient_client, smtp_server, push_sender):
-    path = book(patient_client)
+def test_each_change_sends_one_notice_on_every_channel(book_visit, patient_client, smtp_server, push_sender):
+    path = book_visit(patient_client)
     for change in [{"startAt": LATER_START}, {"status": "cancelled"}]:
         send_due_entries()
         patient_client.patch(path, change)
@@ -53,8 +53,8 @@ def test_each_change_sends_one_notice_on_every_channel(book, patient_client, smt
     assert smtp_server.get_headers("Subject") == expected
 
 
-def test_emails_update_one_calendar_event(book, patient_client, smtp_server):
-    path = book(patient_client)
+def test_emails_update_one_calendar_event(book_visit, patient_client, smtp_server):
+    path = book_visit(patient_client)
     for change in [{"startAt": LATER_START}, {"status": "cancelled"}]:
         send_due_entries()
         patient_client.patch(path, change)
@@ -69,9 +69,9 @@ def test_emails_update_one_calendar_event(book, patient_client, smtp_server):
 
 
 def test_every_channel_states_the_practice_time_and_no_clinical_detail(
-    book, patient_client, smtp_server, push_sender, time_machine
+    book_visit, patient_client, smtp_server, push_sender, time_machine
 ):
-    book(patient_client)
+    book_visit(patient_client)
     send_due_entries()
     time_machine.move_to(datetime(2027, 12, 16, tzinfo=UTC))
     enqueue_due_reminders()
@@ -83,15 +83,15 @@ def test_every_channel_states_the_practice_time_and_no_clinical_detail(
     assert b"Glaucoma" not in read_calendar(smtp_server.messages[0]).to_ical()
 
 
-def test_notice_states_the_year_of_a_visit_in_another_year(book, owner_client):
-    book(owner_client, "2028-12-15T09:00:00+11:00")
+def test_notice_states_the_year_of_a_visit_in_another_year(book_visit, owner_client):
+    book_visit(owner_client, "2028-12-15T09:00:00+11:00")
 
     assert "Friday 15 December 2028, 09:00" in Message.objects.get().body
 
 
-def test_booked_never_follows_cancelled(book, patient_client, smtp_server):
+def test_booked_never_follows_cancelled(book_visit, patient_client, smtp_server):
     smtp_server.stop()
-    path = book(patient_client)
+    path = book_visit(patient_client)
     send_due_entries()
     patient_client.patch(path, {"status": "cancelled"})
 
@@ -101,8 +101,8 @@ def test_booked_never_follows_cancelled(book, patient_client, smtp_server):
     assert smtp_server.get_headers("Subject") == ["Appointment cancelled"]
 
 
-def test_visit_that_has_started_gets_no_notice(book, owner_client, time_machine):
-    path = book(owner_client)
+def test_visit_that_has_started_gets_no_notice(book_visit, owner_client, time_machine):
+    path = book_visit(owner_client)
     time_machine.move_to(datetime.fromisoformat(LATER_START))
 
     assert owner_client.patch(path, {"status": "cancelled"}).status_code == 200
@@ -110,8 +110,8 @@ def test_visit_that_has_started_gets_no_notice(book, owner_client, time_machine)
 
 
 @pytest.mark.parametrize("change", [{"startAt": LATER_START}, {"status": "cancelled"}])
-def test_staff_see_whether_the_patient_has_read_about_their_change(book, owner_client, patient_client, change):
-    path = book(owner_client)
+def test_staff_see_whether_the_patient_has_read_about_their_change(book_visit, owner_client, patient_client, change):
+    path = book_visit(owner_client)
     assert owner_client.get(path).json()["noticeStatus"] is None
 
     assert owner_client.patch(path, change).json()["noticeStatus"] == "unread"
@@ -120,8 +120,8 @@ def test_staff_see_whether_the_patient_has_read_about_their_change(book, owner_c
     assert owner_client.get(path).json()["noticeStatus"] == "read"
 
 
-def test_patients_own_change_has_no_notice_status(book, owner_client, patient_client):
-    path = book(patient_client)
+def test_patients_own_change_has_no_notice_status(book_visit, owner_client, patient_client):
+    path = book_visit(patient_client)
     owner_client.patch(path, {"startAt": LATER_START})
 
     patient_client.patch(path, {"startAt": START})

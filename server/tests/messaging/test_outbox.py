@@ -23,7 +23,9 @@ from tests.support.concurrency import run_concurrently
 pytestmark = pytest.mark.django_db
 
 
-def enqueue(subject="Hello", *, recipient="maya@example.com", key=None, topic="", priority=Priority.NOTICE, **content):
+def enqueue_test_email(
+    subject="Hello", *, recipient="maya@example.com", key=None, topic="", priority=Priority.NOTICE, **content
+):
     enqueue_email(
         Email(recipient=recipient, subject=subject, **{"paragraphs": ["Text"], **content}),
         deduplication_key=key or str(uuid.uuid4()),
@@ -64,9 +66,9 @@ def hang_email_delivery(smtp_server):
 
 
 def test_repeated_deduplication_key_sends_once(smtp_server):
-    enqueue(key="same")
+    enqueue_test_email(key="same")
     send_due_entries()
-    enqueue(key="same")
+    enqueue_test_email(key="same")
     send_due_entries()
 
     assert len(smtp_server.messages) == 1
@@ -74,7 +76,7 @@ def test_repeated_deduplication_key_sends_once(smtp_server):
 
 def test_rolled_back_transaction_sends_nothing(smtp_server):
     with transaction.atomic():
-        enqueue()
+        enqueue_test_email()
         transaction.set_rollback(True)
     send_due_entries()
 
@@ -83,7 +85,7 @@ def test_rolled_back_transaction_sends_nothing(smtp_server):
 
 def test_entries_are_sent_by_priority(smtp_server):
     for priority in reversed(Priority):
-        enqueue(priority.name, priority=priority)
+        enqueue_test_email(priority.name, priority=priority)
 
     send_due_entries()
 
@@ -92,7 +94,7 @@ def test_entries_are_sent_by_priority(smtp_server):
 
 def test_run_reuses_one_connection(smtp_server):
     for _ in range(3):
-        enqueue()
+        enqueue_test_email()
 
     send_due_entries()
 
@@ -100,15 +102,15 @@ def test_run_reuses_one_connection(smtp_server):
 
 
 def test_run_that_reaches_its_time_limit_reports_remaining_entries(smtp_server):
-    enqueue()
+    enqueue_test_email()
 
     assert send_channel_entries("email", max_seconds=0) is True
     assert send_channel_entries("email") is False
 
 
 def test_later_entry_of_a_topic_supersedes_the_earlier(smtp_server):
-    enqueue("First", topic="code")
-    enqueue("Second", topic="code")
+    enqueue_test_email("First", topic="code")
+    enqueue_test_email("Second", topic="code")
 
     send_due_entries()
 
@@ -116,7 +118,7 @@ def test_later_entry_of_a_topic_supersedes_the_earlier(smtp_server):
 
 
 def test_expired_entry_is_not_sent(smtp_server, time_machine):
-    enqueue()
+    enqueue_test_email()
     time_machine.move_to(timezone.now() + timedelta(days=2))
 
     send_due_entries()
@@ -125,9 +127,9 @@ def test_expired_entry_is_not_sent(smtp_server, time_machine):
 
 
 def test_purge_deletes_only_expired_entries(time_machine):
-    enqueue(key="old")
+    enqueue_test_email(key="old")
     time_machine.move_to(timezone.now() + timedelta(days=2))
-    enqueue(key="new")
+    enqueue_test_email(key="new")
 
     purge_expired_entries()
 
@@ -135,7 +137,7 @@ def test_purge_deletes_only_expired_entries(time_machine):
 
 
 def test_finished_entry_keeps_no_content(smtp_server):
-    enqueue()
+    enqueue_test_email()
 
     send_due_entries()
 
@@ -144,8 +146,8 @@ def test_finished_entry_keeps_no_content(smtp_server):
 
 def test_undeliverable_address_is_not_retried_and_holds_up_no_other(smtp_server, caplog):
     smtp_server.refusals["gone@example.com"] = "550 No such user gone@example.com"
-    enqueue(recipient="gone@example.com")
-    enqueue(recipient="maya@example.com")
+    enqueue_test_email(recipient="gone@example.com")
+    enqueue_test_email(recipient="maya@example.com")
 
     send_due_entries()
 
@@ -156,8 +158,8 @@ def test_undeliverable_address_is_not_retried_and_holds_up_no_other(smtp_server,
 
 def test_temporary_refusal_is_retried_later_and_holds_up_no_other(smtp_server, time_machine):
     smtp_server.refusals["full@example.com"] = "452 Mailbox full"
-    enqueue(recipient="full@example.com")
-    enqueue(recipient="maya@example.com")
+    enqueue_test_email(recipient="full@example.com")
+    enqueue_test_email(recipient="maya@example.com")
     send_due_entries()
 
     smtp_server.refusals.clear()
@@ -169,7 +171,7 @@ def test_temporary_refusal_is_retried_later_and_holds_up_no_other(smtp_server, t
 
 def test_entry_fails_at_the_attempt_limit(smtp_server):
     smtp_server.refusals["maya@example.com"] = "452 Mailbox full"
-    enqueue()
+    enqueue_test_email()
     OutboxEntry.objects.update(attempt_count=MAX_ATTEMPT_COUNT - 1)
 
     send_due_entries()
@@ -183,7 +185,7 @@ def test_failed_delivery_is_rolled_back_and_charged_an_attempt(smtp_server, monk
         execute_prepared("SELECT 1 / %s", [0])
 
     monkeypatch.setattr(EntryHandler, "record_success", fail_after_write)
-    enqueue()
+    enqueue_test_email()
 
     send_due_entries()
 
@@ -197,8 +199,8 @@ def test_each_email_is_recorded_before_the_next_is_sent(smtp_server, monkeypatch
             raise SystemExit
 
     monkeypatch.setattr(EntryHandler, "record_success", exit_on_second_email)
-    enqueue("First")
-    enqueue("Second")
+    enqueue_test_email("First")
+    enqueue_test_email("Second")
 
     with pytest.raises(SystemExit):
         send_due_entries()
@@ -207,7 +209,7 @@ def test_each_email_is_recorded_before_the_next_is_sent(smtp_server, monkeypatch
 
 
 def test_stopped_mail_server_costs_no_attempt(smtp_server):
-    enqueue()
+    enqueue_test_email()
     smtp_server.stop()
     send_due_entries()
 
@@ -219,7 +221,7 @@ def test_stopped_mail_server_costs_no_attempt(smtp_server):
 
 def test_repeated_delivery_has_the_same_message_id(smtp_server):
     for _ in range(2):
-        enqueue(key="same")
+        enqueue_test_email(key="same")
         send_due_entries()
         OutboxEntry.objects.all().delete()
 
@@ -228,7 +230,7 @@ def test_repeated_delivery_has_the_same_message_id(smtp_server):
 
 
 def test_user_text_stays_text_in_headers_and_html(smtp_server):
-    enqueue("Hi\r\nBcc: eve@example.com", sender_name='Œil, "Eye" <Care>', paragraphs=["<b>Tom & Jerry</b>"])
+    enqueue_test_email("Hi\r\nBcc: eve@example.com", sender_name='Œil, "Eye" <Care>', paragraphs=["<b>Tom & Jerry</b>"])
 
     send_due_entries()
 
@@ -243,7 +245,7 @@ def test_user_text_stays_text_in_headers_and_html(smtp_server):
 def test_overlapping_runs_send_each_entry_once(smtp_server):
     subjects = [f"Email {index}" for index in range(20)]
     for subject in subjects:
-        enqueue(subject)
+        enqueue_test_email(subject)
 
     run_concurrently([send_due_entries] * 4)
 
@@ -252,10 +254,10 @@ def test_overlapping_runs_send_each_entry_once(smtp_server):
 
 @pytest.mark.django_db(transaction=True)
 def test_successor_neither_waits_for_nor_overtakes_an_entry_in_delivery(smtp_server, hang_email_delivery):
-    enqueue("First", topic="code")
+    enqueue_test_email("First", topic="code")
     finish_run = hang_email_delivery()
 
-    enqueue("Second", topic="code")
+    enqueue_test_email("Second", topic="code")
     send_due_entries()
     finish_run()
 
@@ -264,7 +266,7 @@ def test_successor_neither_waits_for_nor_overtakes_an_entry_in_delivery(smtp_ser
 
 @pytest.mark.django_db(transaction=True)
 def test_hung_mail_server_delays_no_push(smtp_server, hang_email_delivery, push_sender, owner, patient_member):
-    enqueue()
+    enqueue_test_email()
     finish_run = hang_email_delivery()
 
     send_message(sender=owner, patient_id=patient_member.patient_id, subject="Glasses", body="They are ready.")

@@ -8,6 +8,7 @@ from scheduling import reminders
 from scheduling.booking import change_status, move_appointment
 from scheduling.models import Appointment
 from scheduling.reminders import enqueue_due_reminders
+from tests.messaging.support import run_reminder_job
 from tests.scheduling.factories import AppointmentFactory, get_future_hour
 from tests.support.client import ApiClient
 from tests.support.concurrency import run_concurrently
@@ -16,11 +17,6 @@ from tests.support.factories import PatientMemberFactory
 pytestmark = pytest.mark.django_db
 
 REMINDER_TITLE = "Appointment reminder"
-
-
-def run_reminder_job():
-    enqueue_due_reminders()
-    send_due_entries()
 
 
 def get_reminder_sent_at():
@@ -35,7 +31,7 @@ def move_to_next_week(appointment, actor):
     move_appointment(actor=actor, appointment_id=appointment.id, start_at=get_future_hour(7), allow_outside_hours=True)
 
 
-def cancel(appointment, actor):
+def cancel_visit(appointment, actor):
     change_status(actor=actor, appointment_id=appointment.id, status="cancelled")
 
 
@@ -138,7 +134,7 @@ def test_overlapping_job_runs_send_once(due_appointment, push_sender, smtp_serve
     assert (len(push_sender.pushes), len(smtp_server.messages)) == (1, 1)
 
 
-@pytest.mark.parametrize("change", [move_to_next_week, cancel, check_in])
+@pytest.mark.parametrize("change", [move_to_next_week, cancel_visit, check_in])
 def test_change_while_the_job_runs_drops_the_reminder(due_appointment, owner, push_sender, smtp_server, change):
     enqueue_due_reminders()
     change(due_appointment, owner)
@@ -196,7 +192,7 @@ def test_stored_push_has_the_id_of_the_local_reminder(due_appointment, patient_c
 
 def test_cancellation_replaces_the_stored_reminder(due_appointment, owner, patient_client):
     run_reminder_job()
-    cancel(due_appointment, owner)
+    cancel_visit(due_appointment, owner)
     send_due_entries()
 
     state = patient_client.get("/notifications").json()

@@ -12,12 +12,6 @@ from tests.support.factories import OptometristFactory
 from tests.support.uploads import MULTIPART_CONTENT_TYPE, encode_image, encode_upload
 
 
-@pytest.fixture(autouse=True)
-def media_directory(settings, tmp_path):
-    settings.MEDIA_ROOT = tmp_path
-    return tmp_path
-
-
 @pytest.fixture
 def optometrist(practice):
     return OptometristFactory(practice=practice)

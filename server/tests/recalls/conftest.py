@@ -12,8 +12,3 @@ def move_clock(time_machine):
 
     move_to(0)
     return move_to
-
-
-@pytest.fixture
-def patient(patient_member):
-    return patient_member.patient

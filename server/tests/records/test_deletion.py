@@ -10,13 +10,10 @@ from reports.models import CountedPatient, PatientChange
 from reports.patient_counts import update_changed_practices
 from tests.care.factories import PlanFactory, PrescriptionFactory
 from tests.records.factories import ExamFactory, HistoryEntryFactory
+from tests.records.support import delete_patient
 from tests.scheduling.factories import create_hours, get_future_hour
 from tests.support.client import ApiClient
 from tests.support.factories import InviteFactory, OptometristFactory, PatientMemberFactory, ServiceFactory
-
-
-def delete_patient(client, patient, confirmed_name=None):
-    return client.post(f"/patients/{patient.id}/deletion", {"confirmedName": confirmed_name or patient.full_name})
 
 
 def get_relations_to(model):

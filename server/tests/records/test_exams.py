@@ -6,6 +6,7 @@ import pytest
 from django.db import IntegrityError
 
 from tests.records.factories import ExamFactory
+from tests.records.support import correct_exam
 from tests.scheduling.factories import AppointmentFactory
 from tests.support.client import ApiClient
 from tests.support.concurrency import run_concurrently
@@ -13,10 +14,6 @@ from tests.support.concurrency import run_concurrently
 
 def create_exam(client, patient, **values):
     return client.post("/exams", {"patientId": patient.id, **values})
-
-
-def correct_exam(client, exam, **values):
-    return client.post(f"/exams/{exam.id}/versions", {"baseVersion": 1, **values})
 
 
 def test_zero_is_stored_and_missing_measurement_is_null(optometrist_client, patient):
