@@ -19,11 +19,11 @@ from api.common.pagination import Page, PageQuerySerializer, build_page_serializ
 from api.common.permissions import is_member
 from api.common.serializers import BaseSerializer, ClientIdSerializer
 from api.common.views import ApiView
+from api.patient_queries import get_requested_patient_id
 from core.database import get_or_raise_not_found
-from core.errors import InvalidInputError
 from members.access import get_accessible_patient
 from members.models import Member
-from patients.audit import AuditAction, AuditSubject, record_audit_entry
+from patients.audit import AuditSubject
 from scheduling.booking import book_appointment, change_status, move_appointment
 from scheduling.models import Appointment, AppointmentStatus
 from scheduling.selectors import filter_by_overlap, filter_past, filter_upcoming, get_accessible_appointments
@@ -67,10 +67,6 @@ def load_appointment(member: Member, appointment_id: UUID) -> dict[str, Any]:
     return format_appointments([row], member)[0]
 
 
-def record_read(member: Member, patient_id: UUID, subject: AuditSubject) -> None:
-    record_audit_entry(actor=member, patient_id=patient_id, action=AuditAction.READ, subject=subject)
-
-
 def get_appointment_page(appointments: QuerySet[Appointment], query: dict[str, Any], member: Member) -> Page[Any]:
     period = query.get("period")
     if period:
@@ -97,7 +93,7 @@ class AppointmentListView(ApiView):
         appointments = get_accessible_appointments(self.member)
         if "patient_id" in query:
             patient = get_accessible_patient(self.member, query["patient_id"])
-            record_read(self.member, patient.id, AuditSubject.APPOINTMENTS)
+            self.record_read(patient.id, AuditSubject.APPOINTMENTS)
             appointments = appointments.filter(patient=patient)
         elif self.member.patient_id:
             appointments = appointments.filter(patient_id=self.member.patient_id)
@@ -113,9 +109,7 @@ class AppointmentListView(ApiView):
     def post(self, request: Request) -> Response:
         """Refusals are 409: `slot_taken`, `patient_overlap`, `booking_limit`, `patient_archived`, `outside_hours`."""
         values = self.validate_body(NewAppointmentSerializer)
-        arguments = {"patient_id": self.member.patient_id, **values}
-        if arguments["patient_id"] is None:
-            raise InvalidInputError(fields={"patient_id": "Choose a patient."})
+        arguments = {**values, "patient_id": get_requested_patient_id(self.member, values)}
         appointment_id = arguments.pop("id", None)
         # The app's retry of a booking that staff confirmed outside hours first comes without that confirmation.
         values.pop("allow_outside_hours", None)
@@ -135,7 +129,7 @@ class AppointmentView(ApiView):
     @extend_schema(operation_id="getAppointment", tags=["appointments"], responses=AppointmentSerializer)
     def get(self, request: Request, appointment_id: UUID) -> Response:
         appointment = load_appointment(self.member, appointment_id)
-        record_read(self.member, appointment["patient_id"], AuditSubject.APPOINTMENT)
+        self.record_read(appointment["patient_id"], AuditSubject.APPOINTMENT)
         return Response(appointment)
 
     @extend_schema(

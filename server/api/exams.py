@@ -21,7 +21,7 @@ from clinical.models.refraction import EYES, PUPILLARY_DISTANCE_RANGE_MM
 from core.database import get_or_raise_not_found
 from core.errors import InvalidInputError
 from members.access import get_accessible_patient
-from patients.audit import AuditAction, AuditSubject, record_audit_entry
+from patients.audit import AuditSubject
 from recalls.services import set_next_exam_after, withdraw_exam
 
 
@@ -121,9 +121,7 @@ class ExamListView(ApiView):
         query = self.validate_query(ExamQuerySerializer)
         patient = get_accessible_patient(self.member, query["patient_id"])
         page = get_page(get_current_versions(patient.id), order_by="-chronology", cursor=query.get("cursor"))
-        record_audit_entry(
-            actor=self.member, patient_id=patient.id, action=AuditAction.READ, subject=AuditSubject.EXAMS
-        )
+        self.record_read(patient.id, AuditSubject.EXAMS)
         return Response(ExamPageSerializer(page).data)
 
     @extend_schema(
@@ -157,9 +155,7 @@ class ExamView(ApiView):
     @extend_schema(operation_id="getExam", tags=["exams", "patients"], responses=ExamDetailsSerializer)
     def get(self, request: Request, exam_id: UUID) -> Response:
         exam = get_or_raise_not_found(get_accessible_exams(self.member).select_related("patient"), id=exam_id)
-        record_audit_entry(
-            actor=self.member, patient_id=exam.patient_id, action=AuditAction.READ, subject=AuditSubject.EXAM
-        )
+        self.record_read(exam.patient_id, AuditSubject.EXAM)
         return build_exam_response(exam)
 
 

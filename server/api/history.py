@@ -14,7 +14,7 @@ from api.common.views import ApiView
 from api.patient_queries import STAFF_ONLY, PatientQuerySerializer, get_requested_patient
 from clinical.history import create_history_entry, get_accessible_history, mark_history_entry_in_error
 from clinical.models import HistoryKind
-from patients.audit import AuditAction, AuditSubject, record_audit_entry
+from patients.audit import AuditSubject
 
 
 class HistoryHighlightSerializer(BaseSerializer):
@@ -56,9 +56,7 @@ class HistoryListView(ApiView):
         patient = get_requested_patient(self.member, query)
         entries = get_accessible_history(self.member).filter(patient=patient)
         page = get_page(entries, order_by="-recorded_at", cursor=query.get("cursor"))
-        record_audit_entry(
-            actor=self.member, patient_id=patient.id, action=AuditAction.READ, subject=AuditSubject.HISTORY
-        )
+        self.record_read(patient.id, AuditSubject.HISTORY)
         entry_serializer = HistoryEntrySerializer if self.member.is_staff else PatientHistoryEntrySerializer
         return Response(build_page_serializer(entry_serializer)(page).data)
 

@@ -13,8 +13,8 @@ from api.common.pagination import PageQuerySerializer, build_page_serializer, ge
 from api.common.permissions import is_admin, is_patient
 from api.common.serializers import BaseSerializer, ClientIdSerializer
 from api.common.views import ApiView
+from api.patient_queries import get_requested_patient_id
 from core.database import get_or_raise_not_found
-from core.errors import InvalidInputError
 from members.access import get_accessible_patient
 from members.models import Member
 from messaging.models import MAX_BODY_LENGTH, MAX_SUBJECT_LENGTH, Message
@@ -97,9 +97,7 @@ def can_read_messages(member: Member | None) -> bool:
 
 class BaseMessageView(ApiView):
     def get_inbox_patient(self) -> Patient:
-        patient_id = self.validate_query(InboxQuerySerializer).get("patient_id", self.member.patient_id)
-        if patient_id is None:
-            raise InvalidInputError(fields={"patient_id": "Choose a patient."})
+        patient_id = get_requested_patient_id(self.member, self.validate_query(InboxQuerySerializer))
         return get_accessible_patient(self.member, patient_id)
 
     def get_messages(self) -> QuerySet[Message]:
@@ -107,7 +105,7 @@ class BaseMessageView(ApiView):
             return get_sent_messages(self.member)
         return get_inbox(self.member, self.get_inbox_patient())
 
-    def serialize(self, serializer_class: type[BaseSerializer], instance: object) -> object:
+    def format_response(self, serializer_class: type[BaseSerializer], instance: object) -> object:
         return serializer_class(instance, context={"member": self.member}).data
 
 
@@ -124,7 +122,7 @@ class MessageListView(BaseMessageView):
         """A patient's inbox, or for an admin the practice's sent messages. Newest first."""
         cursor = self.validate_query(PageQuerySerializer).get("cursor")
         page = get_page(self.get_messages(), order_by="-sent_at", cursor=cursor)
-        return Response(self.serialize(MessagePageSerializer, page))
+        return Response(self.format_response(MessagePageSerializer, page))
 
     @extend_schema(
         operation_id="sendMessage", tags=["messages"], request=NewMessageSerializer, responses={201: MessageSerializer}
@@ -142,7 +140,7 @@ class MessageListView(BaseMessageView):
             ),
             existing=get_sent_messages(self.member),
         )
-        return Response(self.serialize(MessageSerializer, message), status=201)
+        return Response(self.format_response(MessageSerializer, message), status=201)
 
 
 class MessageView(BaseMessageView):
@@ -152,7 +150,9 @@ class MessageView(BaseMessageView):
         operation_id="getMessage", tags=["messages"], parameters=[InboxQuerySerializer], responses=MessageSerializer
     )
     def get(self, request: Request, message_id: UUID) -> Response:
-        return Response(self.serialize(MessageSerializer, get_or_raise_not_found(self.get_messages(), id=message_id)))
+        return Response(
+            self.format_response(MessageSerializer, get_or_raise_not_found(self.get_messages(), id=message_id))
+        )
 
 
 class MessageReadView(BaseMessageView):

@@ -24,7 +24,7 @@ from duplicates.selectors import get_audited_ids, select_oldest_duplicate
 from exports.services import delete_patient_and_export
 from members.access import get_accessible_patient
 from members.guardianships import get_record_guardianships
-from patients.audit import AuditAction, AuditSubject, describe_audit_entry, record_audit_entry
+from patients.audit import AuditSubject, describe_audit_entry
 from patients.models import AuditEntry
 
 
@@ -84,9 +84,7 @@ class PatientRecordView(ApiView):
             ],
             **vars(get_exam_overview(patient.id)),
         }
-        record_audit_entry(
-            actor=self.member, patient_id=patient.id, action=AuditAction.READ, subject=AuditSubject.RECORD
-        )
+        self.record_read(patient.id, AuditSubject.RECORD)
         return Response(serialize_instance(PatientRecordSerializer, record))
 
 

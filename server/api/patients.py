@@ -17,7 +17,7 @@ from core.database import get_or_raise_not_found
 from members.access import get_accessible_patients, get_care_patients
 from members.guardianships import has_care_guardian, publish_guardian_change
 from members.models import Member
-from patients.audit import AuditAction, AuditSubject, record_audit_entry
+from patients.audit import AuditSubject
 from patients.models import Patient
 from patients.search import filter_by_date_of_birth, find_search_words, parse_search_query
 from patients.services import add_patient, update_patient
@@ -48,7 +48,7 @@ class PatientDetailsSerializer(PatientSerializer):
     has_care_guardian = serializers.BooleanField(required=False, help_text="Only for staff.")
 
 
-class PatientQuerySerializer(PageQuerySerializer):
+class PatientSearchQuerySerializer(PageQuerySerializer):
     q = serializers.CharField(required=False, allow_blank=True, max_length=200)
     archived = serializers.BooleanField(default=False)
 
@@ -98,12 +98,12 @@ class PatientListView(ApiView):
     @extend_schema(
         operation_id="listPatients",
         tags=["patients"],
-        parameters=[PatientQuerySerializer],
+        parameters=[PatientSearchQuerySerializer],
         responses=PatientPageSerializer,
     )
     def get(self, request: Request) -> Response:
         """`q` holds the starts of words of the name, a date of birth, or both."""
-        return Response(search_patients(self.member, **self.validate_query(PatientQuerySerializer)))
+        return Response(search_patients(self.member, **self.validate_query(PatientSearchQuerySerializer)))
 
     @extend_schema(
         operation_id="createPatient",
@@ -131,9 +131,7 @@ class PatientView(ApiView):
     @extend_schema(operation_id="getPatient", tags=["patients"], responses=PatientDetailsSerializer)
     def get(self, request: Request, patient_id: UUID) -> Response:
         patient = get_or_raise_not_found(get_patients_with_accounts(self.member), id=patient_id)
-        record_audit_entry(
-            actor=self.member, patient_id=patient.id, action=AuditAction.READ, subject=AuditSubject.DETAILS
-        )
+        self.record_read(patient.id, AuditSubject.DETAILS)
         details = dict(PatientSerializer(patient).data)
         if self.member.is_staff:
             details["has_care_guardian"] = has_care_guardian(patient, self.member.practice.get_local_date())

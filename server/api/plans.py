@@ -18,7 +18,7 @@ from clinical.follow_ups import FollowUp, get_follow_ups
 from clinical.models import Plan, PlanStatus, PlanVersion
 from clinical.plans import create_plan, get_accessible_plans, get_visible_versions, revise_plan
 from core.database import get_or_raise_not_found
-from patients.audit import AuditAction, AuditSubject, record_audit_entry
+from patients.audit import AuditSubject
 from recalls.services import synchronize_follow_up, withdraw_plan
 from scheduling.models import AppointmentStatus
 
@@ -137,9 +137,7 @@ class PlanListView(ApiView):
             get_visible_versions(self.member, patient.id), order_by="-relevance", cursor=query.get("cursor")
         )
         follow_ups = get_follow_ups(self.member, patient.id, page.results)
-        record_audit_entry(
-            actor=self.member, patient_id=patient.id, action=AuditAction.READ, subject=AuditSubject.PLANS
-        )
+        self.record_read(patient.id, AuditSubject.PLANS)
         format_plan = (StaffPlanSerializer() if self.member.is_staff else PublishedPlanSerializer()).to_representation
         format_follow_up = FollowUpSerializer().to_representation
         results = [
@@ -182,9 +180,7 @@ class PlanView(ApiView):
     @extend_schema(operation_id="getPlan", tags=["plans"], responses=PlanDetailsSerializer)
     def get(self, request: Request, plan_id: UUID) -> Response:
         plan = get_or_raise_not_found(get_accessible_plans(self.member).select_related("patient"), id=plan_id)
-        record_audit_entry(
-            actor=self.member, patient_id=plan.patient_id, action=AuditAction.READ, subject=AuditSubject.PLAN
-        )
+        self.record_read(plan.patient_id, AuditSubject.PLAN)
         return build_plan_response(plan)
 
 

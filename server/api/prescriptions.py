@@ -129,9 +129,7 @@ class PrescriptionListView(ApiView):
         patient = get_requested_patient(self.member, query)
         prescriptions = get_accessible_prescriptions(self.member).filter(patient=patient)
         page = get_page(prescriptions, order_by="-created_at", cursor=query.get("cursor"))
-        record_audit_entry(
-            actor=self.member, patient_id=patient.id, action=AuditAction.READ, subject=AuditSubject.PRESCRIPTIONS
-        )
+        self.record_read(patient.id, AuditSubject.PRESCRIPTIONS)
         page_serializer = build_page_serializer(get_serializer_class(self.member))
         return Response(page_serializer(page, context={"today": self.member.practice.get_local_date()}).data)
 
@@ -203,9 +201,7 @@ class PrescriptionPreviewView(ApiView):
     def get(self, request: Request, exam_id: UUID) -> Response:
         """What the caller would issue from this exam, and what is missing for it."""
         exam = get_or_raise_not_found(get_accessible_exams(self.member).select_related("patient"), id=exam_id)
-        record_audit_entry(
-            actor=self.member, patient_id=exam.patient_id, action=AuditAction.READ, subject=AuditSubject.EXAM
-        )
+        self.record_read(exam.patient_id, AuditSubject.EXAM)
         return Response(PrescriptionPreviewSerializer(build_preview(self.member, exam)).data)
 
 

@@ -11,9 +11,9 @@ from api.common.pagination import PageQuerySerializer, build_page_serializer, ge
 from api.common.permissions import is_patient, is_staff
 from api.common.serializers import BaseSerializer, serialize_instance
 from api.common.views import ApiView
-from core.errors import InvalidInputError
+from api.patient_queries import get_requested_patient_id
 from members.access import get_accessible_patient
-from patients.audit import AuditAction, AuditSubject, record_audit_entry
+from patients.audit import AuditSubject
 from practices.models import Practice
 from recalls.models import Recall
 from recalls.selectors import (
@@ -112,9 +112,7 @@ class DueVisitView(ApiView):
     )
     def get(self, request: Request) -> Response:
         """It gives no cause, so a guardian who may not read the patient's care gets it too."""
-        patient_id = self.validate_query(DueVisitQuerySerializer).get("patient_id", self.member.patient_id)
-        if patient_id is None:
-            raise InvalidInputError(fields={"patient_id": "Choose a patient."})
+        patient_id = get_requested_patient_id(self.member, self.validate_query(DueVisitQuerySerializer))
         patient = get_accessible_patient(self.member, patient_id)
         return Response({"due_date": find_earliest_due_date(self.member.practice, patient.id)})
 
@@ -125,9 +123,7 @@ class NextExamView(ApiView):
     @extend_schema(operation_id="getNextExam", tags=READ_TAGS, responses=NextExamSerializer)
     def get(self, request: Request, patient_id: UUID) -> Response:
         patient = get_accessible_patient(self.member, patient_id)
-        record_audit_entry(
-            actor=self.member, patient_id=patient.id, action=AuditAction.READ, subject=AuditSubject.RECALL
-        )
+        self.record_read(patient.id, AuditSubject.RECALL)
         return build_next_exam_response(self.member.practice, find_next_exam_recall(patient.id))
 
     @extend_schema(

@@ -8,10 +8,9 @@ from django.db.models import Exists, OuterRef
 from django.db.models.functions import TruncDate
 from django.utils import timezone
 
-from core.database import save_changes
 from core.models import Priority
-from messaging.daytime import get_night_end
-from messaging.notifications import EmailContent, Notification, NotificationHandler, PushContent, notify_patients
+from messaging.daytime import DaytimeNotificationHandler, get_night_end
+from messaging.notifications import EmailContent, Notification, PushContent, notify_patients
 from patients.models import Patient
 from practices.models import Practice
 from recalls.models import Recall, RecallStatus
@@ -43,18 +42,11 @@ def close_seen_recalls() -> None:
         get_open_recalls(practice).filter(Exists(completed_visits)).update(status=RecallStatus.SEEN)
 
 
-class RecallNoticeHandler(NotificationHandler):
-    """Drops the notice once the patient is no longer due, and holds a retried or postponed one until morning."""
+class RecallNoticeHandler(DaytimeNotificationHandler):
+    """Drops the notice once the patient is no longer due."""
 
     def is_current(self) -> bool:
         return get_due_recalls(self.practice).filter(id__in=self.recall_ids).exists() and super().is_current()
-
-    def postpone_if_needed(self) -> bool:
-        night_end = get_night_end(self.practice)
-        if night_end is None:
-            return super().postpone_if_needed()
-        save_changes(self.entry, {"next_attempt_at": night_end})
-        return True
 
     def record_success(self) -> None:
         super().record_success()

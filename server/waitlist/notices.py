@@ -1,8 +1,7 @@
 """What a patient is told about an offer. No text names the service."""
 
-from core.database import save_changes
-from messaging.daytime import get_night_end
-from messaging.notifications import EmailContent, Notification, NotificationHandler, PushContent
+from messaging.daytime import DaytimeNotificationHandler
+from messaging.notifications import EmailContent, Notification, PushContent
 from practices.models import Practice
 from scheduling.notices import build_contact_hint, format_local_time
 from waitlist.matching import find_open_offers
@@ -33,8 +32,8 @@ def build_offer_notification(practice: Practice, offer: WaitlistOffer) -> Notifi
     )
 
 
-class OfferHandler(NotificationHandler):
-    """A delayed delivery is dropped once the time is taken, and otherwise waits for the morning."""
+class OfferHandler(DaytimeNotificationHandler):
+    """Drops a delayed delivery once the time is taken."""
 
     def is_current(self) -> bool:
         entries = filter_waiting(WaitlistEntry.objects.filter(practice=self.practice))
@@ -43,9 +42,3 @@ class OfferHandler(NotificationHandler):
             self.practice, list(offers.select_related("entry__service", "entry__appointment"))
         )
         return bool(open_offers) and super().is_current()
-
-    def postpone_if_needed(self) -> bool:
-        night_end = get_night_end(self.practice)
-        if night_end:
-            save_changes(self.entry, {"next_attempt_at": night_end})
-        return night_end is not None

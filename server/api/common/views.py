@@ -2,6 +2,7 @@ from collections.abc import Callable, Mapping
 from contextlib import suppress
 from ipaddress import IPv6Address, IPv6Network
 from typing import Any, ClassVar, cast
+from uuid import UUID
 
 from django.db import transaction
 from django.db.models import QuerySet
@@ -21,6 +22,7 @@ from core.errors import InvalidInputError, NotAllowedError, NotAuthenticatedErro
 from core.idempotency import claim_client_id
 from members.models import Member
 from members.sessions import find_member
+from patients.audit import AuditAction, AuditSubject, record_audit_entry
 
 
 class BaseView(APIView):
@@ -85,6 +87,9 @@ class ApiView(BaseView):
     @property
     def member(self) -> Member:
         return self.account.member
+
+    def record_read(self, patient_id: UUID, subject: AuditSubject) -> None:
+        record_audit_entry(actor=self.member, patient_id=patient_id, action=AuditAction.READ, subject=subject)
 
     def create_once(
         self, values: dict[str, Any], *, create: Callable[[], ModelT], existing: QuerySet[ModelT]
