@@ -6,4 +6,5 @@ from members.models import Role
 def load(demo: Demo) -> None:
     admin = demo.members["admin"]
     create_invite(actor=admin, role=Role.OPTOMETRIST, target_id=demo.optometrists["Dr. Erik Lindqvist"].id)
+    create_invite(actor=admin, role=Role.PATIENT, target_id=demo.patients["Luis Ortega"].id)
     create_invite(actor=admin, role=Role.PATIENT)

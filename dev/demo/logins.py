@@ -6,7 +6,6 @@ from django.contrib.auth.hashers import make_password
 
 from accounts.models import Account
 from demo.practice import Demo
-from members.invites import create_invite
 from members.models import Role
 
 # The development runner and the Playwright tests read the same file.
@@ -22,7 +21,3 @@ def load(demo: Demo) -> None:
     for role, login in json.loads(LOGINS_PATH.read_text()).items():
         account = Account.objects.create(email=login["email"], password=make_password(login["password"]))
         demo.members[role] = demo.practice.members.create(account=account, role=role, **links_by_role[role])
-
-    admin = demo.members[Role.ADMIN]
-    create_invite(actor=admin, role=Role.OPTOMETRIST, target_id=demo.optometrists["Dr. Erik Lindqvist"].id)
-    create_invite(actor=admin, role=Role.PATIENT, target_id=demo.patients["Luis Ortega"].id)
