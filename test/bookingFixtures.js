@@ -1,6 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
 import {buildList, OPTOMETRIST_ID, PATIENT_ID} from './fixtures';
-import {advanceTime} from './render';
 
 /** Sunday 10 January 2027, 07:00 in the practice's time zone. */
 export const NOW = new Date('2027-01-10T12:00:00Z');
@@ -79,8 +77,3 @@ export const BOOKING_STUBS = {
   listSlotDays: {dates: ['2027-01-12', '2027-01-14', '2027-01-15'], lastBookableDate: '2027-04-10'},
   listSlots,
 };
-
-export async function pressRadio(name) {
-  fireEvent.press(screen.getByRole('radio', {name}));
-  await advanceTime();
-}

@@ -12,6 +12,10 @@ export function pressButton(name) {
   return pressControl('button', name);
 }
 
+export function pressRadio(name) {
+  return pressControl('radio', name);
+}
+
 export async function typeText(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await advanceTime();

@@ -18,6 +18,7 @@ export {DateField, TimeField} from './fields/DateTimeFields';
 export {Field, FieldError} from './fields/Field';
 export {Input} from './fields/Input';
 export {PickerButton} from './fields/PickerButton';
+export {SelectField} from './fields/SelectField';
 export {MultilineField, NumberField, PasswordField, TextField} from './fields/TextField';
 export {TimeZoneField} from './fields/TimeZoneField';
 export {FormError, FormScreen, FormSheet, SubmitButton, UnsavedChangesGuard} from './FormScreen';

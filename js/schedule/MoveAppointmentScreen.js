@@ -1,15 +1,16 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
+import {combineQueries} from '../api/combineQueries';
 import {useGetAppointmentQuery, useListOptometristsQuery, useUpdateAppointmentMutation} from '../api/generatedApi';
 import {useFirstSlotsQuery} from '../booking/useSlotPicker';
 import {
   Avatar,
   FormScreen,
   ListRow,
-  QueryState,
+  QueryScreen,
   RowGroup,
-  Screen,
+  SelectField,
   Text,
   useSchemaForm,
   useSnackbar,
@@ -18,8 +19,6 @@ import {
 import {formatDateTime, getDateInZone} from '../utilities/DateTime';
 import {useSession} from '../utilities/SessionContext';
 import {getOptometristOptions, moveSchema} from './bookingOptions';
-import {combineQueries} from './combineQueries';
-import {SelectField} from './SelectField';
 import {useVisitSubmission} from './useAppointmentChanges';
 import {useVisitTime} from './useVisitTime';
 import {VisitTimePicker, VisitTimeSummary} from './VisitTimePicker';
@@ -95,20 +94,16 @@ export function MoveAppointmentScreen({route}) {
     {serviceId, optometristId, excludeAppointmentId: appointmentId, fromDate},
     {skip: !serviceId || Boolean(query.currentData)},
   );
-  if (!query.currentData) {
-    return (
-      <Screen title={TITLE}>
-        <QueryState query={query} />
-      </Screen>
-    );
-  }
-  const [appointment, {results: optometrists}] = query.currentData;
-  // A cached appointment may name an optometrist who has since been replaced.
+  // The key restarts the form, since a cached appointment may name an optometrist who has since been replaced.
   return (
-    <MoveForm
-      key={appointment.optometristId}
-      appointment={appointment}
-      optometrists={optometrists.filter(({active}) => active)}
-    />
+    <QueryScreen title={TITLE} query={query}>
+      {([appointment, {results: optometrists}]) => (
+        <MoveForm
+          key={appointment.optometristId}
+          appointment={appointment}
+          optometrists={optometrists.filter(({active}) => active)}
+        />
+      )}
+    </QueryScreen>
   );
 }

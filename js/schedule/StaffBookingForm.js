@@ -9,6 +9,7 @@ import {
   FormScreen,
   ListRow,
   RowGroup,
+  SelectField,
   Sheet,
   TextField,
   useSchemaForm,
@@ -21,7 +22,6 @@ import {formatDate} from '../utilities/PlainDate';
 import {useSession} from '../utilities/SessionContext';
 import {useClientId} from '../utilities/useClientId';
 import {getOptometristOptions, getServiceOptions, staffBookingSchema} from './bookingOptions';
-import {SelectField} from './SelectField';
 import {useVisitSubmission} from './useAppointmentChanges';
 import {useVisitTime} from './useVisitTime';
 import {VisitTimePicker, VisitTimeSummary} from './VisitTimePicker';

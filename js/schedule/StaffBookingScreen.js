@@ -1,11 +1,11 @@
 import {useState} from 'react';
+import {combineQueries} from '../api/combineQueries';
 import {useGetPatientQuery, useListOptometristsQuery, useListServicesQuery} from '../api/generatedApi';
 import {EmptyState, QueryState, Screen, Text} from '../components';
 import {PatientSearch} from '../patients/PatientSearch';
 import {formatDateTime} from '../utilities/DateTime';
 import {joinDetails} from '../utilities/Formatting';
 import {useSession} from '../utilities/SessionContext';
-import {combineQueries} from './combineQueries';
 import {StaffBookingForm} from './StaffBookingForm';
 
 const TITLE = 'Book a visit';

@@ -1,9 +1,9 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useMemo} from 'react';
+import {combineQueries} from '../api/combineQueries';
 import {useGetScheduleQuery, useGetScheduleWeekQuery, useListAppointmentsQuery} from '../api/generatedApi';
 import {useRefetchOnFocus} from '../api/useRefetchOnFocus';
 import {getWeekStart} from '../utilities/PlainDate';
-import {combineQueries} from './combineQueries';
 
 // The fallback for live events.
 export const POLLING_INTERVAL_MS = 30 * 1000;

@@ -7,10 +7,9 @@ import {
   LINDQVIST,
   NOW,
   OKAFOR,
-  pressRadio,
 } from '../../../test/bookingFixtures';
 import {PRACTICE} from '../../../test/fixtures';
-import {pressButton} from '../../../test/interactions';
+import {pressButton, pressRadio} from '../../../test/interactions';
 import {advanceTime, renderApp} from '../../../test/render';
 import {ApiError, createNetworkError} from '../../../test/stubApi';
 import {moment} from '../../utilities/Moment';

@@ -6,12 +6,11 @@ import {
   buildSlotList,
   NOW,
   OKAFOR,
-  pressRadio,
   SERVICE,
 } from '../../../test/bookingFixtures';
 import {buildList, PATIENT_ID} from '../../../test/fixtures';
 import {expectFormLimitsToMatchApi} from '../../../test/formLimits';
-import {pressButton, typeText} from '../../../test/interactions';
+import {pressButton, pressRadio, typeText} from '../../../test/interactions';
 import {advanceTime, emitLiveChange, renderApp, renderScreen} from '../../../test/render';
 import {ApiError, createNetworkError, createTimeoutError} from '../../../test/stubApi';
 import * as appointmentRoutes from '../../appointments/routes';

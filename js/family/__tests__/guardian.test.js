@@ -1,8 +1,8 @@
 import {act, screen} from '@testing-library/react-native';
-import {BOOKING_STUBS, buildAppointment, NOW, pressRadio} from '../../../test/bookingFixtures';
+import {BOOKING_STUBS, buildAppointment, NOW} from '../../../test/bookingFixtures';
 import {buildList, buildMe, PATIENT_ID} from '../../../test/fixtures';
 import {expectFormLimitsToMatchApi} from '../../../test/formLimits';
-import {pressButton, pressControl, typeText} from '../../../test/interactions';
+import {pressButton, pressControl, pressRadio, typeText} from '../../../test/interactions';
 import {advanceTime, emitLiveChange, renderApp} from '../../../test/render';
 import {ApiError, createNetworkError} from '../../../test/stubApi';
 import {childSchema} from '../schemas';

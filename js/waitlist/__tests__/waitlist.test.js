@@ -6,11 +6,10 @@ import {
   buildAppointmentStubs,
   NOW,
   OKAFOR,
-  pressRadio,
   SERVICE,
 } from '../../../test/bookingFixtures';
 import {buildList, PATIENT_ID} from '../../../test/fixtures';
-import {pressButton, pressControl} from '../../../test/interactions';
+import {pressButton, pressControl, pressRadio} from '../../../test/interactions';
 import {advanceTime, emitLiveChange, renderApp, renderScreen} from '../../../test/render';
 import {ApiError} from '../../../test/stubApi';
 import {WaitlistScreen} from '../WaitlistScreen';

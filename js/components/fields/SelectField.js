@@ -1,6 +1,8 @@
 import {useState} from 'react';
 import {useController} from 'react-hook-form';
-import {PickerButton, RadioList, Sheet} from '../components';
+import {Sheet} from '../Sheet';
+import {RadioList} from './ChoiceFields';
+import {PickerButton} from './PickerButton';
 
 /** One of `options` (`{value, label, description, disabled}`), chosen in a sheet so that the form stays short. */
 export function SelectField({name, label, options, initiallyOpen = false}) {
