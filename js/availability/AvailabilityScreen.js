@@ -3,8 +3,16 @@ import {useState} from 'react';
 import {z} from 'zod';
 import {useGetAvailabilityQuery} from '../api/generatedApi';
 import {useRefetchOnFocus} from '../api/useRefetchOnFocus';
-import {FormScreen, Notice, QueryState, Screen, SkeletonList, useSchemaForm, useSubmit} from '../components';
-import {hasQueryFailed} from '../components/QueryState';
+import {
+  FormScreen,
+  hasQueryFailed,
+  Notice,
+  QueryState,
+  Screen,
+  SkeletonList,
+  useSchemaForm,
+  useSubmit,
+} from '../components';
 import {joinDetails} from '../utilities/Formatting';
 import {useSession} from '../utilities/SessionContext';
 import {SaveResultSheet} from './SaveResultSheet';
