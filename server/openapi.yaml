@@ -3197,6 +3197,11 @@ components:
         patientPhone:
           type: string
           description: Left out for patients.
+        guardianContact:
+          allOf:
+          - $ref: '#/components/schemas/GuardianContact'
+          nullable: true
+          description: Null in a 201 response.
         optometristId:
           type: string
           format: uuid
@@ -4261,6 +4266,18 @@ components:
       - id
       - startAt
       - status
+    GuardianContact:
+      type: object
+      description: A guardian to call, for a patient whose record has no phone number.
+        Only staff get it.
+      properties:
+        name:
+          type: string
+        phone:
+          type: string
+      required:
+      - name
+      - phone
     Guardianship:
       type: object
       description: Describes the result of `format_guardianship`.
@@ -4276,6 +4293,8 @@ components:
         guardianName:
           type: string
         guardianEmail:
+          type: string
+        guardianPhone:
           type: string
         canReadCare:
           type: boolean
@@ -4297,6 +4316,7 @@ components:
       - endsOn
       - guardianEmail
       - guardianName
+      - guardianPhone
       - hasEnded
       - id
       - patientId
@@ -4880,8 +4900,11 @@ components:
           type: boolean
         emailEnabled:
           type: boolean
+        guardianPhone:
+          type: string
       required:
       - emailEnabled
+      - guardianPhone
       - id
       - isOwner
       - optometristId
@@ -5844,6 +5867,9 @@ components:
           type: boolean
         emailEnabled:
           type: boolean
+        guardianPhone:
+          type: string
+          description: Staff call it if the caller has no patient record.
     PatchedServiceValuesRequest:
       type: object
       description: Describes one request or response shape. Serializers validate and
@@ -6783,6 +6809,9 @@ components:
         guardianName:
           type: string
           maxLength: 150
+        guardianPhone:
+          type: string
+          description: Saved together with `guardianName`.
       required:
       - code
     RevocationRequest:

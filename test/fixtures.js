@@ -25,6 +25,7 @@ export function buildMe(role, overrides = {}) {
     optometristId: role === 'optometrist' ? OPTOMETRIST_ID : null,
     pushEnabled: true,
     emailEnabled: true,
+    guardianPhone: '',
     ...overrides.member,
   };
   return {

@@ -18,6 +18,8 @@ def load(demo: Demo) -> None:
 
     # A parent who is not a patient, and whose access ended last year.
     account = Account.objects.create(email="anne.moreau@example.com", password=make_password(None))
-    parent = demo.practice.members.create(account=account, role=Role.PATIENT, guardian_name="Anne Moreau")
+    parent = demo.practice.members.create(
+        account=account, role=Role.PATIENT, guardian_name="Anne Moreau", guardian_phone="+12075550177"
+    )
     values = {"full_name": "Jules Moreau", "date_of_birth": date(demo.get_date().year - ADULT_AGE - 1, 11, 20)}
     Guardianship.objects.create(member=parent, patient=create_patient(practice=demo.practice, values=values))

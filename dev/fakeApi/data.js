@@ -20,6 +20,7 @@ export function buildMember(role, fields) {
     optometristId: null,
     pushEnabled: true,
     emailEnabled: true,
+    guardianPhone: '',
     ...fields,
   };
 }

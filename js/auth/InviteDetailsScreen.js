@@ -11,6 +11,7 @@ import {
   useSchemaForm,
   useSubmit,
 } from '../components';
+import {GuardianPhoneField} from '../family/GuardianPhoneField';
 import {getDeviceTimeZone, getToday} from '../utilities/DateTime';
 import {getAge} from '../utilities/PlainDate';
 import {useSession} from '../utilities/SessionContext';
@@ -18,7 +19,7 @@ import {inviteDetailsSchema} from './schemas';
 import {StepHeading} from './StepHeading';
 
 const ADULT_AGE = 18;
-const DEFAULT_VALUES = {guardianName: '', fullName: '', dateOfBirth: ''};
+const DEFAULT_VALUES = {guardianName: '', guardianPhone: '', fullName: '', dateOfBirth: ''};
 
 function buildQuestion({targetName, forGuardian}) {
   if (forGuardian) {
@@ -61,7 +62,7 @@ export function InviteDetailsScreen({navigation, route}) {
   const createsRecord = isForPatient && needsName;
   const needsGuardianName = fieldNames.includes('guardianName') || (forChild && !member);
   const mask = Object.fromEntries(
-    [...fieldNames, ...(needsGuardianName ? ['guardianName'] : [])].map((name) => [name, true]),
+    [...fieldNames, ...(needsGuardianName ? ['guardianName', 'guardianPhone'] : [])].map((name) => [name, true]),
   );
   const form = useSchemaForm(inviteDetailsSchema.pick(mask), DEFAULT_VALUES);
 
@@ -88,6 +89,7 @@ export function InviteDetailsScreen({navigation, route}) {
   // For a new member, success changes `GET /me`, which replaces these screens with the member's.
   const submit = useSubmit(form, confirmAndRedeem, {onSuccess: () => member && navigation.popTo('Family')});
   const heading = hasRecord ? 'Confirm the patient' : createsRecord ? 'Who is the patient?' : 'Tell us about you';
+  const birthDateLabel = hasRecord ? 'Patient’s date of birth' : forChild ? 'Child’s date of birth' : 'Date of birth';
 
   return (
     <FormScreen
@@ -106,13 +108,7 @@ export function InviteDetailsScreen({navigation, route}) {
       )}
       {createsRecord && <PatientChoice forChild={forChild} onChange={setForChild} />}
       {needsName && <TextField name="fullName" label={forChild ? 'Child’s full name' : 'Full name'} kind="name" />}
-      {isForPatient && (
-        <DateOfBirthField
-          name="dateOfBirth"
-          label={forChild ? 'Child’s date of birth' : 'Date of birth'}
-          hint={hasRecord ? 'Of the patient that this invite is about.' : undefined}
-        />
-      )}
+      {isForPatient && <DateOfBirthField name="dateOfBirth" label={birthDateLabel} />}
       {needsGuardianName && (
         <TextField
           name="guardianName"
@@ -121,6 +117,7 @@ export function InviteDetailsScreen({navigation, route}) {
           hint="So the practice knows who books for them."
         />
       )}
+      {needsGuardianName && <GuardianPhoneField name="guardianPhone" />}
     </FormScreen>
   );
 }

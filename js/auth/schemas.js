@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {createTextSchema, dateOfBirthSchema, emailSchema} from '../utilities/Schemas';
+import {createTextSchema, dateOfBirthSchema, emailSchema, optionalPhoneSchema} from '../utilities/Schemas';
 
 const PASSWORD_MIN_LENGTH = 8;
 const PASSWORD_MAX_LENGTH = 128;
@@ -36,6 +36,7 @@ export const inviteCodeSchema = z.object({
 
 export const inviteDetailsSchema = z.object({
   guardianName: createTextSchema({maxLength: 150, requiredMessage: 'Enter your full name'}),
+  guardianPhone: optionalPhoneSchema,
   fullName: createTextSchema({maxLength: 150, requiredMessage: 'Enter a full name'}),
   dateOfBirth: dateOfBirthSchema,
 });

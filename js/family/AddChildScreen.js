@@ -2,6 +2,7 @@ import {useAddDependantMutation, useGetPatientQuery} from '../api/generatedApi';
 import {DateOfBirthField, FormScreen, Notice, TextField, useSchemaForm, useSubmit} from '../components';
 import {useSession} from '../utilities/SessionContext';
 import {useClientId} from '../utilities/useClientId';
+import {GuardianPhoneField} from './GuardianPhoneField';
 import {childSchema} from './schemas';
 
 export function AddChildScreen({navigation}) {
@@ -9,7 +10,7 @@ export function AddChildScreen({navigation}) {
   const [id] = useClientId();
   const [addDependant] = useAddDependantMutation();
   const {currentData: ownRecord} = useGetPatientQuery({patientId: member.patientId}, {skip: !member.patientId});
-  const values = {fullName: '', dateOfBirth: '', phone: ownRecord?.phone ?? ''};
+  const values = {fullName: '', dateOfBirth: '', phone: ownRecord?.phone ?? member.guardianPhone};
   const form = useSchemaForm(childSchema, values, {values});
   const submit = useSubmit(form, (child) => addDependant({newDependantRequest: {id, ...child}}), {
     successMessage: 'Child added',
@@ -26,13 +27,7 @@ export function AddChildScreen({navigation}) {
       />
       <TextField name="fullName" label="Child’s full name" kind="name" autoComplete="off" />
       <DateOfBirthField name="dateOfBirth" label="Date of birth" />
-      <TextField
-        name="phone"
-        label="Your phone"
-        kind="phone"
-        hint="The practice calls it about their visits."
-        optional
-      />
+      <GuardianPhoneField name="phone" />
     </FormScreen>
   );
 }

@@ -3,7 +3,18 @@ import {
   useRevokeGuardianshipMutation,
   useSetCareAccessMutation,
 } from '../api/generatedApi';
-import {Button, Card, Divider, Notice, SwitchRow, useConfirm, useMutationFeedback} from '../components';
+import {
+  Button,
+  CallButton,
+  Card,
+  Column,
+  Divider,
+  Notice,
+  Row,
+  SwitchRow,
+  useConfirm,
+  useMutationFeedback,
+} from '../components';
 import {AccessLine, describeEnd, PersonHeading} from './GuardianshipParts';
 
 function useGuardianshipActions({id: guardianshipId, guardianName, patientName, sharesEmail}) {
@@ -53,11 +64,16 @@ function useGuardianshipActions({id: guardianshipId, guardianName, patientName, 
 }
 
 export function GuardianCard({guardianship}) {
-  const {guardianName, guardianEmail, canReadCare, hasEnded, canRenew} = guardianship;
+  const {guardianName, guardianEmail, guardianPhone, canReadCare, hasEnded, canRenew} = guardianship;
   const {changeCareAccess, isSavingCareAccess, renewAccess, revokeAccess} = useGuardianshipActions(guardianship);
   return (
     <Card>
-      <PersonHeading name={guardianName} detail={guardianEmail} />
+      <Row>
+        <Column flex={1}>
+          <PersonHeading name={guardianName} detail={guardianEmail} />
+        </Column>
+        {!hasEnded && <CallButton name={guardianName} phoneNumber={guardianPhone} />}
+      </Row>
       {hasEnded ? (
         <Notice tone="warning" icon="clock-outline" message={describeEnd(guardianship)} />
       ) : (

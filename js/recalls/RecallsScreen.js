@@ -18,9 +18,9 @@ import {
   useDialer,
   useMutationFeedback,
 } from '../components';
+import {getCallContact} from '../patients/callContact';
 import {getDateInZone, getToday} from '../utilities/DateTime';
 import {joinDetails} from '../utilities/Formatting';
-import {formatPhoneNumber} from '../utilities/PhoneNumbers';
 import {formatDate, formatMonthDay} from '../utilities/PlainDate';
 import {useSession} from '../utilities/SessionContext';
 
@@ -40,7 +40,7 @@ const useRecallPages = createPagedQuery('listRecalls');
 
 function RecallRow({recall, onPress}) {
   const {timeZone} = useSession();
-  const {patientName, patientPhone, planId, dueDate, notifiedAt} = recall;
+  const {patientName, planId, dueDate, notifiedAt} = recall;
   const formatRecentDate = (date) =>
     date.slice(0, 4) === getToday(timeZone).slice(0, 4) ? formatMonthDay(date) : formatDate(date);
 
@@ -59,7 +59,7 @@ function RecallRow({recall, onPress}) {
           </Text>
         </ListRow>
       </Column>
-      <CallButton name={patientName} phoneNumber={patientPhone} />
+      <CallButton {...getCallContact(recall)} />
     </Row>
   );
 }
@@ -70,7 +70,8 @@ function RecallMenu({recall, navigation, onClose}) {
   const confirm = useConfirm();
   const runMutation = useMutationFeedback();
   const [dismissRecall] = useDismissRecallMutation();
-  const {patientId, patientName, patientPhone, optometristId, dueDate} = recall;
+  const {patientId, patientName, optometristId, dueDate} = recall;
+  const contact = getCallContact(recall);
 
   async function confirmDismissal() {
     const isConfirmed = await confirm({
@@ -94,10 +95,10 @@ function RecallMenu({recall, navigation, onClose}) {
     },
     {
       label: 'Call',
-      subtitle: formatPhoneNumber(patientPhone) || 'No phone number on record',
+      subtitle: contact.label || 'No phone number on record',
       icon: 'phone-outline',
-      disabled: !patientPhone,
-      onPress: () => dialNumber(patientPhone),
+      disabled: !contact.phoneNumber,
+      onPress: () => dialNumber(contact.phoneNumber),
     },
     {label: 'Open record', icon: 'account-outline', onPress: () => navigation.navigate('PatientRecord', {patientId})},
     {

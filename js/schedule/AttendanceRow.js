@@ -1,13 +1,14 @@
 import {useClearConfirmationMutation, useConfirmAttendanceMutation} from '../api/generatedApi';
 import {Button, CallButton, ListRow, Row, useMutationFeedback} from '../components';
-import {formatPhoneNumber} from '../utilities/PhoneNumbers';
+import {getCallContact} from '../patients/callContact';
 
 /** A row with the patient's phone number, and the buttons to call and to record or undo their confirmation. */
 export function AttendanceRow({visit, detail, ...rowProps}) {
   const runMutation = useMutationFeedback();
   const [confirmAttendance] = useConfirmAttendanceMutation();
   const [clearConfirmation] = useClearConfirmationMutation();
-  const {id: appointmentId, startAt, patientName, patientPhone, confirmedAt} = visit;
+  const {id: appointmentId, startAt, patientName, confirmedAt} = visit;
+  const contact = getCallContact(visit);
 
   const saveConfirmation = () =>
     runMutation(confirmAttendance({appointmentId, confirmationRequest: {startAt}}), `${patientName} is confirmed`);
@@ -18,10 +19,10 @@ export function AttendanceRow({visit, detail, ...rowProps}) {
     : {label: 'Confirm', 'aria-label': `Confirm ${patientName}`, onPress: saveConfirmation};
   return (
     <ListRow
-      subtitle={[detail, formatPhoneNumber(patientPhone) || 'No phone number'].filter(Boolean).join('\n')}
+      subtitle={[detail, contact.label || 'No phone number'].filter(Boolean).join('\n')}
       trailing={
         <Row gap="sm">
-          <CallButton name={patientName} phoneNumber={patientPhone} />
+          <CallButton {...contact} />
           <Button compact variant="tonal" requiresConnection {...buttonProps} />
         </Row>
       }

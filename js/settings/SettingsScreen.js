@@ -26,13 +26,13 @@ function AccountSettings({navigation}) {
         subtitle={account.email}
         leading={patient ? <Avatar name={patient.fullName} /> : <Avatar icon="account-outline" tone="primary" />}
       />
-      {member.patientId ? (
+      {!isStaff && (
         <ListRow
           icon="card-account-details-outline"
           title="Contact details"
-          onPress={() => navigation.navigate('ContactDetails')}
+          onPress={() => navigation.navigate(member.patientId ? 'ContactDetails' : 'GuardianPhone')}
         />
-      ) : null}
+      )}
       {!isStaff && (
         <ListRow icon="account-multiple-outline" title="Family" onPress={() => navigation.navigate('Family')} />
       )}
@@ -72,7 +72,8 @@ function DeleteAccountButton() {
     if (member.isOwner) {
       await confirm({
         title: 'You own this practice',
-        message: 'Make another admin the owner first, under Practice. Then you can delete your account.',
+        message:
+          'Make another admin the owner first, in Staff accounts under Practice. Then you can delete your account.',
         confirmLabel: 'OK',
         cancelLabel: null,
       });

@@ -10,7 +10,9 @@ from django.utils import timezone
 from rest_framework import serializers
 
 from api.common.serializers import BaseSerializer
+from api.guardian_contacts import GuardianContactSerializer, format_guardian_contact
 from members.access import get_care_patient_ids
+from members.guardian_contacts import GUARDIAN_CONTACT_ROWS
 from members.models import Member
 from scheduling.models import Appointment, AppointmentStatus
 from scheduling.notices import NOTICE_STATUS
@@ -38,6 +40,7 @@ AppointmentRow = namedtuple(
         "optometrist_name",
         "service_name",
         "notice_status",
+        "guardian_contact_rows",
     ],
 )
 RELATED_LOOKUPS = {
@@ -46,6 +49,7 @@ RELATED_LOOKUPS = {
     "optometrist_name": "optometrist__display_name",
     "service_name": "service__name",
 }
+SUBQUERIES = {"notice_status": NOTICE_STATUS, "guardian_contact_rows": GUARDIAN_CONTACT_ROWS}
 
 
 class AppointmentSerializer(BaseSerializer):
@@ -55,6 +59,7 @@ class AppointmentSerializer(BaseSerializer):
     patient_id = serializers.UUIDField()
     patient_name = serializers.CharField()
     patient_phone = serializers.CharField(required=False, help_text="Left out for patients.")
+    guardian_contact = GuardianContactSerializer(required=False, allow_null=True, help_text="Null in a 201 response.")
     optometrist_id = serializers.UUIDField()
     optometrist_name = serializers.CharField()
     service_id = serializers.UUIDField()
@@ -83,7 +88,7 @@ class AppointmentSerializer(BaseSerializer):
 def select_appointment_rows(appointments: QuerySet[Appointment]) -> QuerySet[Appointment, Any]:
     """Select named tuples: for a whole day, model instances and a serializer cost several times the query."""
     related_values = {name: F(lookup) for name, lookup in RELATED_LOOKUPS.items()}
-    annotated_appointments = appointments.annotate(**related_values, notice_status=NOTICE_STATUS)
+    annotated_appointments = appointments.annotate(**related_values, **SUBQUERIES)
     return annotated_appointments.values_list(*AppointmentRow._fields, named=True)
 
 
@@ -92,9 +97,9 @@ def format_new_appointment(appointment: Appointment, member: Member) -> dict[str
     values = {
         name: attrgetter(RELATED_LOOKUPS.get(name, name).replace("__", "."))(appointment)
         for name in AppointmentRow._fields
-        if name != "notice_status"
+        if name not in SUBQUERIES
     }
-    return format_appointments([AppointmentRow(**values, notice_status=None)], member)[0]
+    return format_appointments([AppointmentRow(**values, **dict.fromkeys(SUBQUERIES))], member)[0]
 
 
 def format_appointments(rows: Iterable[Any], member: Member) -> list[dict[str, Any]]:
@@ -105,12 +110,14 @@ def format_appointments(rows: Iterable[Any], member: Member) -> list[dict[str, A
     for row in rows:
         appointment = row._asdict()
         appointment["id"] = appointment.pop("pk")
-        del appointment["created_by_id"]
+        del appointment["created_by_id"], appointment["guardian_contact_rows"]
         appointment["next_statuses"] = get_next_statuses(member, row.status, row.start_at, now)
         appointment["can_cancel"] = AppointmentStatus.CANCELLED in appointment["next_statuses"]
         appointment["can_reschedule"] = can_move(member, row.status, row.start_at, now)
         appointment["can_confirm"] = can_confirm(member, row, now)
-        if not member.is_staff:
+        if member.is_staff:
+            appointment["guardian_contact"] = format_guardian_contact(member.practice, row.guardian_contact_rows)
+        else:
             # A guardian may book for a dependant without being allowed to read their details.
             del appointment["patient_phone"]
             if row.patient_id not in care_patient_ids and row.created_by_id != member.id:

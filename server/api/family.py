@@ -43,6 +43,7 @@ class GuardianshipSerializer(BaseSerializer):
     patient_name = serializers.CharField()
     guardian_name = serializers.CharField()
     guardian_email = serializers.CharField()
+    guardian_phone = serializers.CharField()
     can_read_care = serializers.BooleanField()
     ends_on = serializers.DateField(allow_null=True, help_text="The first date without access. Null: until revoked.")
     has_ended = serializers.BooleanField()
@@ -62,6 +63,7 @@ def format_guardianship(guardianship: Guardianship, today: date) -> dict[str, An
         "patient_name": guardianship.patient.full_name,
         "guardian_name": guardian.patient.full_name if guardian.patient else guardian.guardian_name,
         "guardian_email": guardian.account.email,
+        "guardian_phone": guardian.patient.phone if guardian.patient else guardian.guardian_phone,
         "can_read_care": guardianship.can_read_care and not has_ended(ends_on, today),
         "ends_on": ends_on,
         "has_ended": has_ended(ends_on, today),

@@ -6,7 +6,7 @@ from rest_framework import serializers
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from api.common.fields import CodeField, DateOfBirthField, LineField
+from api.common.fields import CodeField, DateOfBirthField, LineField, PhoneField
 from api.common.pagination import PageQuerySerializer, build_page_serializer, get_page
 from api.common.permissions import is_signed_in, is_staff
 from api.common.serializers import BaseSerializer, ClientIdSerializer
@@ -47,6 +47,7 @@ class RedemptionSerializer(BaseSerializer):
         required=False, help_text="`fullName` and `dateOfBirth` create a record for the caller's child."
     )
     guardian_name = LineField(max_length=150, required=False, allow_blank=True)
+    guardian_phone = PhoneField(required=False, allow_blank=True, help_text="Saved together with `guardianName`.")
 
 
 class InvitePreviewSerializer(BaseSerializer):

@@ -5,6 +5,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from accounts.models import DeviceToken
+from api.common.fields import PhoneField
 from api.common.permissions import is_member, is_signed_in
 from api.common.serializers import BaseSerializer, serialize_instance
 from api.common.views import ApiView
@@ -28,6 +29,7 @@ class MemberSerializer(BaseSerializer):
     optometrist_id = serializers.UUIDField(allow_null=True)
     push_enabled = serializers.BooleanField()
     email_enabled = serializers.BooleanField()
+    guardian_phone = serializers.CharField()
 
 
 class DependantSerializer(BaseSerializer):
@@ -50,6 +52,7 @@ class MeSerializer(BaseSerializer):
 class PreferencesSerializer(BaseSerializer):
     push_enabled = serializers.BooleanField()
     email_enabled = serializers.BooleanField()
+    guardian_phone = PhoneField(allow_blank=True, help_text="Staff call it if the caller has no patient record.")
 
 
 def build_me_response(token: DeviceToken, member: Member | None) -> Response:

@@ -78,7 +78,8 @@ TABLES = [
         "members.csv",
         Member,
         "practice_id",
-        "id account__email role is_owner patient_id optometrist_id guardian_name push_enabled email_enabled",
+        "id account__email role is_owner patient_id optometrist_id guardian_name push_enabled email_enabled "
+        "guardian_phone",
         ["role", "account__email"],
     ),
     Table(

@@ -56,9 +56,11 @@ def delete_practice(*, practice: Practice) -> None:
 
 
 @transaction.atomic
-def update_preferences(*, member: Member, changes: Mapping[str, bool]) -> None:
+def update_preferences(*, member: Member, changes: Mapping[str, bool | str]) -> None:
     save_changes(member, changes)
     publish_change([get_account_group(member.account_id)], ["me"])
+    if "guardian_phone" in changes:
+        publish_change([get_staff_group(member.practice_id)], ["patients"])
 
 
 @transaction.atomic

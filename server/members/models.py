@@ -28,8 +28,9 @@ class Member(UuidModel):
     optometrist = models.OneToOneField(Optometrist, null=True, on_delete=models.CASCADE, related_name="member")
     push_enabled = models.BooleanField(default=True)
     email_enabled = models.BooleanField(default=True)
-    # The name of a guardian who has no patient record.
+    # The name and phone number of a guardian who has no patient record.
     guardian_name = models.CharField(max_length=150, blank=True)
+    guardian_phone = models.CharField(max_length=20, blank=True)
 
     # The value of members.dependants.GUARDIANSHIP_ROWS, if it was selected with this member.
     guardianship_rows: list[list[Any]] | None = None

@@ -33,6 +33,7 @@ class Redemption:
     # Uses a patient invite that has no record for a new record of the caller's child.
     for_child: bool = False
     guardian_name: str = ""
+    guardian_phone: str = ""
 
 
 class InvalidInviteError(InvalidInputError):
@@ -143,7 +144,8 @@ def _use_invite(invite: Invite, member: Member, redemption: Redemption) -> Membe
 def _join_as_guardian(invite: Invite, member: Member, redemption: Redemption) -> None:
     if not member.patient_id and not member.guardian_name:
         member.guardian_name = redemption.guardian_name
-        _save_member(member, "guardian_name")
+        member.guardian_phone = redemption.guardian_phone
+        _save_member(member, ["guardian_name", "guardian_phone"])
     if invite.patient:
         link_guardian(guardian=member, patient=invite.patient, approved_on=_get_issue_date(invite))
     else:
@@ -155,17 +157,22 @@ def _join_as_guardian(invite: Invite, member: Member, redemption: Redemption) ->
 def _join_as_self(invite: Invite, member: Member, redemption: Redemption) -> None:
     practice, full_name = invite.practice, redemption.full_name
     if invite.role == Role.PATIENT:
-        values = {"full_name": full_name, "date_of_birth": redemption.date_of_birth, "email": member.account.email}
+        values = {
+            "full_name": full_name,
+            "date_of_birth": redemption.date_of_birth,
+            "email": member.account.email,
+            "phone": member.guardian_phone,
+        }
         member.patient = invite.patient or create_patient(practice=practice, values=values)
     elif invite.role == Role.OPTOMETRIST:
         values = {"display_name": full_name}
         member.optometrist = invite.optometrist or create_optometrist(practice=practice, values=values)
-    _save_member(member, "patient")
+    _save_member(member, ["patient"])
     if invite.target_id:
         same_target = Invite.objects.filter(patient=invite.patient, optometrist=invite.optometrist, for_guardian=False)
         filter_pending(same_target).exclude(id=invite.id).update(revoked=True)
 
 
-def _save_member(member: Member, changed_field: str) -> None:
-    """Insert a new member, or write only `changed_field` of an existing one."""
-    member.save(update_fields=None if member._state.adding else [changed_field])
+def _save_member(member: Member, changed_fields: list[str]) -> None:
+    """Insert a new member, or write only `changed_fields` of an existing one."""
+    member.save(update_fields=None if member._state.adding else changed_fields)

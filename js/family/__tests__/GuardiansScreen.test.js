@@ -39,6 +39,14 @@ test('an ended link can be renewed', async () => {
   expect(api.getRequests('renewGuardianship')).toMatchObject([{params: {guardianshipId: 'link'}}]);
 });
 
+test('staff call a guardian', async () => {
+  const {device} = await renderGuardians({guardianPhone: '+12075550177'});
+
+  await pressButton('Call Anne Moreau');
+
+  expect(device.controls.getState().dialedNumbers).toEqual(['+12075550177']);
+});
+
 test('revoking warns that the guardian’s address leaves the record', async () => {
   await renderGuardians({sharesEmail: true});
   await pressButton('Revoke access');

@@ -13,9 +13,9 @@ async function enterCode(fieldNames, preview) {
   await typeText('Invite code', 'ABCD2345');
   await pressButton('Join practice');
   api.stub({redeemInvite: buildMe('patient', {dependants: [LEO]})});
-  await typeText('Date of birth, day', '12');
-  await typeText('Date of birth, month', '5');
-  await typeText('Date of birth, year', '2018');
+  await typeText(/date of birth, day/i, '12');
+  await typeText(/date of birth, month/i, '5');
+  await typeText(/date of birth, year/i, '2018');
   return () =>
     api
       .getRequests('redeemInvite')
@@ -37,10 +37,13 @@ test('a parent who is asked whether they are their child does not take the recor
 test('a guardian invite names the patient before it is used', async () => {
   const listRedemptions = await enterCode(['guardianName', 'dateOfBirth'], {targetName: 'Leo Chen', forGuardian: true});
   await typeText('Your full name', 'Maya Chen');
+  await typeText('Your phone', '207 555 0177');
   await pressButton('Join practice');
   expect(screen.getByText('Look after Leo Chen?')).toBeOnTheScreen();
   await pressButton('Add to my family');
-  expect(listRedemptions()).toEqual([{code: 'ABCD2345', guardianName: 'Maya Chen', dateOfBirth: '2018-05-12'}]);
+  expect(listRedemptions()).toEqual([
+    {code: 'ABCD2345', guardianName: 'Maya Chen', guardianPhone: '2075550177', dateOfBirth: '2018-05-12'},
+  ]);
 });
 
 test('a child’s details entered as one’s own lead to joining as their parent', async () => {
