@@ -12,6 +12,7 @@ from core.emails import EMAIL_CHANNEL, Email
 from core.events import get_care_group, get_patient_group, publish_change
 from core.models import OutboxEntry, Priority
 from core.outbox import enqueue_entries
+from core.phones import format_phone
 from messaging.models import Message
 from messaging.pushes import PUSH_CHANNEL
 from messaging.quotas import QuotaUsage, get_quota_usage, postpone_bulk_emails, save_sent_count
@@ -153,7 +154,7 @@ def _build_email_entries(notification: Notification, recipients: Recipients) -> 
             highlight=content.highlight,
             paragraphs=content.paragraphs,
             sender_name=practice.name,
-            footer_lines=[line for line in (practice.address, practice.phone) if line],
+            footer_lines=[line for line in (practice.address, format_phone(practice.phone)) if line],
             unsubscribe_url=build_unsubscribe_url(practice.id, address) if content.allows_unsubscribe else "",
             calendar_event=content.calendar_event,
         )

@@ -9,6 +9,7 @@ from django.utils import timezone
 
 from core.calendar_events import CalendarEvent
 from core.database import execute_prepared
+from core.phones import format_phone
 from members.models import Member
 from messaging.models import Message, MessageKind
 from messaging.notifications import (
@@ -75,7 +76,7 @@ def summarize_change(appointment: Appointment, kind: MessageKind) -> str:
 
 
 def build_contact_hint(practice: Practice, purpose: str) -> str:
-    phone = practice.phone
+    phone = format_phone(practice.phone)
     return f"To {purpose}, open the Fovea app or {f'call us on {phone}' if phone else 'contact us'}."
 
 

@@ -4,6 +4,7 @@ from decimal import Decimal
 
 from clinical.models import Prescription, PrescriptionStatus
 from clinical.pdf.document import TEXT_COLOR, Color, Document
+from core.phones import format_phone
 
 PRIMARY_COLOR = (8, 103, 106)
 SECONDARY_COLOR = (76, 97, 99)
@@ -94,7 +95,8 @@ def _draw_rule(document: Document, color: Color = RULE_COLOR, *, length: float =
 def _write_letterhead(document: Document, prescription: Prescription) -> None:
     address = ", ".join(line.strip(" ,") for line in prescription.practice_address.splitlines() if line.strip())
     _write_paragraph(document, prescription.practice_name, size=16, bold=True, color=PRIMARY_COLOR)
-    _write_paragraph(document, f"{address}\nPhone {prescription.practice_phone}", size=11, color=SECONDARY_COLOR)
+    phone = format_phone(prescription.practice_phone)
+    _write_paragraph(document, f"{address}\nPhone {phone}", size=11, color=SECONDARY_COLOR)
     _draw_rule(document, PRIMARY_COLOR)
     document.ln(3)
     _write_paragraph(document, "Glasses prescription", size=24, bold=True)

@@ -28,7 +28,7 @@ def test_pdf_has_every_required_detail(read_pdf, patient):
     text = read_pdf(PrescriptionFactory(patient=patient, expires_on=FUTURE_DATE, **values))
 
     expected_parts = [
-        "Harbor Eye Care 12 Wharf Street, Portland, ME 04101 Phone +12075550100",
+        "Harbor Eye Care 12 Wharf Street, Portland, ME 04101 Phone +1 207 555 0100",
         f"Patient {patient.full_name} Date of birth March 2, 1984",
         "Exam date May 6, 2024 Issued May 7, 2024 Expires May 6, 2099",
         "Right (OD) Plano −0.75 005 – – Left (OS) −1.75 – – +1.50 –",
