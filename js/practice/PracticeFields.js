@@ -6,7 +6,13 @@ export function PracticeFields({timeZoneHint}) {
       <TextField name="name" label="Practice name" autoCapitalize="words" autoComplete="off" />
       <TimeZoneField name="timeZone" label="Time zone" hint={timeZoneHint} />
       <TextField name="phone" label="Phone" kind="phone" optional hint="Patients call this number for late changes." />
-      <MultilineField name="address" label="Address" optional autoComplete="street-address" />
+      <MultilineField
+        name="address"
+        label="Address"
+        optional
+        autoComplete="street-address"
+        hint="Shown to patients, and printed on prescriptions."
+      />
       <SectionHeader title="Booking rules" />
       <NumberField
         name="reminderLeadHours"

@@ -89,7 +89,12 @@ export function SetupChecklist() {
     <>
       {isIncomplete && <StepsCard steps={buildSteps(progress, {navigate, createInvite})} />}
       {!isIncomplete && hasShownSteps && (
-        <Notice tone="success" title="You’re ready for bookings" message="New visits appear in your schedule." />
+        <Notice
+          tone="success"
+          title="You’re ready for bookings"
+          message="New visits appear in your schedule."
+          action={{label: 'Open schedule', onPress: () => navigate('Tabs', {screen: 'ScheduleTab'}, {pop: true})}}
+        />
       )}
       {inviteSheet}
     </>

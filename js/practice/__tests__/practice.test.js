@@ -1,8 +1,8 @@
 import {screen} from '@testing-library/react-native';
 import {buildList, buildMe, OPTOMETRIST_ID, PRACTICE} from '../../../test/fixtures';
 import {expectFormLimitsToMatchApi} from '../../../test/formLimits';
-import {pressButton, typeText} from '../../../test/interactions';
-import {renderApp, renderScreen} from '../../../test/render';
+import {pressButton, pressControl, typeText} from '../../../test/interactions';
+import {emitLiveChange, renderApp, renderScreen} from '../../../test/render';
 import {PracticeScreen} from '../PracticeScreen';
 import {PracticeSettingsScreen} from '../PracticeSettingsScreen';
 import {practiceSchema} from '../schemas';
@@ -68,6 +68,17 @@ describe('set-up checklist', () => {
 
     await pressButton('Close');
     expect(screen.getByText('You’re ready for bookings')).toBeOnTheScreen();
+  });
+
+  test('a finished set-up leads to the schedule', async () => {
+    const {api, navigation} = await renderApp({role: 'admin', stubs: {getSetupProgress: BOOKABLE_PROGRESS}});
+    await pressControl('tab', 'Practice');
+    api.stub({getSetupProgress: {...BOOKABLE_PROGRESS, hasInvitedPatient: true}});
+    await emitLiveChange(['invites']);
+
+    await pressButton('Open schedule');
+
+    expect(navigation.getCurrentRoute().name).toBe('ScheduleTab');
   });
 
   test('is absent for a practice that is already set up', async () => {
