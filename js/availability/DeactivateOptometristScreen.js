@@ -5,6 +5,7 @@ import {
 } from '../api/generatedApi';
 import {createPagedQuery} from '../api/pagedQuery';
 import {Button, EmptyState, Notice, Screen, useConfirm, useMutationFeedback, useSnackbar} from '../components';
+import {useHasColleague} from '../schedule/useHasColleague';
 import {formatCount} from '../utilities/Formatting';
 import {VisitList} from './VisitList';
 
@@ -51,6 +52,7 @@ export function DeactivateOptometristScreen({navigation, route}) {
   const [updateOptometrist] = useUpdateOptometristMutation();
   const runMutation = useMutationFeedback();
   const name = optometrists?.find(({id}) => id === optometristId)?.displayName ?? 'This optometrist';
+  const hasColleague = useHasColleague(optometristId);
   const count = query.currentData?.count;
 
   async function deactivateOptometrist() {
@@ -68,14 +70,14 @@ export function DeactivateOptometristScreen({navigation, route}) {
       title="Deactivate optometrist"
       scroll={false}
       footer={
-        count > 0 ? (
+        count > 0 && hasColleague ? (
           <ReassignAllButton optometristId={optometristId} />
         ) : (
           <Button
             variant="destructiveFilled"
             label="Deactivate"
             requiresConnection
-            disabled={count === undefined}
+            disabled={count !== 0}
             onPress={deactivateOptometrist}
           />
         )
@@ -88,7 +90,7 @@ export function DeactivateOptometristScreen({navigation, route}) {
             <Notice
               tone="warning"
               title={`${name} has ${formatCount(count, 'upcoming visit')}`}
-              message="Reassign or cancel each one. Then you can deactivate the profile."
+              message={`${hasColleague ? 'Reassign or cancel' : 'Cancel'} each one. Then you can deactivate the profile.`}
             />
           )
         }

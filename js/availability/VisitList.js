@@ -4,6 +4,7 @@ import {StyleSheet} from 'react-native';
 import {Button, Card, Column, PagedList, Row, Text} from '../components';
 import {ReassignSheet} from '../schedule/ReassignSheet';
 import {useStatusChange} from '../schedule/useAppointmentChanges';
+import {useHasColleague} from '../schedule/useHasColleague';
 import {formatVisitTime} from '../schedule/visitText';
 import {getDateInZone} from '../utilities/DateTime';
 import {joinDetails} from '../utilities/Formatting';
@@ -14,6 +15,7 @@ function VisitCard({visit, onReassign}) {
   const navigation = useNavigation();
   const {timeZone} = useSession();
   const changeStatus = useStatusChange();
+  const hasColleague = useHasColleague(visit.optometristId);
   const getButtonProps = (label) => ({
     label,
     'aria-label': `${label} ${visit.patientName}’s visit`,
@@ -33,7 +35,7 @@ function VisitCard({visit, onReassign}) {
           {...getButtonProps('Move')}
           onPress={() => navigation.navigate('MoveAppointment', {appointmentId: visit.id, appointment: visit})}
         />
-        <Button variant="tonal" {...getButtonProps('Reassign')} onPress={onReassign} />
+        {hasColleague && <Button variant="tonal" {...getButtonProps('Reassign')} onPress={onReassign} />}
         {visit.canCancel && (
           <Button
             variant="destructive"

@@ -17,6 +17,7 @@ import {
   Text,
 } from '../components';
 import {EnteredInErrorNotice, enteredInErrorStyles, useErrorMarking} from '../patients/enteredInError';
+import {CompleteVisitButton} from '../schedule/CompleteVisitButton';
 import {formatTime, getDateInZone} from '../utilities/DateTime';
 import {joinDetails} from '../utilities/Formatting';
 import {formatDate} from '../utilities/PlainDate';
@@ -145,7 +146,14 @@ function ExamDetails({exam, onRefresh}) {
         !isInError && <IconButton icon="dots-vertical" label="More actions" onPress={() => setIsMenuOpen(true)} />
       }
       footer={
-        !isInError && (canPrescribe ? <Button {...prescribeAction} /> : <Button variant="tonal" {...correctAction} />)
+        !isInError && (
+          <>
+            {canPrescribe ? <Button {...prescribeAction} /> : <Button variant="tonal" {...correctAction} />}
+            {exam.appointmentId && (
+              <CompleteVisitButton appointmentId={exam.appointmentId} onFinish={() => navigation.goBack()} />
+            )}
+          </>
+        )
       }
       onRefresh={onRefresh}
     >

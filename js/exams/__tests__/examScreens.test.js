@@ -3,6 +3,7 @@ import {pressButton, typeText} from '../../../test/interactions';
 import {buildExam, buildRecordStubs} from '../../../test/recordFixtures';
 import {advanceTime, renderScreen} from '../../../test/render';
 import {ApiError, createTimeoutError} from '../../../test/stubApi';
+import {buildVisit} from '../../schedule/__tests__/fixtures';
 import {ExamCorrectionScreen} from '../ExamCorrectionScreen';
 import {ExamDetailsScreen} from '../ExamDetailsScreen';
 import {ExamFormScreen} from '../ExamFormScreen';
@@ -158,6 +159,27 @@ describe('exam details', () => {
     await pressButton('Issue prescription');
 
     expect(navigation.getCurrentRoute().params).toEqual({patientId: 'patient-maya', examId: 'exam-1'});
+  });
+
+  test('a checked-in visit is completed from its exam', async () => {
+    const visit = buildVisit({status: 'checked_in', nextStatuses: ['completed']});
+    const {api, navigation} = await renderScreen(ExamDetailsScreen, {
+      role: 'optometrist',
+      params: {examId: 'exam-1'},
+      stubs: {
+        getExam: buildExam({appointmentId: visit.id}),
+        getAppointment: visit,
+        getNextExam: {needsDate: false},
+        updateAppointment: visit,
+      },
+    });
+    await screen.findByRole('button', {name: 'Complete the visit'});
+
+    await pressButton('Complete the visit');
+    await pressButton('Complete visit');
+
+    expect(api.getRequests('updateAppointment')).toMatchObject([{body: {status: 'completed'}}]);
+    expect(navigation.getCurrentRoute().name).toBe('Previous');
   });
 
   test('an admin without a profile cannot prescribe', async () => {
