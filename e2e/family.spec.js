@@ -68,7 +68,7 @@ test('a parent who is not a patient joins with a guardian invite', async ({pract
   const phone = await openPhone(await createAccount());
   await fillField(phone, 'Invite code', invites[0].code);
   await tapButton(phone, 'Join practice');
-  await fillDateOfBirth(phone, CHILD.dateOfBirth);
+  await fillDateOfBirth(phone, CHILD.dateOfBirth, 'Patient’s date of birth');
   await fillField(phone, 'Your full name', 'Maya Chen');
   await tapButton(phone, 'Join practice');
   await tapButton(phone, 'Add to my family');
@@ -87,7 +87,7 @@ test('a patient becomes the carer of an adult', async ({practice, openPhone}) =>
   await tapButton(phone, 'Enter an invite code');
   await fillField(phone, 'Invite code', code);
   await tapButton(phone, 'Continue');
-  await fillDateOfBirth(phone, father.dateOfBirth);
+  await fillDateOfBirth(phone, father.dateOfBirth, 'Patient’s date of birth');
   await tapButton(phone, 'Continue');
   await tapButton(phone, 'Add to my family');
 

@@ -7310,6 +7310,10 @@ components:
         patientPhone:
           type: string
           description: Left out for patients.
+        guardianContact:
+          allOf:
+          - $ref: '#/components/schemas/GuardianContact'
+          nullable: true
         serviceId:
           type: string
           format: uuid

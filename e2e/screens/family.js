@@ -79,7 +79,7 @@ module.exports = [
     createAccount,
     async steps(phone) {
       await enterInviteCode(phone, CHILD);
-      await fillDateOfBirth(phone, CHILD.dateOfBirth);
+      await fillDateOfBirth(phone, CHILD.dateOfBirth, 'Patient’s date of birth');
       await tapButton(phone, 'Join practice');
       await phone.getByText('Are you Leo Chen?').waitFor();
     },

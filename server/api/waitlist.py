@@ -16,9 +16,11 @@ from api.common.pagination import build_page_serializer, get_page
 from api.common.permissions import is_member, is_patient
 from api.common.serializers import BaseSerializer
 from api.common.views import ApiView
+from api.guardian_contacts import GuardianContactSerializer, format_guardian_contact
 from api.patient_queries import PatientQuerySerializer
 from core.errors import InvalidInputError
 from members.access import get_accessible_patient
+from members.guardian_contacts import GUARDIAN_CONTACT_ROWS
 from members.models import Member
 from waitlist.entries import join_with_appointment, join_without_appointment, leave_waitlist
 from waitlist.models import WaitlistEntry
@@ -48,6 +50,7 @@ class WaitlistEntrySerializer(BaseSerializer):
     patient_id = serializers.UUIDField()
     patient_name = serializers.CharField()
     patient_phone = serializers.CharField(required=False, help_text="Left out for patients.")
+    guardian_contact = GuardianContactSerializer(required=False, allow_null=True)
     service_id = serializers.UUIDField()
     service_name = serializers.CharField()
     optometrist_name = serializers.CharField(allow_null=True, help_text="Null means any optometrist.")
@@ -74,7 +77,8 @@ class NewWaitlistEntrySerializer(BaseSerializer):
 def select_entry_rows(entries: QuerySet[WaitlistEntry]) -> QuerySet[WaitlistEntry, Any]:
     """Select named tuples: five model instances for each entry cost several times the query."""
     related_values = {name: F(lookup) for name, lookup in RELATED_LOOKUPS.items()}
-    return entries.annotate(**related_values).values_list(*ENTRY_FIELDS, *related_values, named=True)
+    annotations: dict[str, Any] = {**related_values, "guardian_contact_rows": GUARDIAN_CONTACT_ROWS}
+    return entries.annotate(**annotations).values_list(*ENTRY_FIELDS, *annotations, named=True)
 
 
 def format_entries(rows: list[Any], member: Member) -> list[dict[str, Any]]:
@@ -85,7 +89,10 @@ def format_entries(rows: list[Any], member: Member) -> list[dict[str, Any]]:
         entry = row._asdict()
         entry["id"] = entry.pop("pk")
         entry["offers"] = [asdict(state) for state in offer_states.get(row.pk, [])]
-        if not member.is_staff:
+        guardian_contact_rows = entry.pop("guardian_contact_rows")
+        if member.is_staff:
+            entry["guardian_contact"] = format_guardian_contact(member.practice, guardian_contact_rows)
+        else:
             del entry["patient_phone"]
         entries.append(entry)
     return entries
