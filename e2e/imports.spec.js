@@ -30,6 +30,18 @@ test('an admin imports a file, corrects a column, invites the patient and finds 
   await expect(phone.getByRole('button', {name: /Marie Bélanger.*Jan 2, 1990/})).toBeVisible();
 });
 
+test('an admin chooses the spelling of a file that is not Unicode', async ({practice, openPhone}) => {
+  const phone = await openPhone(practice.admin);
+  await openPracticeRow(phone, /Import patients/);
+  await chooseFile(phone, new Uint8Array(Buffer.from('Name,DOB\nEwa Kami\xf1ska,1984-03-27\n', 'latin1')));
+
+  await phone.getByRole('radio', {name: /Ewa Kamińska/}).click();
+  await tapButton(phone, 'Import 1 patient');
+
+  await expect(phone.getByRole('heading', {name: '1 patient added'})).toBeVisible();
+  expect((await practice.admin.api.get('/patients')).results).toMatchObject([{fullName: 'Ewa Kamińska'}]);
+});
+
 test('an admin merges a duplicate record', async ({practice, openPhone}) => {
   const dateOfBirth = '1984-03-02';
   const original = await practice.addPatient({fullName: 'Marie Bélanger', dateOfBirth, phone: '2075550101'});

@@ -73,6 +73,24 @@ test('a booking and time off by another user appear live', async ({practice, ope
   await expect(phone.getByRole('img', {name: 'Time off, all day'})).toBeVisible();
 });
 
+test('hours that someone else just changed are replaced only by a second save', async ({practice, openPhone}) => {
+  const {optometrist} = await setUpPractice(practice);
+  const path = `/optometrists/${optometrist.id}`;
+  const phone = await openPhone(await practice.addOptometristAccount(optometrist));
+  await openTab(phone, 'Availability');
+  await phone.getByRole('switch', {name: 'Monday'}).click();
+  const tuesdayHours = {weekday: 1, start: '10:00', end: '12:00'};
+  await practice.admin.api.put(`${path}/hours`, {weeklyHours: [{...tuesdayHours, weekday: 0}, tuesdayHours]});
+  await expect(phone.getByRole('switch', {name: 'Friday'})).not.toBeChecked();
+
+  await tapButton(phone, 'Save hours');
+  await expect(phone.getByText(/Someone else just changed the hours for Monday\./)).toBeVisible();
+  await tapButton(phone, 'Save hours');
+
+  await expect(phone.getByText('Hours saved')).toBeVisible();
+  expect((await practice.admin.api.get(`${path}/availability`)).weeklyHours).toEqual([tuesdayHours]);
+});
+
 test('time off lists the visit that it affects until that is moved', async ({practice, openPhone}) => {
   const booking = await setUpPractice(practice);
   await addAppointment(practice, {...booking, startAt: getPracticeInstant(1, '10:00')});
