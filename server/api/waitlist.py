@@ -17,8 +17,7 @@ from api.common.permissions import is_member, is_patient
 from api.common.serializers import BaseSerializer
 from api.common.views import ApiView
 from api.guardian_contacts import GuardianContactSerializer, format_guardian_contact
-from api.patient_queries import PatientQuerySerializer
-from core.errors import InvalidInputError
+from api.patient_queries import PatientQuerySerializer, get_requested_patient_id
 from members.access import get_accessible_patient
 from members.guardian_contacts import GUARDIAN_CONTACT_ROWS
 from members.models import Member
@@ -132,10 +131,9 @@ class WaitlistView(ApiView):
             entry = join_with_appointment(
                 actor=self.member, appointment_id=values["appointment_id"], optometrist_id=values.get("optometrist_id")
             )
-        elif values.setdefault("patient_id", self.member.patient_id):
-            entry = join_without_appointment(actor=self.member, **values)
         else:
-            raise InvalidInputError(fields={"patient_id": "Choose a patient."})
+            values["patient_id"] = get_requested_patient_id(self.member, values)
+            entry = join_without_appointment(actor=self.member, **values)
         row = select_entry_rows(WaitlistEntry.objects.filter(id=entry.id)).get()
         return Response(format_entries([row], self.member)[0], status=201)
 
