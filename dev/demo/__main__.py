@@ -5,7 +5,7 @@ from importlib import import_module
 import django
 from django.db import connection, transaction
 
-# In dependency order. Each module has a `load(demo)` function.
+# In dependency order. Each module has a `load_subject(demo)` function.
 SUBJECT_MODULES = [
     "demo.services",
     "demo.optometrists",
@@ -38,7 +38,7 @@ def main() -> None:
             return
         demo = create_demo()
         for module_name in SUBJECT_MODULES:
-            import_module(module_name).load(demo)
+            import_module(module_name).load_subject(demo)
 
 
 if __name__ == "__main__":

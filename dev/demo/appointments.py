@@ -42,7 +42,7 @@ REASONS_BY_SERVICE = {
 }
 
 
-def load(demo: Demo) -> None:
+def load_subject(demo: Demo) -> None:
     Appointment.objects.bulk_create(build_login_patient_visit(demo, *visit) for visit in LOGIN_PATIENT_VISITS)
     Appointment.objects.bulk_create(
         [visit for day_offset, chance in BOOKING_CHANCES.items() for visit in build_day(demo, day_offset, chance)]

@@ -15,7 +15,7 @@ DRY_EYE_STEPS = [
 ]
 
 
-def load(demo: Demo) -> None:
+def load_subject(demo: Demo) -> None:
     add_plans(demo)
     maya_exams = demo.patients["Maya Chen"].exams.filter(entered_in_error_at=None).order_by("-exam_date")
     for exam in maya_exams[:PRESCRIBED_EXAM_COUNT]:

@@ -2,7 +2,7 @@ from demo.practice import Demo
 from patients.services import create_patient
 
 
-def load(demo: Demo) -> None:
+def load_subject(demo: Demo) -> None:
     original = demo.patients["René Thibodeau"]
     values = {
         "full_name": "Rene Thibodeau",

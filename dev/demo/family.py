@@ -9,7 +9,7 @@ from members.models import Guardianship, Role
 from patients.services import create_patient
 
 
-def load(demo: Demo) -> None:
+def load_subject(demo: Demo) -> None:
     maya = demo.members[Role.PATIENT]
     Guardianship.objects.create(member=maya, patient=demo.patients["Leo Chen"])
     Guardianship.objects.create(

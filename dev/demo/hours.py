@@ -28,7 +28,7 @@ def parse_minute(clock_time: str) -> int:
     return int(clock_time[:2]) * 60 + int(clock_time[3:])
 
 
-def load(demo: Demo) -> None:
+def load_subject(demo: Demo) -> None:
     current_hours = {demo.get_date(day_offset).weekday(): FULL_DAY for day_offset in [0, 1]}
     for name, hours in HOURS_BY_NAME.items():
         default_hours = current_hours if name in EXTRA_HOURS_NAMES else {}

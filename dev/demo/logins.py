@@ -12,7 +12,7 @@ from members.models import Role
 LOGINS_PATH = Path(__file__).with_name("logins.json")
 
 
-def load(demo: Demo) -> None:
+def load_subject(demo: Demo) -> None:
     links_by_role: dict[str, dict[str, Any]] = {
         Role.ADMIN: {"is_owner": True},
         Role.OPTOMETRIST: {"optometrist": demo.optometrists["Dr. Amara Okafor"]},

@@ -36,7 +36,7 @@ MESSAGES = [
 ]
 
 
-def load(demo: Demo) -> None:
+def load_subject(demo: Demo) -> None:
     """Writes the rows directly, because the services would also queue pushes and emails."""
     admin, maya = demo.members["admin"], demo.patients["Maya Chen"]
     patient_count = sum(not patient.archived for patient in demo.patients.values())

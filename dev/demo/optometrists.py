@@ -43,7 +43,7 @@ PROFILES: list[tuple[dict[str, Any], list[str]]] = [
 ]
 
 
-def load(demo: Demo) -> None:
+def load_subject(demo: Demo) -> None:
     for profile, service_names in PROFILES:
         service_ids = [demo.services[name].id for name in [*COMMON_SERVICE_NAMES, *service_names]]
         optometrist = create_optometrist(practice=demo.practice, values={**profile, "service_ids": service_ids})

@@ -50,7 +50,7 @@ PATIENTS = [
 ARCHIVED_NAMES = {"Frank Delaney"}
 
 
-def load(demo: Demo) -> None:
+def load_subject(demo: Demo) -> None:
     last_year = demo.get_date().year - 1
     for index, (full_name, age, month, day, email) in enumerate(PATIENTS, start=1):
         values = {

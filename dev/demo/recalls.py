@@ -22,7 +22,7 @@ DUE_PATIENTS = [
 ]
 
 
-def load(demo: Demo) -> None:
+def load_subject(demo: Demo) -> None:
     for plan in Plan.objects.filter(patient__practice=demo.practice):
         synchronize_follow_up(plan)
     optometrists = [optometrist for optometrist in demo.optometrists.values() if optometrist.active]

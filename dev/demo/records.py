@@ -40,7 +40,7 @@ NAMES_WITHOUT_EXAMS = {"Maya Chen", "Ava Goldberg", "Theo Papadopoulos", "Daniel
 PRESBYOPIA_AGE_DAYS = 45 * 365
 
 
-def load(demo: Demo) -> None:
+def load_subject(demo: Demo) -> None:
     author = demo.members["optometrist"]
     authorship = {"author": author, "author_name": author.display_name}
     HistoryEntry.objects.bulk_create(

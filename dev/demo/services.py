@@ -15,7 +15,7 @@ DURATIONS_BY_NAME = {
 INACTIVE_NAMES = {"Sports vision screening"}
 
 
-def load(demo: Demo) -> None:
+def load_subject(demo: Demo) -> None:
     for name, duration_min in DURATIONS_BY_NAME.items():
         values = {"name": name, "duration_min": duration_min, "active": name not in INACTIVE_NAMES}
         demo.services[name] = create_service(practice=demo.practice, values=values)

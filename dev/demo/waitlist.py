@@ -5,7 +5,7 @@ from waitlist.models import WaitlistEntry
 BOOKED_ENTRY_COUNT = 4
 
 
-def load(demo: Demo) -> None:
+def load_subject(demo: Demo) -> None:
     # The latest visits, which include one of the patient login.
     visits = demo.practice.appointments.filter(status=AppointmentStatus.BOOKED).order_by("-start_at")
     WaitlistEntry.objects.bulk_create(

@@ -63,18 +63,18 @@ class Clinic:
     def list_times(self, date=MONDAY, **options):
         return [self.get_clock_time(slot["startAt"]) for slot in self.list_slots(date, **options)]
 
-    def book(self, clock_time, *, date=MONDAY, client=None, **body):
+    def book_appointment(self, clock_time, *, date=MONDAY, client=None, **body):
         start_at = self.get_instant(clock_time, date)
         body = {"serviceId": self.service.id, "optometristId": self.optometrist.id, "startAt": start_at, **body}
         return (client or self.patient).post("/appointments", body)
 
     def book_as_staff(self, clock_time, **options):
-        return self.book(clock_time, client=self.staff, **{"patientId": self.patient.record.id, **options})
+        return self.book_appointment(clock_time, client=self.staff, **{"patientId": self.patient.record.id, **options})
 
-    def move(self, appointment, clock_time, *, date=MONDAY, client=None, **body):
-        return self.change(appointment, client=client, startAt=self.get_instant(clock_time, date), **body)
+    def move_appointment(self, appointment, clock_time, *, date=MONDAY, client=None, **body):
+        return self.change_appointment(appointment, client=client, startAt=self.get_instant(clock_time, date), **body)
 
-    def change(self, appointment, *, client=None, **body):
+    def change_appointment(self, appointment, *, client=None, **body):
         return (client or self.patient).patch(f"/appointments/{appointment.id}", body)
 
 

@@ -51,25 +51,25 @@ def test_patient_who_gets_no_reminder_can_confirm_once_it_is_due(clinic, clock):
 def test_move_clears_the_confirmation(clinic, visit):
     confirm_visit(clinic.patient, visit)
 
-    assert clinic.move(visit, "14:00").json()["confirmedAt"] is None
+    assert clinic.move_appointment(visit, "14:00").json()["confirmedAt"] is None
 
 
 def test_reassignment_at_the_same_time_keeps_the_confirmation(clinic, visit):
     confirm_visit(clinic.patient, visit)
 
-    response = clinic.change(visit, client=clinic.staff, optometristId=clinic.add_optometrist().id)
+    response = clinic.change_appointment(visit, client=clinic.staff, optometristId=clinic.add_optometrist().id)
 
     assert response.json()["confirmedAt"] is not None
 
 
 def test_old_time_of_a_moved_visit_cannot_be_confirmed(clinic, visit):
-    clinic.move(visit, "14:00")
+    clinic.move_appointment(visit, "14:00")
 
     assert get_refusal(confirm_visit(clinic.staff, visit)) == (409, "appointment_moved")
 
 
 def test_cancelled_visit_cannot_be_confirmed(clinic, visit):
-    clinic.change(visit, status="cancelled")
+    clinic.change_appointment(visit, status="cancelled")
 
     assert get_refusal(confirm_visit(clinic.patient, visit)) == (409, "invalid_status")
 

@@ -9,9 +9,11 @@ pytestmark = pytest.mark.django_db(transaction=True)
 MARKER_SERVICE = {"name": "Marker", "durationMin": 30}
 
 CHANGES = {
-    "book": lambda clinic, appointment: clinic.book("11:00"),
-    "move": lambda clinic, appointment: clinic.move(appointment, "11:00"),
-    "cancel": lambda clinic, appointment: clinic.change(appointment, client=clinic.staff, status="cancelled"),
+    "book": lambda clinic, appointment: clinic.book_appointment("11:00"),
+    "move": lambda clinic, appointment: clinic.move_appointment(appointment, "11:00"),
+    "cancel": lambda clinic, appointment: clinic.change_appointment(
+        appointment, client=clinic.staff, status="cancelled"
+    ),
 }
 
 
@@ -58,6 +60,6 @@ async def test_change_reaches_only_those_who_may_read_it(clinic, appointment, ot
 
 async def test_refused_booking_publishes_nothing(clinic):
     async with open_live_socket(clinic.staff.token) as socket:
-        await database_sync_to_async(clinic.book)("08:00")
+        await database_sync_to_async(clinic.book_appointment)("08:00")
 
         assert await collect_resources(socket, clinic) == set()

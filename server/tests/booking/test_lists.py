@@ -80,9 +80,9 @@ def test_whole_day_is_one_page_from_one_query(clinic):
 
 def test_booking_query_count_does_not_depend_on_optometrists_or_history(clinic):
     clinic.add_optometrist()
-    small_count = count_queries(clinic.book, "09:00", optometristId=None)
+    small_count = count_queries(clinic.book_appointment, "09:00", optometristId=None)
     for optometrist in [clinic.add_optometrist() for _ in range(5)]:
         clinic.add_appointment("12:00", optometrist=optometrist)
         clinic.add_own_appointment("10:00", optometrist=optometrist, date="2026-06-15", status="completed")
 
-    assert count_queries(clinic.book, "10:00", optometristId=None) == small_count
+    assert count_queries(clinic.book_appointment, "10:00", optometristId=None) == small_count

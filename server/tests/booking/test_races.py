@@ -28,7 +28,7 @@ def get_placement(appointment):
 
 
 def test_twenty_simultaneous_bookings_give_one_success(clinic):
-    calls = [partial(clinic.book, "10:00", client=clinic.add_patient()) for _ in range(20)]
+    calls = [partial(clinic.book_appointment, "10:00", client=clinic.add_patient()) for _ in range(20)]
 
     assert count_outcomes(calls) == {CREATED: 1, SLOT_TAKEN: 19}
     assert Appointment.objects.count() == 1
@@ -37,22 +37,26 @@ def test_twenty_simultaneous_bookings_give_one_success(clinic):
 def test_lock_refuses_simultaneous_bookings_before_their_inserts_can_deadlock(clinic, monkeypatch):
     # The test above also passes without the lock unless a deadlock occurs. Here any insert that overlaps is an error.
     monkeypatch.setattr("scheduling.booking.OVERLAP_ERRORS", {})
-    calls = [partial(clinic.book, "10:00", client=clinic.add_patient()) for _ in range(20)]
+    calls = [partial(clinic.book_appointment, "10:00", client=clinic.add_patient()) for _ in range(20)]
 
     assert count_outcomes(calls) == {CREATED: 1, SLOT_TAKEN: 19}
 
 
 def test_partly_overlapping_bookings_give_one_success(clinic):
-    calls = [partial(clinic.book, clock_time, client=clinic.add_patient()) for clock_time in ["10:00", "10:15"]]
+    calls = [
+        partial(clinic.book_appointment, clock_time, client=clinic.add_patient()) for clock_time in ["10:00", "10:15"]
+    ]
 
     assert count_outcomes(calls) == {CREATED: 1, SLOT_TAKEN: 1}
-    assert clinic.book("10:00", startAt=Appointment.objects.get().end_at).status_code == 201
+    assert clinic.book_appointment("10:00", startAt=Appointment.objects.get().end_at).status_code == 201
 
 
 def test_any_under_contention_fills_every_optometrist_once(clinic):
     for _ in range(3):
         clinic.add_optometrist()
-    calls = [partial(clinic.book, "10:00", client=clinic.add_patient(), optometristId=None) for _ in range(12)]
+    calls = [
+        partial(clinic.book_appointment, "10:00", client=clinic.add_patient(), optometristId=None) for _ in range(12)
+    ]
 
     assert count_outcomes(calls) == {CREATED: 4, SLOT_TAKEN: 8}
     assert Appointment.objects.values("optometrist").distinct().count() == 4
@@ -65,8 +69,8 @@ def test_move_against_a_booking_gives_the_time_to_one(clinic):
 
         move, booking = run_concurrently(
             [
-                partial(clinic.move, appointment, "11:00", date=date),
-                partial(clinic.book, "11:15", date=date, client=other_patient),
+                partial(clinic.move_appointment, appointment, "11:00", date=date),
+                partial(clinic.book_appointment, "11:15", date=date, client=other_patient),
             ]
         )
 
@@ -78,7 +82,7 @@ def test_move_against_a_booking_gives_the_time_to_one(clinic):
 def test_two_moves_into_one_time_move_one(clinic):
     for date in ROUND_DATES:
         appointments = [clinic.add_appointment(clock_time, date=date) for clock_time in ["09:00", "10:00"]]
-        calls = [partial(clinic.move, row, "11:00", date=date, client=clinic.staff) for row in appointments]
+        calls = [partial(clinic.move_appointment, row, "11:00", date=date, client=clinic.staff) for row in appointments]
 
         assert count_outcomes(calls) == {CHANGED: 1, SLOT_TAKEN: 1}
         assert [get_placement(row)[1] for row in appointments].count(clinic.get_instant("11:00", date)) == 1
@@ -91,8 +95,8 @@ def test_two_swaps_between_optometrists_do_not_deadlock(clinic, second_time, out
         first = clinic.add_appointment("09:00", date=date, optometrist=optometrists[0])
         second = clinic.add_appointment(second_time, date=date, optometrist=optometrists[1])
         calls = [
-            partial(clinic.change, first, client=clinic.staff, optometristId=optometrists[1].id),
-            partial(clinic.change, second, client=clinic.staff, optometristId=optometrists[0].id),
+            partial(clinic.change_appointment, first, client=clinic.staff, optometristId=optometrists[1].id),
+            partial(clinic.change_appointment, second, client=clinic.staff, optometristId=optometrists[0].id),
         ]
 
         assert count_outcomes(calls) == {outcome: 2}
@@ -107,7 +111,7 @@ def test_time_off_against_a_booking_either_refuses_it_or_reports_it(clinic):
         time_off, booking = run_concurrently(
             [
                 partial(clinic.staff.post, f"/optometrists/{clinic.optometrist.id}/time-off", body),
-                partial(clinic.book, "10:00", date=date),
+                partial(clinic.book_appointment, "10:00", date=date),
             ]
         )
 
@@ -119,15 +123,17 @@ def test_cancellation_against_a_check_in_applies_one(clinic):
     for date in ROUND_DATES:
         appointment = clinic.add_own_appointment("10:00", date=date)
         calls = [
-            partial(clinic.change, appointment, status="cancelled"),
-            partial(clinic.change, appointment, client=clinic.staff, status="checked_in"),
+            partial(clinic.change_appointment, appointment, status="cancelled"),
+            partial(clinic.change_appointment, appointment, client=clinic.staff, status="checked_in"),
         ]
 
         assert count_outcomes(calls) == {CHANGED: 1, (409, "invalid_status"): 1}
 
 
 def test_simultaneous_bookings_cannot_exceed_the_upcoming_limit(clinic):
-    calls = [partial(clinic.book, "10:00", date=f"2027-07-{day:02}") for day in range(1, MAX_UPCOMING_COUNT + 5)]
+    calls = [
+        partial(clinic.book_appointment, "10:00", date=f"2027-07-{day:02}") for day in range(1, MAX_UPCOMING_COUNT + 5)
+    ]
 
     assert count_outcomes(calls) == {CREATED: MAX_UPCOMING_COUNT, (409, "booking_limit"): 4}
 
@@ -135,7 +141,7 @@ def test_simultaneous_bookings_cannot_exceed_the_upcoming_limit(clinic):
 def test_repeats_in_flight_all_return_the_one_booking(clinic):
     client_id = uuid4()
 
-    responses = run_concurrently([partial(clinic.book, "10:00", id=client_id)] * 6)
+    responses = run_concurrently([partial(clinic.book_appointment, "10:00", id=client_id)] * 6)
 
     assert {(response.status_code, response.json()["id"]) for response in responses} == {(201, str(client_id))}
     assert Appointment.objects.count() == 1

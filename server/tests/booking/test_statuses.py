@@ -17,14 +17,19 @@ def test_transition_is_offered_to_staff_and_allowed(clinic, status, next_status)
     appointment = clinic.add_appointment("10:00", date=PAST_DATE, status=status)
 
     assert next_status in clinic.staff.get(f"/appointments/{appointment.id}").json()["nextStatuses"]
-    assert clinic.change(appointment, client=clinic.staff, status=next_status).json()["status"] == next_status
+    assert (
+        clinic.change_appointment(appointment, client=clinic.staff, status=next_status).json()["status"] == next_status
+    )
 
 
 @pytest.mark.parametrize(("status", "next_status"), REFUSED)
 def test_transition_is_not_offered_and_refused(clinic, status, next_status):
     appointment = clinic.add_appointment("10:00", date=PAST_DATE, status=status)
 
-    assert get_refusal(clinic.change(appointment, client=clinic.staff, status=next_status)) == (409, "invalid_status")
+    assert get_refusal(clinic.change_appointment(appointment, client=clinic.staff, status=next_status)) == (
+        409,
+        "invalid_status",
+    )
     unchanged = clinic.staff.get(f"/appointments/{appointment.id}").json()
     assert unchanged["status"] == status
     assert next_status not in unchanged["nextStatuses"]
@@ -35,18 +40,18 @@ def test_no_show_is_allowed_only_after_the_start(clinic, clock, now, expected_st
     appointment = clinic.add_appointment("10:00")
     clock.move_to(clinic.get_instant(now).timestamp())
 
-    assert clinic.change(appointment, client=clinic.staff, status="no_show").status_code == expected_status
+    assert clinic.change_appointment(appointment, client=clinic.staff, status="no_show").status_code == expected_status
 
 
 @pytest.mark.parametrize("status", ["booked", "checked_in", "completed", "no_show"])
 def test_patient_can_set_no_status_but_cancelled(clinic, status):
-    assert clinic.change(clinic.add_own_appointment("10:00"), status=status).status_code == 403
+    assert clinic.change_appointment(clinic.add_own_appointment("10:00"), status=status).status_code == 403
 
 
 def test_cancellation_opens_the_slot_again(clinic):
     appointment = clinic.add_own_appointment("10:00")
 
-    assert clinic.change(appointment, status="cancelled").json()["status"] == "cancelled"
+    assert clinic.change_appointment(appointment, status="cancelled").json()["status"] == "cancelled"
     assert "10:00" in clinic.list_times()
 
 
@@ -54,7 +59,7 @@ def test_acceptance_check_6_late_cancellation_is_blocked(clinic, clock):
     appointment = clinic.add_own_appointment("10:00")
     clock.move_to(clinic.get_instant("04:00").timestamp())
 
-    response = clinic.change(appointment, status="cancelled")
+    response = clinic.change_appointment(appointment, status="cancelled")
 
     assert get_refusal(response) == (409, "cutoff_passed")
     assert "contact the practice" in response.json()["message"]
@@ -76,4 +81,7 @@ def test_cutoff_binds_only_the_patient_and_is_exact(clock, caller, now, expected
     appointment = clinic.add_own_appointment("10:00", date=TUESDAY)
     clock.move_to(f"2027-06-15T{now}Z")
 
-    assert clinic.change(appointment, client=getattr(clinic, caller), status="cancelled").status_code == expected_status
+    assert (
+        clinic.change_appointment(appointment, client=getattr(clinic, caller), status="cancelled").status_code
+        == expected_status
+    )

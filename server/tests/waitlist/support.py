@@ -21,21 +21,23 @@ class WaitlistClinic(Clinic):
         patient = self.add_patient()
         self.visit_count += 1
         patient.visit = self.add_appointment("10:00", date=f"2027-07-{self.visit_count:02}", patient=patient.record)
-        patient.entry_id = self.join(patient, appointmentId=patient.visit.id, **body).json()["id"]
+        patient.entry_id = self.join_waitlist(patient, appointmentId=patient.visit.id, **body).json()["id"]
         return patient
 
     def add_unbooked_patient(self, **body):
         patient = self.add_patient()
-        patient.entry_id = self.join(patient, **{"serviceId": self.service.id, **body}).json()["id"]
+        patient.entry_id = self.join_waitlist(patient, **{"serviceId": self.service.id, **body}).json()["id"]
         return patient
 
-    def join(self, patient, **body):
+    def join_waitlist(self, patient, **body):
         self.clock.shift(timedelta(seconds=1))
         return patient.post("/waitlist", body)
 
     def cancel_visit_at(self, clock_time, *, date=MONDAY, **values):
         self.clock.shift(timedelta(seconds=1))
-        self.change(self.add_appointment(clock_time, date=date, **values), client=self.staff, status="cancelled")
+        self.change_appointment(
+            self.add_appointment(clock_time, date=date, **values), client=self.staff, status="cancelled"
+        )
 
     def run_job(self):
         offer_openings()

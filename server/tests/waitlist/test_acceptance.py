@@ -75,7 +75,7 @@ def test_one_patient_accepting_two_offers_at_once_gets_one_booking(clinic):
 def test_offer_never_moves_a_visit_to_a_later_time(clinic):
     patient = clinic.add_waiting_patient()
     offer = open_time_for(clinic, patient)
-    clinic.move(patient.visit, "15:00", date=SATURDAY, client=patient)
+    clinic.move_appointment(patient.visit, "15:00", date=SATURDAY, client=patient)
 
     assert list_offers(patient) == []
     assert get_refusal(accept_offer(patient, offer)) == (409, "offer_expired")
@@ -83,7 +83,7 @@ def test_offer_never_moves_a_visit_to_a_later_time(clinic):
 
 def test_offer_cannot_move_a_visit_that_is_inside_the_cutoff(clinic, clock):
     patient = clinic.add_waiting_patient()
-    clinic.move(patient.visit, "16:00", client=patient)
+    clinic.move_appointment(patient.visit, "16:00", client=patient)
     offer = open_time_for(clinic, patient)
 
     clock.move_to(clinic.get_instant("08:00").timestamp())
@@ -94,6 +94,6 @@ def test_offer_cannot_move_a_visit_that_is_inside_the_cutoff(clinic, clock):
 def test_offer_does_not_revive_a_cancelled_visit(clinic):
     patient = clinic.add_waiting_patient()
     offer = open_time_for(clinic, patient)
-    clinic.change(patient.visit, client=patient, status="cancelled")
+    clinic.change_appointment(patient.visit, client=patient, status="cancelled")
 
     assert get_refusal(accept_offer(patient, offer)) == (409, "invalid_status")

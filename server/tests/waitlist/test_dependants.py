@@ -20,7 +20,7 @@ def guardian_client(guardianship):
 def visit(clinic, guardianship, guardian_client):
     """The dependant's visit, for which the guardian has joined the waitlist."""
     appointment = clinic.add_appointment("10:00", date="2027-07-01", patient=guardianship.patient, reason="Floaters")
-    clinic.join(guardian_client, appointmentId=appointment.id)
+    clinic.join_waitlist(guardian_client, appointmentId=appointment.id)
     return appointment
 
 

@@ -26,7 +26,7 @@ def test_joining_again_updates_the_entry_and_keeps_its_position(clinic):
     patient = clinic.add_waiting_patient(optometristId=clinic.optometrist.id)
     [original] = list_entries(patient)
 
-    clinic.join(patient, appointmentId=patient.visit.id)
+    clinic.join_waitlist(patient, appointmentId=patient.visit.id)
 
     assert list_entries(patient) == [{**original, "optometristName": None}]
 
@@ -34,27 +34,30 @@ def test_joining_again_updates_the_entry_and_keeps_its_position(clinic):
 def test_visit_inside_the_cutoff_cannot_join(clinic):
     visit = clinic.add_own_appointment("16:00", date=FRIDAY)
 
-    assert get_refusal(clinic.join(clinic.patient, appointmentId=visit.id)) == (409, "cutoff_passed")
+    assert get_refusal(clinic.join_waitlist(clinic.patient, appointmentId=visit.id)) == (409, "cutoff_passed")
 
 
 def test_another_patients_visit_is_not_found(clinic):
-    assert clinic.join(clinic.patient, appointmentId=clinic.add_appointment("10:00").id).status_code == 404
+    assert clinic.join_waitlist(clinic.patient, appointmentId=clinic.add_appointment("10:00").id).status_code == 404
 
 
 def test_another_practices_optometrist_is_not_found(clinic):
     optometrist = OptometristFactory(service_ids=[clinic.service.id])
 
-    assert clinic.join(clinic.patient, serviceId=clinic.service.id, optometristId=optometrist.id).status_code == 404
+    assert (
+        clinic.join_waitlist(clinic.patient, serviceId=clinic.service.id, optometristId=optometrist.id).status_code
+        == 404
+    )
 
 
 def test_request_needs_a_visit_or_a_service(clinic):
-    assert clinic.join(clinic.patient).status_code == 400
+    assert clinic.join_waitlist(clinic.patient).status_code == 400
 
 
 def test_entry_count_is_limited(clinic):
     WaitlistEntryFactory.create_batch(MAX_ENTRY_COUNT, practice=clinic.practice, patient=clinic.patient.record)
 
-    assert get_refusal(clinic.join(clinic.patient, serviceId=clinic.service.id)) == (409, "limit_reached")
+    assert get_refusal(clinic.join_waitlist(clinic.patient, serviceId=clinic.service.id)) == (409, "limit_reached")
 
 
 def archive_patient(clinic, patient):
@@ -64,8 +67,10 @@ def archive_patient(clinic, patient):
 
 ENDINGS = {
     "left": lambda clinic, patient: patient.delete(f"/waitlist/{patient.entry_id}"),
-    "cancelled": lambda clinic, patient: clinic.change(patient.visit, client=patient, status="cancelled"),
-    "inside_cutoff": lambda clinic, patient: clinic.move(patient.visit, "16:30", date=FRIDAY, client=patient),
+    "cancelled": lambda clinic, patient: clinic.change_appointment(patient.visit, client=patient, status="cancelled"),
+    "inside_cutoff": lambda clinic, patient: clinic.move_appointment(
+        patient.visit, "16:30", date=FRIDAY, client=patient
+    ),
     "archived": archive_patient,
 }
 
@@ -91,7 +96,7 @@ def test_entry_ends_when_its_visit_has_passed(clinic, clock):
 
 def test_entry_follows_a_moved_visit(clinic):
     patient = clinic.add_waiting_patient()
-    clinic.move(patient.visit, "10:00", date="2027-07-20", client=patient)
+    clinic.move_appointment(patient.visit, "10:00", date="2027-07-20", client=patient)
 
     clinic.open_time("11:00", date="2027-07-12")
 
@@ -101,7 +106,7 @@ def test_entry_follows_a_moved_visit(clinic):
 def test_entry_without_a_visit_ends_when_the_patient_books(clinic):
     patient = clinic.add_unbooked_patient()
 
-    clinic.book("10:00", client=patient)
+    clinic.book_appointment("10:00", client=patient)
 
     assert list_entries(patient) == []
 

@@ -31,7 +31,7 @@ def test_cancellation_opens_its_time(clinic):
 def test_move_opens_the_time_that_it_leaves(clinic):
     patient = clinic.add_waiting_patient()
 
-    clinic.move(clinic.add_own_appointment("11:00"), "15:00")
+    clinic.move_appointment(clinic.add_own_appointment("11:00"), "15:00")
     clinic.run_job()
 
     assert clinic.list_offered_times(patient) == ["Mon 11:00"]
@@ -155,7 +155,7 @@ def test_time_before_from_date_is_not_offered(clinic):
 def test_patient_is_not_offered_the_time_that_they_left(clinic):
     patient = clinic.add_waiting_patient()
 
-    clinic.move(patient.visit, "10:00", date="2027-07-20", client=patient)
+    clinic.move_appointment(patient.visit, "10:00", date="2027-07-20", client=patient)
     clinic.run_job()
 
     assert clinic.count_pushes(patient) == [0]

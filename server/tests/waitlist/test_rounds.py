@@ -54,7 +54,7 @@ def test_ignored_opening_passes_to_the_next_patients_and_then_ends(clinic, clock
 def test_taken_opening_is_not_passed_on(clinic, clock):
     patients = add_waiting_patients(clinic, 4)
     clinic.open_time("10:00")
-    clinic.book("10:00")
+    clinic.book_appointment("10:00")
 
     clock.shift(ROUND_INTERVAL)
     clinic.run_job()
@@ -99,7 +99,7 @@ def test_rejoining_does_not_reset_the_daily_limit(clinic):
     for clock_time in ["09:00", "11:00", "13:00"]:
         clinic.open_time(clock_time)
     patient.delete(f"/waitlist/{patient.entry_id}")
-    clinic.join(patient, appointmentId=patient.visit.id)
+    clinic.join_waitlist(patient, appointmentId=patient.visit.id)
 
     clinic.open_time("15:00")
 
@@ -123,7 +123,7 @@ def test_opening_that_is_taken_overnight_is_not_offered(clinic, clock):
     patient = clinic.add_waiting_patient()
     clock.move_to(clinic.get_instant("22:00", FRIDAY).timestamp())
     clinic.open_time("10:00")
-    clinic.book("10:00")
+    clinic.book_appointment("10:00")
 
     clock.move_to(clinic.get_instant("08:00", SATURDAY).timestamp())
     clinic.run_job()
@@ -149,7 +149,7 @@ def test_delivery_is_dropped_once_the_time_is_taken(clinic):
     patient = clinic.add_waiting_patient()
     clinic.cancel_visit_at("10:00")
     offer_openings()
-    clinic.book("10:00")
+    clinic.book_appointment("10:00")
 
     send_due_entries()
 
