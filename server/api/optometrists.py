@@ -108,10 +108,11 @@ class OptometristView(ApiView):
         optometrist = get_or_raise_not_found(get_accessible_optometrists(self.member), id=optometrist_id)
         changes = self.validate_body(OptometristValuesSerializer)
         with transaction.atomic():
-            if changes.get("active") is False:
-                deactivate_optometrist(optometrist=optometrist)
+            # First, because it takes the practice's lock, which precedes the optometrist's.
             if "is_me" in changes:
                 set_own_profile(actor=self.member, optometrist=optometrist, is_me=changes.pop("is_me"))
+            if changes.get("active") is False:
+                deactivate_optometrist(optometrist=optometrist)
             update_optometrist(optometrist=optometrist, changes=changes)
         return Response(OptometristSerializer(get_profiles(self.member).get(id=optometrist_id)).data)
 
