@@ -18,7 +18,7 @@ function renderForm({optometrist, stubs} = {}) {
   return renderScreen(OptometristFormScreen, {
     role: 'admin',
     params: {optometristId: optometrist?.id},
-    routeNames: ['AffectedVisits', 'DeactivateOptometrist'],
+    routeNames: ['AffectedVisits', 'Availability', 'DeactivateOptometrist'],
     stubs: {
       listServices: buildList([SERVICE, {...SERVICE, id: 'service-2', name: 'Retired exam', active: false}]),
       listOptometrists: buildList([optometrist ?? OPTOMETRIST]),
@@ -48,6 +48,32 @@ describe('new profile', () => {
     expect(profile).toMatchObject({displayName: 'Dr. Raman', serviceIds: [SERVICE.id], isMe: true, yearsExperience: 0});
     expect(params.optometristId).toBe(profile.id);
     expect(hours.weeklyHours.map(({weekday}) => weekday)).toEqual([0, 1, 2, 3, 4]);
+    expect(navigation.getCurrentRoute().name).toBe('Previous');
+  });
+
+  async function saveWithInvite(createInvite) {
+    const app = await renderForm({stubs: {createInvite}});
+    await typeText('Display name', 'Dr. Raman');
+    await pressControl('switch', /^Invite to sign in/);
+    await pressButton('Save profile');
+    return app;
+  }
+
+  test('a requested invite is shown after the save, and closing it leaves the form', async () => {
+    const {api, navigation} = await saveWithInvite(INVITE);
+    expect(await screen.findByText('K7M4-XR9P')).toBeOnTheScreen();
+
+    await pressButton('Close');
+
+    const targetId = api.getRequests('createOptometrist')[0].body.id;
+    expect(api.getRequests('createInvite')).toMatchObject([{body: {role: 'optometrist', targetId}}]);
+    expect(navigation.getCurrentRoute().name).toBe('Previous');
+  });
+
+  test('a failed invite is reported and leaves the saved form', async () => {
+    const {navigation} = await saveWithInvite(UNAVAILABLE);
+
+    expect(await screen.findByText('Try again in a moment.')).toBeOnTheScreen();
     expect(navigation.getCurrentRoute().name).toBe('Previous');
   });
 
@@ -133,6 +159,14 @@ describe('existing profile', () => {
       name: 'DeactivateOptometrist',
       params: {optometristId: OPTOMETRIST.id},
     });
+  });
+
+  test('time off is reached from the profile', async () => {
+    const {navigation} = await renderForm({optometrist: OPTOMETRIST});
+
+    await pressButton(/^Time off/);
+
+    expect(navigation.getCurrentRoute()).toMatchObject({name: 'Availability', params: {optometristId: OPTOMETRIST.id}});
   });
 
   test('the invite is tied to the profile', async () => {

@@ -6,9 +6,9 @@ import {InviteSheet} from './InviteSheet';
 
 /**
  * Render `inviteSheet` in the screen. `createInvite({role, targetId?, forGuardian?})` creates a code and shows it,
- * or shows the failure; `showInvite(invite)` shows an existing one.
+ * or shows the failure; `showInvite(invite)` shows an existing one. `onFinish` follows a closed sheet or a failure.
  */
-export function useInviteSheet() {
+export function useInviteSheet({onFinish} = {}) {
   const [invite, showInvite] = useState(null);
   const [sendInvite] = useCreateInviteMutation();
   const runMutation = useMutationFeedback();
@@ -23,9 +23,16 @@ export function useInviteSheet() {
     if (data) {
       delete pendingClientIds.current[requestKey];
       showInvite(data);
+    } else {
+      onFinish?.();
     }
   }
 
-  const inviteSheet = invite && <InviteSheet invite={invite} onClose={() => showInvite(null)} />;
+  function closeSheet() {
+    showInvite(null);
+    onFinish?.();
+  }
+
+  const inviteSheet = invite && <InviteSheet invite={invite} onClose={closeSheet} />;
   return {createInvite, showInvite, inviteSheet};
 }

@@ -1,12 +1,12 @@
 import {useWatch} from 'react-hook-form';
-import {ListRow, RowGroup, SwitchField} from '../../components';
+import {ListRow, RowGroup, SwitchField, SwitchRow} from '../../components';
 import {useConnection} from '../../utilities/ConnectionContext';
 import {useSession} from '../../utilities/SessionContext';
 import {usePendingCallback} from '../../utilities/usePendingCallback';
 import {useInviteSheet} from '../invites/useInviteSheet';
 
-/** Who signs in with the profile. `optometrist` is undefined for a new profile. */
-export function AccountFields({optometrist}) {
+/** Who signs in with the profile. For a new one, `optometrist` is undefined and the invite follows the save. */
+export function AccountFields({optometrist, shouldInvite, onChangeShouldInvite}) {
   const {member} = useSession();
   const {isOffline} = useConnection();
   const {createInvite, inviteSheet} = useInviteSheet();
@@ -25,12 +25,19 @@ export function AccountFields({optometrist}) {
         {hasAccount && !canLinkToSelf && (
           <ListRow icon="account-check-outline" title="Has an account" subtitle="Manage it in Staff accounts" />
         )}
-        {!hasAccount && !isMe && (
+        {!optometrist && !isMe && (
+          <SwitchRow
+            label="Invite to sign in"
+            hint="Get a code for their own login when you save"
+            value={shouldInvite}
+            onValueChange={onChangeShouldInvite}
+          />
+        )}
+        {optometrist && !hasAccount && !isMe && (
           <ListRow
             title="Invite to sign in"
-            subtitle={optometrist ? 'Get a code for their own login' : 'Available once the profile is saved'}
-            disabled={!optometrist || isOffline || isInviting}
-            chevron={Boolean(optometrist)}
+            subtitle="Get a code for their own login"
+            disabled={isOffline || isInviting}
             onPress={inviteOptometrist}
           />
         )}

@@ -1,10 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
 import {useSavedHours} from '../../availability/useSavedHours';
 import {DEFAULT_WEEKLY_HOURS} from '../../availability/weeklyHours';
 import {WeeklyHoursField} from '../../availability/WeeklyHoursField';
 import {
   ChipsField,
   FormScreen,
+  ListRow,
   MultiChoiceField,
   MultilineField,
   Notice,
@@ -20,6 +22,7 @@ import {getChangedValues} from '../../utilities/changedValues';
 import {formatDuration, joinDetails} from '../../utilities/Formatting';
 import {useSession} from '../../utilities/SessionContext';
 import {getTimeZoneCity} from '../../utilities/TimeZones';
+import {useInviteSheet} from '../invites/useInviteSheet';
 import {BIO_MAX_LENGTH, optometristSchema} from '../schemas';
 import {AccountFields} from './AccountFields';
 import {PhotoField} from './PhotoField';
@@ -84,13 +87,18 @@ export function OptometristForm({title, optometrist, savedHours, services}) {
   const form = useSchemaForm(optometristSchema, savedValues, {values: savedValues, resetOptions: RESET_OPTIONS});
   const saveHours = useSavedHours(form, savedHours);
   const saveOptometrist = useSaveOptometrist(optometrist, saveHours);
+  const [shouldInvite, setShouldInvite] = useState(false);
+  const {createInvite, inviteSheet} = useInviteSheet({onFinish: () => navigation.goBack()});
 
-  function leaveForm({optometristId, affectedCount, isDeactivationBlocked}) {
+  async function leaveForm({optometristId, affectedCount, isDeactivationBlocked}, {isMe}) {
     if (isDeactivationBlocked) {
       navigation.replace('DeactivateOptometrist', {optometristId});
     } else if (affectedCount > 0) {
       showSnackbar('Profile saved. Some visits are outside the new hours.');
       navigation.replace('AffectedVisits', {optometristId});
+    } else if (shouldInvite && !isMe) {
+      showSnackbar('Profile saved');
+      await createInvite({role: 'optometrist', targetId: optometristId});
     } else {
       showSnackbar('Profile saved');
       navigation.goBack();
@@ -110,7 +118,7 @@ export function OptometristForm({title, optometrist, savedHours, services}) {
         autoComplete="off"
         hint="Such as “Dr. Amara Okafor”."
       />
-      <AccountFields optometrist={optometrist} />
+      <AccountFields optometrist={optometrist} shouldInvite={shouldInvite} onChangeShouldInvite={setShouldInvite} />
       <ChipsField
         name="specialties"
         label="Specialties"
@@ -137,8 +145,16 @@ export function OptometristForm({title, optometrist, savedHours, services}) {
       <ServicesField services={services} />
       <WeeklyHoursField name="weeklyHours" hint={`${getTimeZoneCity(timeZone)} time`} />
       <RowGroup>
+        {optometrist && (
+          <ListRow
+            title="Time off"
+            subtitle="Holidays and hours away"
+            onPress={() => navigation.navigate('Availability', {optometristId: optometrist.id})}
+          />
+        )}
         <SwitchField name="active" label="Active" hint="Patients can book this optometrist" />
       </RowGroup>
+      {inviteSheet}
     </FormScreen>
   );
 }
