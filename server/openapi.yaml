@@ -6721,8 +6721,13 @@ components:
           type: string
         patientPhone:
           type: string
+        guardianContact:
+          allOf:
+          - $ref: '#/components/schemas/GuardianContact'
+          nullable: true
       required:
       - dueDate
+      - guardianContact
       - id
       - notifiedAt
       - optometristId

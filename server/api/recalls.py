@@ -1,5 +1,7 @@
+from typing import Any
 from uuid import UUID
 
+from django.db.models import QuerySet
 from django.urls import path
 from drf_spectacular.utils import extend_schema
 from rest_framework import serializers
@@ -11,8 +13,10 @@ from api.common.pagination import PageQuerySerializer, build_page_serializer, ge
 from api.common.permissions import is_patient, is_staff
 from api.common.serializers import BaseSerializer, serialize_instance
 from api.common.views import ApiView
+from api.guardian_contacts import GuardianContactSerializer, format_guardian_contact
 from api.patient_queries import get_requested_patient_id
 from members.access import get_accessible_patient
+from members.guardian_contacts import GUARDIAN_CONTACT_ROWS
 from patients.audit import AuditSubject
 from practices.models import Practice
 from recalls.models import Recall
@@ -39,6 +43,7 @@ class RecallSerializer(BaseSerializer):
     patient_id = serializers.UUIDField()
     patient_name = serializers.CharField(source="patient.full_name")
     patient_phone = serializers.CharField(source="patient.phone")
+    guardian_contact = GuardianContactSerializer(allow_null=True)
 
 
 RecallPageSerializer = build_page_serializer(RecallSerializer)
@@ -86,12 +91,16 @@ class RecallListView(ApiView):
     def get(self, request: Request) -> Response:
         """Those due in the next 30 days or, with `overdue`, before today. The dates nearest to today come first."""
         query = self.validate_query(RecallQuerySerializer)
-        recalls = get_due_recalls(self.member.practice).select_related("patient")
-        today = self.member.practice.get_local_date()
+        practice = self.member.practice
+        due_recalls = get_due_recalls(practice).select_related("patient")
+        recalls: QuerySet[Any] = due_recalls.annotate(guardian_contact_rows=GUARDIAN_CONTACT_ROWS)
+        today = practice.get_local_date()
         if query["overdue"]:
             page = get_page(recalls.filter(due_date__lt=today), order_by="-due_date", cursor=query.get("cursor"))
         else:
             page = get_page(recalls.filter(due_date__gte=today), order_by="due_date", cursor=query.get("cursor"))
+        for recall in page.results:
+            recall.guardian_contact = format_guardian_contact(practice, recall.guardian_contact_rows)
         return Response(serialize_instance(RecallPageSerializer, page))
 
 

@@ -192,6 +192,12 @@ describe('deactivation', () => {
     expect(screen.queryByRole('button', {name: 'Deactivate'})).toBeNull();
   });
 
+  test('offers no reassignment without a colleague', async () => {
+    await renderDeactivation([buildVisit()], {listOptometrists: buildList([OKAFOR])});
+
+    expect(screen.queryAllByRole('button', {name: /^Reassign/})).toEqual([]);
+  });
+
   test('reassigns batch after batch', async () => {
     const batches = [
       {reassignedCount: 50, hasMore: true},

@@ -3,6 +3,7 @@ from datetime import date
 import pytest
 
 from tests.family.support import get_birth_date, list_links
+from tests.recalls.factories import RecallFactory
 from tests.scheduling.factories import AppointmentFactory
 from tests.support.client import ApiClient
 from tests.support.factories import (
@@ -12,7 +13,9 @@ from tests.support.factories import (
     InviteFactory,
     PatientFactory,
     PatientMemberFactory,
+    ServiceFactory,
 )
+from waitlist.models import WaitlistEntry
 
 pytestmark = pytest.mark.django_db
 
@@ -76,6 +79,21 @@ def test_guardian_does_not_get_the_phone_of_another_guardian(record):
     client = ApiClient(add_guardian(record, phone="").account)
 
     assert "guardianContact" not in get_visit(client, record)
+
+
+def test_recall_names_the_guardian(owner_client, record):
+    add_guardian(record)
+    RecallFactory(patient=record)
+
+    assert owner_client.get("/recalls").json()["results"][0]["guardianContact"] == CONTACT
+
+
+def test_waitlist_entry_names_the_guardian_to_staff_only(practice, owner_client, record):
+    guardian_client = ApiClient(add_guardian(record).account)
+    WaitlistEntry.objects.create(practice=practice, patient=record, service=ServiceFactory(practice=practice))
+
+    assert owner_client.get("/waitlist").json()["results"][0]["guardianContact"] == CONTACT
+    assert "guardianContact" not in guardian_client.get("/waitlist").json()["results"][0]
 
 
 def test_guardian_gives_a_phone_when_joining(practice, owner_client, record):
