@@ -1,5 +1,15 @@
 import {useListReassignmentCandidatesQuery, useUpdateAppointmentMutation} from '../api/generatedApi';
-import {Chip, EmptyState, ListRow, QueryState, Sheet, SkeletonList, Text, useMutationFeedback} from '../components';
+import {
+  Chip,
+  EmptyState,
+  ListRow,
+  QueryState,
+  RowGroup,
+  Sheet,
+  SkeletonList,
+  Text,
+  useMutationFeedback,
+} from '../components';
 import {OptometristAvatar} from '../practice/optometrists/OptometristAvatar';
 import {useConnection} from '../utilities/ConnectionContext';
 import {formatDateTime} from '../utilities/DateTime';
@@ -51,18 +61,20 @@ export function ReassignSheet({appointment, onClose, onReassign = onClose}) {
           />
         }
       >
-        {({results}) =>
-          results.map((candidate) => (
-            <ListRow
-              key={candidate.optometristId}
-              title={candidate.optometristName}
-              leading={<OptometristAvatar optometristId={candidate.optometristId} name={candidate.optometristName} />}
-              trailing={<Chip {...CANDIDATE_STATES[candidate.state]} />}
-              disabled={isOffline || isSaving || candidate.state === 'busy'}
-              onPress={() => reassignVisit(candidate)}
-            />
-          ))
-        }
+        {({results}) => (
+          <RowGroup>
+            {results.map((candidate) => (
+              <ListRow
+                key={candidate.optometristId}
+                title={candidate.optometristName}
+                leading={<OptometristAvatar optometristId={candidate.optometristId} name={candidate.optometristName} />}
+                chip={<Chip {...CANDIDATE_STATES[candidate.state]} />}
+                disabled={isOffline || isSaving || candidate.state === 'busy'}
+                onPress={() => reassignVisit(candidate)}
+              />
+            ))}
+          </RowGroup>
+        )}
       </QueryState>
     </Sheet>
   );

@@ -12,11 +12,10 @@ function BarButton({icon, label, onPress}) {
   const styles = useStyles();
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.button}>
-      <Icon name={icon} size={18} />
-      <Text variant="label" color="textSecondary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.label}>
+      <Icon name={icon} size={18} color="primary" />
+      <Text variant="label" color="primary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.label}>
         {label}
       </Text>
-      <Icon name="chevron-up" size={20} />
     </Touchable>
   );
 }
@@ -79,14 +78,16 @@ export function VisitListBar({visits, cancelledVisits, onOpenVisit}) {
 }
 
 const useStyles = createStyles(({colors, sizes, spacing}) => ({
-  bar: {flexDirection: 'row', flexWrap: 'wrap'},
+  bar: {flexDirection: 'row'},
   button: {
     flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: spacing.xs,
     minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.sm,
     borderTopWidth: 1,
     borderTopColor: colors.divider,
   },

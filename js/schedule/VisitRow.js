@@ -1,5 +1,4 @@
 import {ListRow, StatusBadge} from '../components';
-import {joinDetails} from '../utilities/Formatting';
 import {useSession} from '../utilities/SessionContext';
 import {getAttendance} from './attendance';
 import {describeVisit, formatVisitTime} from './visitText';
@@ -10,7 +9,7 @@ export function VisitRow({visit, detail = visit.serviceName, onPress}) {
     <ListRow
       aria-label={describeVisit(visit, timeZone)}
       title={visit.patientName}
-      subtitle={joinDetails(formatVisitTime(visit, timeZone), detail, getAttendance(visit)?.label)}
+      subtitle={[formatVisitTime(visit, timeZone), detail, getAttendance(visit)?.label].filter(Boolean).join('\n')}
       trailing={<StatusBadge status={visit.status} />}
       onPress={() => onPress(visit)}
     />

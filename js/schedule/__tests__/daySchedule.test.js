@@ -50,12 +50,12 @@ describe('the day', () => {
 
   test('shows the now line only on today', async () => {
     await renderSchedule();
-    expect(screen.getByTestId('now-line')).toBeOnTheScreen();
+    expect(screen.getByText('Now', {includeHiddenElements: true})).toBeOnTheScreen();
 
     await pressControl('radio', /January 15/);
 
     expect(screen.getByRole('heading', {name: 'Tomorrow'})).toBeOnTheScreen();
-    expect(screen.queryByTestId('now-line')).toBeNull();
+    expect(screen.queryByText('Now', {includeHiddenElements: true})).toBeNull();
   });
 
   test('omits visits of optometrists without a column', async () => {

@@ -13,21 +13,32 @@ const PREFERRED_COLUMN_WIDTH = 150;
 // The part of a third column that shows tells the user that the timeline scrolls sideways.
 const MIN_VISIBLE_COLUMN_COUNT = 2.1;
 const HEIGHT_ABOVE_INITIAL_TIME = 130;
+const NOW_LABEL_HEIGHT = 20;
 
 function getColumnWidth(availableWidth, columnCount) {
   const evenWidth = availableWidth / columnCount;
   return Math.max(evenWidth, Math.min(PREFERRED_COLUMN_WIDTH, availableWidth / MIN_VISIBLE_COLUMN_COUNT));
 }
 
-function HourLabels({axis, width}) {
+function TimeLabels({axis, nowOffset, width}) {
   const styles = useStyles();
+  const labelHeight = NOW_LABEL_HEIGHT * useWindowDimensions().fontScale;
+  const overlapsNowLabel = (time) => nowOffset !== null && Math.abs(axis.getOffset(time) - nowOffset) < labelHeight;
+  const hourMarks = axis.hourMarks.filter(({time}) => !overlapsNowLabel(time));
   return (
     <View aria-hidden style={{width}}>
-      {axis.hourMarks.map(({time, hour}) => (
+      {hourMarks.map(({time, hour}) => (
         <Text key={time} variant="caption" style={[styles.hourLabel, {top: axis.getOffset(time)}]}>
           {formatHour(hour)}
         </Text>
       ))}
+      {nowOffset !== null && (
+        <View style={[styles.nowLabel, {top: nowOffset + 1 - labelHeight / 2, height: labelHeight}]}>
+          <Text variant="captionStrong" color="surface">
+            Now
+          </Text>
+        </View>
+      )}
     </View>
   );
 }
@@ -81,7 +92,7 @@ export function Timeline({date, timeZone, now, columns, onOpenVisit, onBook, onO
         contentContainerStyle={styles.content}
       >
         <View style={[styles.row, {height: axis.height}]}>
-          <HourLabels axis={axis} width={gutterWidth} />
+          <TimeLabels axis={axis} nowOffset={nowOffset} width={gutterWidth} />
           <Animated.FlatList
             horizontal
             data={columns}
@@ -97,9 +108,6 @@ export function Timeline({date, timeZone, now, columns, onOpenVisit, onBook, onO
             bounces={false}
             showsHorizontalScrollIndicator={false}
           />
-          {nowOffset !== null && (
-            <View testID="now-line" style={[styles.nowDot, {top: nowOffset, left: gutterWidth}]} />
-          )}
         </View>
       </ScrollView>
     </View>
@@ -113,13 +121,11 @@ const useStyles = createStyles(({colors, radius, spacing}) => ({
   headerViewport: {overflow: 'hidden'},
   content: {paddingTop: spacing.md, paddingBottom: spacing.xl},
   hourLabel: {position: 'absolute', right: 6, marginTop: -spacing.sm},
-  nowDot: {
+  nowLabel: {
     position: 'absolute',
-    pointerEvents: 'none',
-    width: 8,
-    height: 8,
-    marginTop: -3,
-    marginLeft: -4,
+    right: 0,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
     borderRadius: radius.pill,
     backgroundColor: colors.error,
   },

@@ -12,15 +12,17 @@ const MIN_FREE_CELL_HEIGHT = 24;
 
 function Background({column, axis, nowOffset}) {
   const styles = useStyles();
+  const periods = [...column.working, ...column.timeOff].map((period) => clampPeriod(toPeriod(period), axis));
   return (
     <>
-      {column.working.map(toPeriod).map((period) => (
-        <View key={period.start} style={[styles.layer, styles.working, axis.getFrame(period)]} />
-      ))}
+      {periods
+        .filter(({start, end}) => start < end)
+        .map((period, index) => (
+          <View key={index} style={[styles.layer, styles.working, axis.getFrame(period)]} />
+        ))}
       {axis.hourMarks.map(({time}) => (
         <View key={time} style={[styles.layer, styles.hourLine, {top: axis.getOffset(time)}]} />
       ))}
-      {/* Behind the visits, where it cannot strike through their text. */}
       {nowOffset !== null && <View style={[styles.layer, styles.nowLine, {top: nowOffset}]} />}
       {column.working.length === 0 && column.timeOff.length === 0 && (
         <Text variant="caption" style={styles.closedLabel}>
@@ -95,6 +97,7 @@ export const TimelineColumn = memo(function Column({
         {column.timeOff.map(renderTimeOff)}
         {items.map(renderItem)}
       </View>
+      {nowOffset !== null && <View style={[styles.layer, styles.nowLine, styles.nowLineOverlay, {top: nowOffset}]} />}
     </View>
   );
 });
@@ -111,6 +114,8 @@ const useStyles = createStyles(({colors, isDark, radius}) => ({
   working: {backgroundColor: colors.surface},
   hourLine: {height: 1, backgroundColor: colors.divider},
   nowLine: {height: 2, backgroundColor: colors.error},
+  // Continues the line across visits, translucent so that their text stays legible.
+  nowLineOverlay: {opacity: 0.22, pointerEvents: 'none'},
   closedLabel: {position: 'absolute', top: spacing.sm, left: spacing.md},
   pressedCell: {borderRadius: radius.sm, backgroundColor: colors.primaryTint},
 }));
