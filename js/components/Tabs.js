@@ -36,7 +36,7 @@ export function Tabs({options, value, onChange}) {
   );
 }
 
-const useStyles = createStyles(({colors, sizes, spacing}) => ({
+const useStyles = createStyles(({colors, sizes}) => ({
   content: {flexGrow: 1},
   list: {flexGrow: 1, flexDirection: 'row'},
   tab: {
@@ -44,7 +44,8 @@ const useStyles = createStyles(({colors, sizes, spacing}) => ({
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.sm,
+    minWidth: sizes.touchTarget,
+    paddingHorizontal: 6,
     paddingBottom: 1,
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,

@@ -135,7 +135,12 @@ export function ExamFields({lastExam}) {
       <RefractionCard lastExam={lastExam} {...gridProps} />
       <Card>
         <SectionHeader title="Eye pressure" />
-        <MeasurementGrid measurements={PRESSURE_MEASUREMENTS} getCaption={({eye}) => eye.label} {...gridProps} />
+        <MeasurementGrid
+          measurements={PRESSURE_MEASUREMENTS}
+          getCaption={({eye}) => eye.label}
+          getCaptionColor={({eye}) => eye.color}
+          {...gridProps}
+        />
       </Card>
       <OptionalCard {...gridProps} />
       <MultilineField name="notes" label="Notes" hint="Only staff can read these." limit={MAX_NOTES_LENGTH} optional />

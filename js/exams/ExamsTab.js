@@ -42,7 +42,8 @@ function ExamRow({exam, onPress}) {
   );
 }
 
-function ExamOverview({record: {latestRefraction, pressureTrend, sphericalEquivalentTrend}, onOpenExam}) {
+function ExamOverview({record, onOpenExam}) {
+  const {patient, latestRefraction, pressureTrend, sphericalEquivalentTrend} = record;
   return (
     <>
       {latestRefraction && (
@@ -54,6 +55,7 @@ function ExamOverview({record: {latestRefraction, pressureTrend, sphericalEquiva
           <RefractionTable od={latestRefraction.od} os={latestRefraction.os} />
         </Card>
       )}
+      <NextExamRow patient={patient} />
       {pressureTrend.length > 1 && (
         <TrendChart title="Eye pressure" unit="mmHg" points={pressureTrend} steps={PRESSURE_STEPS} />
       )}
@@ -81,7 +83,6 @@ export function ExamsTab({patient, record, header}) {
       header={
         <>
           {header}
-          <NextExamRow patient={patient} />
           <ExamOverview record={record} onOpenExam={openExam} />
         </>
       }

@@ -17,6 +17,7 @@ export function MeasurementGrid({
   activeMeasurement,
   onSelect,
   getCaption = ({kind}) => capitalizeText(kind),
+  getCaptionColor = () => 'textSecondary',
 }) {
   const styles = useStyles();
   const exam = useMeasuredValues();
@@ -28,7 +29,7 @@ export function MeasurementGrid({
       <TileGrid columns={measurements.length} minTileWidth={measurements.length > 2 ? 56 : 88}>
         {measurements.map((measurement) => (
           <Column key={measurement.name} gap="xs">
-            <Text variant="captionStrong" color="textSecondary" align="center" aria-hidden>
+            <Text variant="captionStrong" color={getCaptionColor(measurement)} align="center" aria-hidden>
               {getCaption(measurement)}
             </Text>
             <Tile

@@ -20,6 +20,8 @@ const MIN_WIDTH_FOR_TABLE = 310;
 // A longer acuity, such as '20/30 −2', moves to the second table.
 const MAX_INLINE_ACUITY_LENGTH = 5;
 
+const DEFAULT_FLEX = 3;
+
 const MAIN_COLUMNS = [
   {label: 'Sphere', format: (eye) => formatSphere(eye.sphere)},
   {label: 'Cylinder', format: (eye) => formatCylinder(eye.cylinder)},
@@ -29,39 +31,44 @@ const MAIN_COLUMNS = [
 const ACUITY_COLUMN = {label: 'Acuity', format: (eye) => formatAcuity(eye.acuity), isOptional: true};
 
 const EXTRA_COLUMNS = [
-  {label: 'Add', flex: 2, format: (eye) => formatDioptres(eye.add), isOptional: true},
-  {label: 'Prism', format: formatPrism, isOptional: true},
+  {label: 'Add', format: (eye) => formatDioptres(eye.add), isOptional: true},
+  {label: 'Prism', flex: 5, format: formatPrism, isOptional: true},
 ];
 
 function describeEye(eye, columns, values) {
   return [eye.label, ...columns.map(({label, format}) => `${label} ${format(values) ?? 'not measured'}`)].join(', ');
 }
 
-function Table({columns, eyeValues, hasFullLabels, valueStyle}) {
+const sumFlex = (columns) => columns.reduce((sum, {flex = DEFAULT_FLEX}) => sum + flex, 0);
+
+/** `spacerFlex` leaves room after the last column, which aligns the columns with those of a wider table. */
+function Table({columns, eyeValues, hasFullLabels, valueStyle, spacerFlex = 0}) {
   const styles = useStyles();
   const labelStyle = hasFullLabels ? styles.fullLabel : styles.shortLabel;
   return (
     <Column gap="sm">
-      <Row gap="xs" aria-hidden>
+      <Row gap="none" aria-hidden>
         <View style={labelStyle} />
-        {columns.map(({label, flex = 3}) => (
+        {columns.map(({label, flex = DEFAULT_FLEX}) => (
           <Text key={label} variant="captionStrong" color="textSecondary" align="right" style={{flex}}>
             {label}
           </Text>
         ))}
+        <View style={{flex: spacerFlex}} />
       </Row>
       {EYES.map((eye) => (
         <Fragment key={eye.key}>
           <Divider bold />
-          <Row gap="xs" accessible role="group" aria-label={describeEye(eye, columns, eyeValues[eye.key])}>
+          <Row gap="none" accessible role="group" aria-label={describeEye(eye, columns, eyeValues[eye.key])}>
             <Text variant="label" color={eye.color} style={labelStyle}>
               {hasFullLabels ? eye.label : eye.abbreviation}
             </Text>
-            {columns.map(({label, format, flex = 3}) => (
+            {columns.map(({label, format, flex = DEFAULT_FLEX}) => (
               <Text key={label} variant="bodyStrong" align="right" tabular style={[{flex}, valueStyle]}>
                 {format(eyeValues[eye.key]) ?? NOT_MEASURED}
               </Text>
             ))}
+            <View style={{flex: spacerFlex}} />
           </Row>
         </Fragment>
       ))}
@@ -107,7 +114,14 @@ export function RefractionTable({od, os, struckThrough = false}) {
   return (
     <Column gap="lg">
       <Table columns={mainColumns} hasFullLabels={hasFullLabels} {...sharedProps} />
-      {extraColumns.length > 0 && <Table columns={extraColumns} hasFullLabels={hasFullLabels} {...sharedProps} />}
+      {extraColumns.length > 0 && (
+        <Table
+          columns={extraColumns}
+          spacerFlex={Math.max(0, sumFlex(mainColumns) - sumFlex(extraColumns))}
+          hasFullLabels={hasFullLabels}
+          {...sharedProps}
+        />
+      )}
     </Column>
   );
 }

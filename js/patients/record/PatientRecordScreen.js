@@ -13,7 +13,7 @@ import {DemographicsSheet, PatientIdentity} from './PatientIdentity';
 import {RecordMenu} from './RecordMenu';
 import {RECORD_TABS} from './recordTabs';
 
-// In a shorter window, at a font scale of 1, the name scrolls with the list to leave it room.
+// In a shorter window, at a font scale of 1, the identity and the notices scroll with the list to leave it room.
 const MIN_HEIGHT_FOR_FIXED_IDENTITY = 700;
 
 function RecordSkeleton() {
@@ -45,6 +45,20 @@ function PatientRecord({record}) {
       <GuardianSummary record={record} />
     </Column>
   );
+  const notices = (
+    <>
+      {record.duplicateId && <DuplicateNotice patientId={patient.id} duplicateId={record.duplicateId} />}
+      {patient.archived && tabValue !== 'visits' && (
+        <ArchivedVisitsNotice patientId={patient.id} onShowVisits={() => setTabValue('visits')} />
+      )}
+    </>
+  );
+  const listHeader = isIdentityFixed ? null : (
+    <>
+      {notices}
+      {identity}
+    </>
+  );
 
   return (
     <Screen
@@ -60,16 +74,13 @@ function PatientRecord({record}) {
             showsFamily={isIdentityFixed}
             onPress={() => setTabValue('history')}
           />
-          {record.duplicateId && <DuplicateNotice patientId={patient.id} duplicateId={record.duplicateId} />}
-          {patient.archived && tabValue !== 'visits' && (
-            <ArchivedVisitsNotice patientId={patient.id} onShowVisits={() => setTabValue('visits')} />
-          )}
+          {isIdentityFixed && notices}
           <Tabs options={RECORD_TABS} value={tabValue} onChange={setTabValue} />
         </>
       }
       footer={TabFooter && (hasFooter?.(session) ?? true) && <TabFooter patient={patient} />}
     >
-      <TabContent patient={patient} record={record} header={isIdentityFixed ? null : identity} />
+      <TabContent patient={patient} record={record} header={listHeader} />
       <RecordMenu
         patient={patient}
         visible={isMenuOpen}
