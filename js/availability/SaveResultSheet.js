@@ -9,7 +9,7 @@ import {formatAffectedCount} from './TimeOffCard';
 const SLOT_STEP_MINUTES = 15;
 const LISTED_VISIT_COUNT = 3;
 
-/** Joins consecutive slot `starts` into runs: '9:00 – 9:30 AM, 11:15 AM'. */
+/** Joins consecutive slot `starts` into runs, one per line, such as '9:00 – 9:30 AM' or '11:15 AM'. */
 function formatSlotStarts(starts, timeZone) {
   const runs = [];
   starts.forEach((startAt) => {
@@ -22,7 +22,7 @@ function formatSlotStarts(starts, timeZone) {
   });
   return runs
     .map(({first, last}) => (first === last ? formatTime(first, timeZone) : formatTimeRange(first, last, timeZone)))
-    .join(', ');
+    .join(',\n');
 }
 
 function SlotPreview({openSlots}) {
@@ -36,10 +36,8 @@ function SlotPreview({openSlots}) {
       </Text>
       {openSlots.days.map(({date, starts}) => (
         <Row key={date} align="flex-start" gap="md" style={styles.day}>
-          <Text variant="label" style={styles.date}>
-            {formatWeekdayDate(date)}
-          </Text>
-          <Text variant="secondary" color={starts.length > 0 ? 'primary' : undefined} style={styles.times}>
+          <Text variant="label">{formatWeekdayDate(date)}</Text>
+          <Text variant="secondary" color={starts.length > 0 ? 'text' : undefined} align="right" style={styles.times}>
             {formatSlotStarts(starts, timeZone) || 'No open times'}
           </Text>
         </Row>
@@ -96,6 +94,5 @@ export function SaveResultSheet({title, effects, onReview, onClose}) {
 const useStyles = createStyles(({colors, spacing}) => ({
   hint: {paddingBottom: spacing.sm},
   day: {paddingVertical: spacing.sm, borderTopWidth: 1, borderTopColor: colors.divider},
-  date: {flex: 1},
-  times: {flex: 2},
+  times: {flex: 1},
 }));

@@ -8,6 +8,10 @@ import {DayHoursSheet} from './DayHoursSheet';
 import {DEFAULT_RANGE, formatHoursRange, getDayRanges, getRangeError, replaceDayRanges} from './weeklyHours';
 
 const DAY_NAME_WIDTH = 38;
+// Every day reserves this width, so that all of them move their hours under the name together.
+const HOURS_WIDTH = 150;
+// Above this scale a range wraps, and a gap separates it from the next.
+const MAX_SINGLE_LINE_FONT_SCALE = 1.5;
 
 /** Returns the first message for `weekday`: that of the local check, or the server's in the field's `error`. */
 function getDayError(weeklyHours, weekday, error) {
@@ -23,6 +27,7 @@ function DayRow({dayName, ranges, error, onToggle, onEdit}) {
   const styles = useStyles();
   const {fontScale} = useWindowDimensions();
   const rangeTexts = ranges.map(formatHoursRange);
+  const hoursStyle = [styles.ranges, {flexBasis: HOURS_WIDTH * fontScale}];
   const shortName = (
     <Text variant="bodyStrong" style={{minWidth: DAY_NAME_WIDTH * fontScale}}>
       {dayName.slice(0, 3)}
@@ -34,9 +39,9 @@ function DayRow({dayName, ranges, error, onToggle, onEdit}) {
         <Switch label={dayName} value={ranges.length > 0} onValueChange={onToggle} />
         {ranges.length > 0 ? (
           <Touchable aria-label={`Edit ${dayName}, ${rangeTexts.join(', ')}`} onPress={onEdit} style={styles.hours}>
-            <Row flex={1} wrap style={styles.summary}>
+            <Row flex={1} gap="none" wrap style={styles.summary}>
               {shortName}
-              <Column gap="none" style={styles.ranges}>
+              <Column gap={fontScale > MAX_SINGLE_LINE_FONT_SCALE ? 'md' : 'none'} style={hoursStyle}>
                 {rangeTexts.map((text, index) => (
                   <Text key={index}>{text}</Text>
                 ))}
@@ -46,9 +51,11 @@ function DayRow({dayName, ranges, error, onToggle, onEdit}) {
           </Touchable>
         ) : (
           <View style={styles.hours}>
-            <Row flex={1} wrap style={styles.summary}>
+            <Row flex={1} gap="none" wrap style={styles.summary}>
               {shortName}
-              <Text color="textSecondary">Not working</Text>
+              <Text color="textSecondary" style={hoursStyle}>
+                Not working
+              </Text>
             </Row>
           </View>
         )}
@@ -115,7 +122,7 @@ const useStyles = createStyles(({sizes, spacing}) => ({
     minHeight: sizes.touchTarget,
     paddingVertical: spacing.sm,
   },
-  summary: {rowGap: 0},
-  ranges: {flexShrink: 1},
+  summary: {columnGap: spacing.sm},
+  ranges: {flexGrow: 1, flexShrink: 1},
   invalidDay: {paddingBottom: spacing.sm},
 }));

@@ -11,6 +11,7 @@ import {
   Row,
   Screen,
   SectionHeader,
+  SkeletonCard,
   Text,
   useConfirm,
   useMutationFeedback,
@@ -127,7 +128,7 @@ export function CompareRecordsScreen({navigation, route}) {
       }
     >
       {mergeError?.code === 'patient_overlap' && <Notice tone="warning" message={mergeError.message} />}
-      <QueryState query={query}>
+      <QueryState query={query} skeleton={<SkeletonCard detailCount={4} />}>
         {() => (
           <Comparison
             comparison={comparison}

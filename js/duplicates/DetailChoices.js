@@ -1,11 +1,8 @@
-import {useWindowDimensions, View} from 'react-native';
-import {Card, Column, Icon, Row, Text, Touchable} from '../components';
+import {View} from 'react-native';
+import {Card, Column, Icon, Text, Touchable} from '../components';
 import {createStyles} from '../theme';
 import {formatPhoneNumber} from '../utilities/PhoneNumbers';
 import {SIDE_LABELS, SIDES} from './sides';
-
-// With less room than this, times the font scale, the two choices stack.
-const MIN_CHOICE_WIDTH = 150;
 
 export const DETAIL_FIELDS = [
   {name: 'fullName', label: 'Name', format: (value) => value},
@@ -16,25 +13,18 @@ export const DETAIL_FIELDS = [
 
 function DetailChoice({text, groupedText, side, isSelected, onPress}) {
   const styles = useStyles();
-  const flexBasis = MIN_CHOICE_WIDTH * useWindowDimensions().fontScale;
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
       aria-label={`${SIDE_LABELS[side]}: ${text}`}
-      style={[styles.choice, {flexBasis}, isSelected && styles.selectedChoice]}
+      style={[styles.choice, isSelected && styles.selectedChoice]}
       onPress={onPress}
     >
-      <Icon
-        name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
-        size={20}
-        color={isSelected ? 'primary' : 'textSecondary'}
-      />
+      <Icon name={isSelected ? 'radiobox-marked' : 'radiobox-blank'} color={isSelected ? 'primary' : 'textSecondary'} />
       <View style={styles.side}>
         <Text variant="caption">{SIDE_LABELS[side]}</Text>
-        <Text variant="secondary" color="text">
-          {groupedText}
-        </Text>
+        <Text>{groupedText}</Text>
       </View>
     </Touchable>
   );
@@ -54,7 +44,7 @@ export function DetailChoices({comparison, selection, onSelect}) {
             {texts[0] === texts[1] ? (
               <Text>{group(texts[0])}</Text>
             ) : (
-              <Row wrap align="stretch" role="radiogroup" aria-label={label}>
+              <Column gap="sm" role="radiogroup" aria-label={label}>
                 {SIDES.map((side, index) => (
                   <DetailChoice
                     key={side}
@@ -65,7 +55,7 @@ export function DetailChoices({comparison, selection, onSelect}) {
                     onPress={() => onSelect(name, side)}
                   />
                 ))}
-              </Row>
+              </Column>
             )}
           </Column>
         );
@@ -77,13 +67,12 @@ export function DetailChoices({comparison, selection, onSelect}) {
 const useStyles = createStyles(({colors, radius, sizes, spacing}) => ({
   side: {flex: 1, minWidth: 0},
   choice: {
-    flexGrow: 1,
-    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xs,
+    gap: spacing.md,
     minHeight: sizes.touchTarget,
-    padding: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
     borderRadius: radius.field,
     borderWidth: 1,
     borderColor: colors.outline,

@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {Card, Column, Divider, Row, Text} from '../components';
+import {spacing} from '../theme';
 import {getDateInZone} from '../utilities/DateTime';
 import {formatCount} from '../utilities/Formatting';
 import {formatDate} from '../utilities/PlainDate';
@@ -33,9 +34,16 @@ export function RecordContents({comparison}) {
   const contents = SIDES.map((side) => describeContents(comparison[side], timeZone));
   return (
     <Card>
-      {Object.keys(contents[0]).map((label, rowIndex) => (
+      <Row aria-hidden>
+        {SIDES.map((side) => (
+          <Text key={side} variant="bodyStrong" style={styles.side}>
+            {SIDE_LABELS[side]}
+          </Text>
+        ))}
+      </Row>
+      {Object.keys(contents[0]).map((label) => (
         <Column key={label} gap="xs">
-          {rowIndex > 0 && <Divider />}
+          <Divider bold style={styles.divider} />
           <Text variant="label" color="textSecondary">
             {label}
           </Text>
@@ -54,4 +62,4 @@ export function RecordContents({comparison}) {
   );
 }
 
-const styles = StyleSheet.create({side: {flex: 1, minWidth: 0}});
+const styles = StyleSheet.create({side: {flex: 1, minWidth: 0}, divider: {marginBottom: spacing.sm}});

@@ -1,12 +1,18 @@
 import {createPagedQuery} from '../api/pagedQuery';
-import {EmptyState, ListRow, PagedList, Screen} from '../components';
+import {EmptyState, Icon, ListRow, PagedList, Screen, Text} from '../components';
 
 const useErrorPages = createPagedQuery('listImportErrors');
 
 export function RowErrorItem({error}) {
   const {rowNumber, columnLetter, header, message} = error;
   const position = `Row ${rowNumber}, column ${columnLetter}`;
-  return <ListRow title={header ? `${position} (${header})` : position} subtitle={message} />;
+  return (
+    <ListRow
+      leading={<Icon name="alert-circle-outline" color="error" />}
+      title={header ? `${position} (${header})` : position}
+      subtitle={message}
+    />
+  );
 }
 
 export function ImportErrorsScreen({route}) {
@@ -15,6 +21,13 @@ export function ImportErrorsScreen({route}) {
     <Screen title="Rows with errors" scroll={false}>
       <PagedList
         query={query}
+        // No row can take focus, so the list itself must, for a keyboard to scroll it.
+        tabIndex={0}
+        header={
+          <Text color="textSecondary">
+            These rows are left out. Fix them in your file and import it again. Nobody is added twice.
+          </Text>
+        }
         keyExtractor={({rowNumber, columnLetter, message}) => `${rowNumber} ${columnLetter} ${message}`}
         empty={<EmptyState icon="check" title="No errors" message="Go back to finish the import." />}
         renderItem={(error) => <RowErrorItem error={error} />}

@@ -80,7 +80,7 @@ function SentInvitations({summary: {sentCount, waitingCount, openCodeCount}}) {
   );
 }
 
-function InvitationHeading({summary: {uninvitedCount, waitingCount, sentCount}}) {
+function InvitationHeading({summary: {uninvitedCount, waitingCount, sentCount}, onImport}) {
   if (uninvitedCount > 0) {
     return (
       <EmptyState
@@ -104,6 +104,7 @@ function InvitationHeading({summary: {uninvitedCount, waitingCount, sentCount}})
       icon="email-outline"
       title="Nobody to invite yet"
       message="Add or import patients with an email address, then invite them all from here."
+      action={{label: 'Import a patient list', icon: 'file-upload-outline', onPress: onImport}}
     />
   );
 }
@@ -138,7 +139,7 @@ export function InvitePatientsScreen({navigation}) {
       <QueryState query={query}>
         {(summary) => (
           <>
-            <InvitationHeading summary={summary} />
+            <InvitationHeading summary={summary} onImport={() => navigation.navigate('ImportPatients')} />
             {uninvitedCount > 0 && (
               <BookingReminder
                 isChecked={areBookingsEntered}

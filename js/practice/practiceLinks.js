@@ -12,7 +12,12 @@ export const PRACTICE_LINK_GROUPS = [
     title: 'Booking',
     links: [
       {route: 'Services', icon: 'glasses', title: 'Services', subtitle: 'What patients can book'},
-      {route: 'Optometrists', icon: 'doctor', title: 'Optometrists', subtitle: 'Profiles and weekly hours'},
+      {
+        route: 'Optometrists',
+        icon: 'account-eye-outline',
+        title: 'Optometrists',
+        subtitle: 'Profiles and weekly hours',
+      },
       {route: 'Invites', icon: 'email-plus-outline', title: 'Invites', subtitle: 'Codes for patients and staff'},
     ],
   },

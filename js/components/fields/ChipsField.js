@@ -64,7 +64,7 @@ export function ChipsField({control, name, placeholder, suggestions = [], ...fie
           <IconButton icon="plus" variant="text" label="Add" disabled={!draft.text.trim()} onPress={commitDraft} />
         }
       />
-      <Row wrap style={styles.chips}>
+      <Row wrap gap="none" style={styles.chips}>
         {chips.map((chip) => (
           <ChipButton
             key={chip}
@@ -96,8 +96,8 @@ export function ChipsField({control, name, placeholder, suggestions = [], ...fie
   );
 }
 
-const useStyles = createStyles(({colors, radius, sizes}) => ({
-  chips: {rowGap: 0},
+const useStyles = createStyles(({colors, radius, sizes, spacing}) => ({
+  chips: {columnGap: spacing.sm},
   target: {maxWidth: '100%', minHeight: sizes.touchTarget, justifyContent: 'center'},
   chip: {minHeight: 36, borderWidth: 1, borderColor: colors.outline, borderRadius: radius.card},
 }));

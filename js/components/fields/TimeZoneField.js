@@ -12,7 +12,8 @@ import {ChoiceRow} from './ChoiceFields';
 import {PickerButton} from './PickerButton';
 
 function TimeZoneSearch({value, onSelect}) {
-  const [cities] = useState(listCities);
+  const isSelected = ({timeZone, city}) => timeZone === value && city === getTimeZoneCity(value);
+  const [cities] = useState(() => listCities().sort((first, second) => isSelected(second) - isSelected(first)));
   const [searchText, setSearchText] = useState('');
   return (
     <>
@@ -26,7 +27,7 @@ function TimeZoneSearch({value, onSelect}) {
           <ChoiceRow
             title={city}
             subtitle={joinDetails(`${formatTime(Date.now(), timeZone)} now`, formatUtcOffset(timeZone))}
-            checked={timeZone === value && city === getTimeZoneCity(value)}
+            checked={isSelected({timeZone, city})}
             onPress={() => onSelect(timeZone)}
           />
         )}

@@ -12,6 +12,9 @@ import {
   getInviteMessage,
 } from './inviteText';
 
+// At a larger scale the code breaks across two lines.
+const MAX_CODE_FONT_SCALE = 1.5;
+
 /** Shows an `invite` of the API with its code, and shares or revokes it. */
 export function InviteSheet({invite, onClose}) {
   const styles = useStyles();
@@ -60,6 +63,7 @@ export function InviteSheet({invite, onClose}) {
           color="primary"
           align="center"
           selectable
+          maxFontSizeMultiplier={MAX_CODE_FONT_SCALE}
           accessibilityLabel={`Invite code ${[...invite.code].join(' ')}`}
           style={styles.code}
         >

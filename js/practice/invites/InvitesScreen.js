@@ -43,7 +43,7 @@ function NewInviteMenus({openMenu, setOpenMenu, onChoose}) {
   const profileActions = [
     ...unlinkedProfiles.map(({id, displayName}) => ({
       label: displayName,
-      icon: 'doctor',
+      icon: 'account-eye-outline',
       onPress: () => onChoose({role: 'optometrist', targetId: id}),
     })),
     {

@@ -3,7 +3,11 @@ import {formatWeekdayDate} from '../../utilities/PlainDate';
 
 export const INVITE_ROLES = {
   patient: {label: 'Patient', icon: 'account-outline', description: 'Books visits and reads their own care'},
-  optometrist: {label: 'Optometrist', icon: 'doctor', description: 'Sees the schedule and writes patient records'},
+  optometrist: {
+    label: 'Optometrist',
+    icon: 'account-eye-outline',
+    description: 'Sees the schedule and writes patient records',
+  },
   admin: {label: 'Admin', icon: 'shield-account-outline', description: 'Runs the practice and sees every record'},
 };
 

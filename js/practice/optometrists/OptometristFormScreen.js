@@ -1,5 +1,5 @@
 import {useGetAvailabilityQuery, useListOptometristsQuery, useListServicesQuery} from '../../api/generatedApi';
-import {QueryState, Screen} from '../../components';
+import {QueryState, Screen, SkeletonCard} from '../../components';
 import {OptometristForm} from './OptometristForm';
 
 export function OptometristFormScreen({route}) {
@@ -17,7 +17,7 @@ export function OptometristFormScreen({route}) {
   if (pendingQuery) {
     return (
       <Screen title={title}>
-        <QueryState query={pendingQuery} />
+        <QueryState query={pendingQuery} skeleton={<SkeletonCard detailCount={5} />} />
       </Screen>
     );
   }

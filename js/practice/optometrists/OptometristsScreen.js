@@ -6,7 +6,7 @@ import {SetupListScreen} from '../SetupListScreen';
 import {OptometristAvatar} from './OptometristAvatar';
 
 const EMPTY_STATE = {
-  icon: 'doctor',
+  icon: 'account-eye-outline',
   title: 'Add your first optometrist',
   message: 'A profile holds the specialties, services and weekly hours that patients book from.',
 };

@@ -15,7 +15,8 @@ export function PhotoField({name, optometristId}) {
   const avatarProps = {
     name: displayName,
     icon: displayName.trim() ? undefined : 'account-outline',
-    tone: 'primary',
+    // A new profile's name changes with each keystroke, and the tone derived from it would flicker.
+    tone: optometristId ? undefined : 'primary',
     size: PHOTO_SIZE,
   };
 

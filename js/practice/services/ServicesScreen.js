@@ -1,7 +1,11 @@
+import {useWindowDimensions} from 'react-native';
 import {useListOptometristsQuery, useListServicesQuery, useUpdateServiceMutation} from '../../api/generatedApi';
-import {Column, ListRow, Row, Switch, Text, useMutationFeedback} from '../../components';
+import {Column, Icon, ListRow, Row, Switch, Text, useMutationFeedback} from '../../components';
 import {formatDuration, joinDetails} from '../../utilities/Formatting';
 import {SetupListScreen} from '../SetupListScreen';
+
+// Above this scale the name needs the icon's room.
+const MAX_FONT_SCALE_WITH_ICON = 1.3;
 
 const EMPTY_STATE = {
   icon: 'glasses',
@@ -10,6 +14,7 @@ const EMPTY_STATE = {
 };
 
 function ServiceRow({service, isOffered, onPress}) {
+  const hasIcon = useWindowDimensions().fontScale <= MAX_FONT_SCALE_WITH_ICON;
   const runMutation = useMutationFeedback();
   const [updateService, {isLoading}] = useUpdateServiceMutation();
   const setActive = (active) =>
@@ -25,6 +30,7 @@ function ServiceRow({service, isOffered, onPress}) {
           title={service.name}
           subtitle={joinDetails(formatDuration(service.durationMin), !service.active && 'Hidden from patients')}
           chevron={false}
+          trailing={hasIcon && <Icon name="pencil-outline" size={20} />}
           onPress={onPress}
         >
           {service.active && !isOffered && (

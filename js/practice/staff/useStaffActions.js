@@ -39,7 +39,7 @@ export function useStaffActions() {
     };
     const demotion = {
       label: 'Make optometrist',
-      icon: 'doctor',
+      icon: 'account-eye-outline',
       disabled: !optometristId,
       subtitle: !optometristId && 'They first need to mark a profile “This is me”',
       question: `Remove admin access from ${displayName}?`,
