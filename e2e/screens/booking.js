@@ -1,8 +1,12 @@
 const {openTimeStep} = require('../support/appointments');
-const {tapFirstButton} = require('../support/interactions');
+const {openTab, tapFirstButton} = require('../support/interactions');
 const {buildStateScenarios} = require('../support/screenStates');
 
 const VISIT = {serviceName: 'Comprehensive eye exam', optometristName: 'Dr. Amara Okafor'};
+
+function removeFollowUpVisits({results, next}) {
+  return {results: results.map((plan) => ({...plan, followUp: {visit: null, bookingOpensOn: null}})), next};
+}
 
 async function selectSlot(phone) {
   await openTimeStep(phone, VISIT);
@@ -63,6 +67,19 @@ module.exports = [
     async steps(phone) {
       await openTimeStep(phone, VISIT);
       await tapFirstButton(phone, /^\w+ \d{4}/);
+    },
+  },
+  {
+    name: 'not-open-yet',
+    role: 'patient',
+    async beforeLaunch({network}) {
+      await network.editResponse('GET /plans', removeFollowUpVisits);
+      await network.respond('GET /slots/next', {openings: [], bookingOpensOn: '2027-02-01'});
+    },
+    async steps(phone) {
+      await openTab(phone, 'My care');
+      await tapFirstButton(phone, 'Book follow-up');
+      await tapFirstButton(phone, VISIT.serviceName);
     },
   },
   {name: 'confirm', role: 'patient', steps: openConfirmStep},

@@ -1,6 +1,7 @@
 const {openTimeStep} = require('../support/appointments');
 const {tapFirstButton} = require('../support/interactions');
 const {DEMO_TIME_ZONE, getPracticeInstant} = require('../support/practiceTime');
+const {buildStateScenarios} = require('../support/screenStates');
 
 function stubOffer(fields) {
   const offer = {
@@ -38,11 +39,21 @@ module.exports = [
       await phone.getByRole('button', {name: /No time that suits/}).scrollIntoViewIfNeeded();
     },
   },
-  {name: 'staff', role: 'admin', beforeLaunch: stubOffer({isOpen: true}), steps: openStaffList},
-  {
-    name: 'staff-empty',
+  {name: 'leave', role: 'patient', steps: (phone) => tapFirstButton(phone, 'Leave the waitlist')},
+  ...buildStateScenarios({
+    name: 'staff',
     role: 'admin',
-    beforeLaunch: ({network}) => network.returnEmptyList('GET /waitlist'),
+    beforeLaunch: stubOffer({isOpen: true}),
     steps: openStaffList,
+    endpoint: 'GET /waitlist',
+    states: ['loading', 'empty'],
+  }),
+  {
+    name: 'staff-actions',
+    role: 'admin',
+    async steps(phone) {
+      await openStaffList(phone);
+      await tapFirstButton(phone, /Waiting since/);
+    },
   },
 ];
