@@ -5,6 +5,7 @@ import {
   Column,
   EmptyState,
   Icon,
+  InlineIcon,
   QueryState,
   Row,
   Skeleton,
@@ -34,7 +35,7 @@ function NextOpening({openingsQuery, optometristId, prefix, icon}) {
   const color = opening ? 'primary' : 'textSecondary';
   return (
     <Row gap="xs">
-      {icon ? <Icon name={icon} size={16} color={color} /> : null}
+      {icon ? <InlineIcon name={icon} color={color} /> : null}
       <Text variant="label" color={color} style={styles.wrapping}>
         {opening ? `${prefix} ${formatRelativeDateTime(opening.startAt, timeZone)}` : 'No openings at the moment'}
       </Text>

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useListNextOpeningsQuery, useListSlotDaysQuery} from '../api/generatedApi';
-import {Card, DatePicker, EmptyState, getCalendarRange, Icon, QueryState, Row, Text} from '../components';
+import {Card, DatePicker, EmptyState, getCalendarRange, InlineIcon, QueryState, Row, Text} from '../components';
 import {createStyles} from '../theme';
 import {formatRelativeDateTime, getDateInZone, getToday} from '../utilities/DateTime';
 import {useSession} from '../utilities/SessionContext';
@@ -74,7 +74,7 @@ export function SlotPicker({picker}) {
         {({slots}) => <SlotGrid slots={slots} value={picker.slot} onChange={picker.selectSlot} />}
       </QueryState>
       <Row gap="xs">
-        <Icon name="earth" size={16} />
+        <InlineIcon name="earth" />
         <Text variant="secondary" style={styles.zoneNote}>
           Times are in the practice’s time zone ({getTimeZoneCity(timeZone)})
         </Text>

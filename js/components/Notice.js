@@ -67,6 +67,7 @@ const useStyles = createStyles(({radius, sizes, spacing}) => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.sm,
+    rowGap: spacing.xs,
     paddingVertical: spacing.md,
   },
   content: {flexGrow: 1, flexShrink: 1},
@@ -78,5 +79,5 @@ const useStyles = createStyles(({radius, sizes, spacing}) => ({
     maxWidth: '100%',
     marginVertical: -spacing.sm,
   },
-  actionLabel: {textDecorationLine: 'underline'},
+  actionLabel: {textDecorationLine: 'underline', textAlign: 'right'},
 }));

@@ -47,7 +47,11 @@ export function Screen({
       ) : (
         <BackHeader title={title} action={action} />
       )}
-      {header ? <View style={styles.header}>{header}</View> : null}
+      {header ? (
+        <View style={styles.header}>
+          <BarFontScale>{header}</BarFontScale>
+        </View>
+      ) : null}
       {scroll ? (
         <KeyboardAwareScrollView
           bottomOffset={(footer ? footerHeight - bottomInset : 0) + KEYBOARD_CLEARANCE}

@@ -1,8 +1,9 @@
 import {useEffect, useMemo, useRef, useState} from 'react';
 import {Animated, Easing, FlatList, Keyboard, PanResponder, ScrollView, TextInput, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {createStyles, spacing} from '../theme';
+import {createStyles, MAX_BAR_FONT_SCALE, spacing} from '../theme';
 import {IconButton} from './Button';
+import {BarFontScale} from './FontScale';
 import {Row} from './Layout';
 import {ModalLayer} from './ModalLayer';
 import {Text} from './Text';
@@ -87,14 +88,24 @@ function SheetPanel({onClose, title, label = title, footer, list, scroll = true,
       </View>
       {title ? (
         <Row style={styles.header}>
-          <Text variant="section" role="heading" aria-level={2} style={styles.fill}>
+          <Text
+            variant="section"
+            role="heading"
+            aria-level={2}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            style={styles.fill}
+          >
             {title}
           </Text>
           <IconButton icon="close" label="Close" onPress={onClose} />
         </Row>
       ) : null}
       <SheetBody {...{list, scroll}}>{children}</SheetBody>
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      {footer ? (
+        <View style={styles.footer}>
+          <BarFontScale>{footer}</BarFontScale>
+        </View>
+      ) : null}
     </Animated.View>
   );
 }

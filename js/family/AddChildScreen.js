@@ -1,5 +1,6 @@
 import {useAddDependantMutation, useGetPatientQuery} from '../api/generatedApi';
 import {DateOfBirthField, FormScreen, Notice, TextField, useSchemaForm, useSubmit} from '../components';
+import {formatPhoneNumber} from '../utilities/PhoneNumbers';
 import {useSession} from '../utilities/SessionContext';
 import {useClientId} from '../utilities/useClientId';
 import {GuardianPhoneField} from './GuardianPhoneField';
@@ -10,7 +11,7 @@ export function AddChildScreen({navigation}) {
   const [id] = useClientId();
   const [addDependant] = useAddDependantMutation();
   const {currentData: ownRecord} = useGetPatientQuery({patientId: member.patientId}, {skip: !member.patientId});
-  const values = {fullName: '', dateOfBirth: '', phone: ownRecord?.phone ?? member.guardianPhone};
+  const values = {fullName: '', dateOfBirth: '', phone: formatPhoneNumber(ownRecord?.phone ?? member.guardianPhone)};
   const form = useSchemaForm(childSchema, values, {values});
   const submit = useSubmit(form, (child) => addDependant({newDependantRequest: {id, ...child}}), {
     successMessage: 'Child added',

@@ -4,7 +4,7 @@ import {getToday} from '../utilities/DateTime';
 import {formatAge} from '../utilities/Formatting';
 import {useSession} from '../utilities/SessionContext';
 import {usePatientId} from '../utilities/usePatientId';
-import {AccessLine, describeEnd, PersonHeading} from './GuardianshipParts';
+import {AccessLine, describeEnd, PersonHeading, RevokeButton} from './GuardianshipParts';
 
 function DependantCard({dependant}) {
   const {timeZone} = useSession();
@@ -35,14 +35,7 @@ function DependantCard({dependant}) {
         text={canReadCare ? 'You can read their care' : 'Their care isn’t shared with you'}
       />
       <AccessLine icon="clock-outline" text={describeEnd(dependant)} />
-      <Button
-        variant="destructive"
-        compact
-        label="Remove"
-        aria-label={`Remove ${fullName}`}
-        requiresConnection
-        onPress={confirmRemoval}
-      />
+      <RevokeButton label="Remove" aria-label={`Remove ${fullName}`} onPress={confirmRemoval} />
     </Card>
   );
 }

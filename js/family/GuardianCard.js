@@ -15,7 +15,7 @@ import {
   useConfirm,
   useMutationFeedback,
 } from '../components';
-import {AccessLine, describeEnd, PersonHeading} from './GuardianshipParts';
+import {AccessLine, describeEnd, PersonHeading, RevokeButton} from './GuardianshipParts';
 
 function useGuardianshipActions({id: guardianshipId, guardianName, patientName, sharesEmail}) {
   const confirm = useConfirm();
@@ -80,19 +80,21 @@ export function GuardianCard({guardianship}) {
         <>
           <AccessLine icon="calendar-check-outline" text="Books visits and gets reminders" />
           <AccessLine icon="clock-outline" text={describeEnd(guardianship)} />
-          <Divider bold />
-          <SwitchRow
-            label="Can read care"
-            hint="History, plans, prescriptions and messages"
-            value={canReadCare}
-            disabled={isSavingCareAccess}
-            requiresConnection
-            onValueChange={changeCareAccess}
-          />
+          <Column gap="none">
+            <Divider bold />
+            <SwitchRow
+              label="Can read care"
+              hint="History, plans, prescriptions and messages"
+              value={canReadCare}
+              disabled={isSavingCareAccess}
+              requiresConnection
+              onValueChange={changeCareAccess}
+            />
+          </Column>
         </>
       )}
       {canRenew && <Button variant="tonal" compact label="Renew access" requiresConnection onPress={renewAccess} />}
-      <Button variant="destructive" compact label="Revoke access" requiresConnection onPress={revokeAccess} />
+      <RevokeButton label="Revoke access" onPress={revokeAccess} />
     </Card>
   );
 }

@@ -1,4 +1,5 @@
-import {Avatar, Column, Icon, Row, Text} from '../components';
+import {Avatar, Button, Column, Divider, InlineIcon, Row, Text} from '../components';
+import {createStyles} from '../theme';
 import {formatDate} from '../utilities/PlainDate';
 
 export function describeEnd({endsOn, hasEnded}) {
@@ -23,10 +24,23 @@ export function PersonHeading({name, detail}) {
 export function AccessLine({icon, text}) {
   return (
     <Row>
-      <Icon name={icon} size={20} />
+      <InlineIcon name={icon} size={20} />
       <Column flex={1}>
         <Text variant="secondary">{text}</Text>
       </Column>
     </Row>
   );
 }
+
+/** The last row of a guardianship's Card. */
+export function RevokeButton(buttonProps) {
+  const styles = useStyles();
+  return (
+    <Column gap="xs" style={styles.lastRow}>
+      <Divider bold />
+      <Button variant="destructive" compact requiresConnection {...buttonProps} />
+    </Column>
+  );
+}
+
+const useStyles = createStyles(({spacing}) => ({lastRow: {marginBottom: -spacing.md}}));

@@ -12,7 +12,7 @@ const AUDIENCE_OPTIONS = [
 ];
 
 const BODY_HINTS = {
-  one: 'Read only in the app. The push and the email say just that a message is waiting.',
+  one: 'They read it in the app. The push and the email say only that a message is waiting.',
   all: 'This text also goes out by email, so leave out anything private.',
 };
 

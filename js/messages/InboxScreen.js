@@ -17,6 +17,7 @@ export function InboxScreen() {
         header={
           dependant?.canReadCare === false && (
             <Notice
+              tone="neutral"
               icon="lock-outline"
               message={`Messages written just for ${dependant.fullName} aren’t shared with you.`}
             />

@@ -1,6 +1,19 @@
 import {useState} from 'react';
 import {useGetOverviewQuery} from '../api/generatedApi';
-import {Button, Card, Column, EmptyState, QueryState, Screen, SectionHeader, Skeleton, Tabs, Text} from '../components';
+import {
+  Button,
+  Card,
+  Column,
+  EmptyState,
+  QueryState,
+  Screen,
+  SectionHeader,
+  Skeleton,
+  SkeletonCard,
+  Tabs,
+  Text,
+  TileGrid,
+} from '../components';
 import {radius} from '../theme';
 import {getToday} from '../utilities/DateTime';
 import {getWeekStart} from '../utilities/PlainDate';
@@ -20,9 +33,13 @@ const hasNoActivity = ({practice}) => Object.values(practice.total).every((value
 function OverviewSkeleton() {
   return (
     <Column>
-      <Skeleton height={80} borderRadius={radius.field} />
-      <Skeleton height={280} borderRadius={radius.card} />
-      <Skeleton height={200} borderRadius={radius.card} />
+      <Skeleton width={128} height={24} />
+      <TileGrid columns={2}>
+        {FIGURES.map(({key}) => (
+          <Skeleton key={key} height={76} borderRadius={radius.field} />
+        ))}
+      </TileGrid>
+      <SkeletonCard detailCount={5} />
     </Column>
   );
 }

@@ -18,7 +18,9 @@ function WeekColumn({weekStart, bar, isCurrent}) {
         <Text variant="captionStrong" color="text" tabular>
           {bar.text}
         </Text>
-        <View style={[styles.bar, isCurrent && styles.currentBar, {height: bar.fraction * PLOT_HEIGHT}]} />
+        <View style={[styles.bar, styles.track]}>
+          <View style={[styles.bar, isCurrent && styles.currentBar, {height: bar.fraction * PLOT_HEIGHT}]} />
+        </View>
       </View>
       <Text {...dateProps} align="center">
         {formatDateAs(weekStart, 'MMM[\n]D')}
@@ -74,14 +76,13 @@ const useStyles = createStyles(({colors, radius}) => ({
   column: {flex: 1, gap: spacing.xs},
   row: {flexDirection: 'row'},
   plot: {
-    minHeight: PLOT_HEIGHT + spacing.xl,
     alignItems: 'center',
-    justifyContent: 'flex-end',
     gap: spacing.xs,
     borderBottomWidth: 1,
     borderBottomColor: colors.outline,
   },
-  bar: {width: '64%', borderTopLeftRadius: radius.sm, borderTopRightRadius: radius.sm, backgroundColor: colors.primary},
+  bar: {borderTopLeftRadius: radius.sm, borderTopRightRadius: radius.sm, backgroundColor: colors.primary},
+  track: {width: '64%', height: PLOT_HEIGHT, justifyContent: 'flex-end', backgroundColor: colors.neutralTint},
   currentBar: {backgroundColor: colors.primaryTint, borderWidth: 1.5, borderColor: colors.primary},
   swatch: {width: spacing.md, height: spacing.md, borderRadius: spacing.xs},
 }));

@@ -61,7 +61,8 @@ export function PrescriptionScreen({route}) {
             />
           )}
           <PrescriptionCard prescription={prescription} />
-          <Card>
+          {/* Focusable, so that a keyboard or a switch can scroll the screen. */}
+          <Card tabIndex={0}>
             <Detail label="Exam date">{formatDate(prescription.examDate)}</Detail>
             <Detail label="Issued">{formatDate(prescription.issuedOn)}</Detail>
             <Detail label="Expiry date">{formatDate(prescription.expiresOn)}</Detail>

@@ -2,7 +2,18 @@ import {useState} from 'react';
 import {useGetAppointmentQuery} from '../api/generatedApi';
 import {createPagedQuery} from '../api/pagedQuery';
 import {useRefetchOnFocus} from '../api/useRefetchOnFocus';
-import {ActionMenu, Chip, EmptyState, ListRow, PagedList, Screen, SkeletonList, Text, useDialer} from '../components';
+import {
+  ActionMenu,
+  Avatar,
+  Chip,
+  EmptyState,
+  ListRow,
+  PagedList,
+  Screen,
+  SkeletonList,
+  Text,
+  useDialer,
+} from '../components';
 import {formatDateTime, getDateInZone} from '../utilities/DateTime';
 import {joinDetails} from '../utilities/Formatting';
 import {formatPhoneNumber} from '../utilities/PhoneNumbers';
@@ -18,12 +29,15 @@ function EntryRow({entry, onPress}) {
   const offer = entry.offers.find(({isOpen}) => isOpen);
   return (
     <ListRow
+      leading={<Avatar name={entry.patientName} size={40} />}
       title={entry.patientName}
-      subtitle={joinDetails(entry.serviceName, entry.optometristName ?? 'Any optometrist')}
       chip={offer && <Chip tone="primary" label={`Offered ${formatDateTime(offer.startAt, timeZone)}`} />}
       onPress={onPress}
     >
-      <Text variant="secondary">{describeTimeRange(entry, timeZone)}</Text>
+      <Text variant="label" color="primary">
+        {describeTimeRange(entry, timeZone)}
+      </Text>
+      <Text variant="secondary">{joinDetails(entry.serviceName, entry.optometristName ?? 'Any optometrist')}</Text>
       <Text variant="secondary">Waiting since {formatMonthDay(getDateInZone(entry.createdAt, timeZone))}</Text>
     </ListRow>
   );
