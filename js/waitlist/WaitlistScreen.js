@@ -14,7 +14,7 @@ import {
   Text,
   useDialer,
 } from '../components';
-import {formatDateTime, getDateInZone} from '../utilities/DateTime';
+import {formatDateTime, getDateInZone, getToday} from '../utilities/DateTime';
 import {joinDetails} from '../utilities/Formatting';
 import {formatPhoneNumber} from '../utilities/PhoneNumbers';
 import {formatMonthDay} from '../utilities/PlainDate';
@@ -44,9 +44,11 @@ function EntryRow({entry, onPress}) {
 }
 
 function EntryMenu({entry, navigation, onClose}) {
+  const {timeZone} = useSession();
   const dialNumber = useDialer();
   const leaveWaitlist = useLeaveWaitlist();
-  const {patientId, patientName, patientPhone, appointmentId} = entry;
+  const {patientId, patientName, patientPhone, appointmentId, serviceId, fromDate} = entry;
+  const date = fromDate > getToday(timeZone) ? fromDate : undefined;
   // The move screen needs the appointment before it can request slots.
   useGetAppointmentQuery({appointmentId}, {skip: !appointmentId});
   const removalDialog = {
@@ -68,7 +70,7 @@ function EntryMenu({entry, navigation, onClose}) {
       onPress: () =>
         appointmentId
           ? navigation.navigate('MoveAppointment', {appointmentId})
-          : navigation.navigate('StaffBooking', {patientId}),
+          : navigation.navigate('StaffBooking', {patientId, serviceId, date}),
     },
     {label: 'Open record', icon: 'account-outline', onPress: () => navigation.navigate('PatientRecord', {patientId})},
     {

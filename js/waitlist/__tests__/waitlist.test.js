@@ -197,12 +197,36 @@ describe('an offer', () => {
 
 describe('the staff list', () => {
   const renderList = (listWaitlistEntries) =>
-    renderScreen(WaitlistScreen, {role: 'admin', routeNames: ['MoveAppointment'], stubs: {listWaitlistEntries}});
+    renderScreen(WaitlistScreen, {
+      role: 'admin',
+      routeNames: ['MoveAppointment', 'StaffBooking'],
+      stubs: {listWaitlistEntries},
+    });
 
   test('shows what each patient waits for and was offered', async () => {
     await renderList(listOffers(OFFER));
 
     expect(queryButton(/Maya Chen/)).toHaveTextContent(/Before Thu, Jan 14.*Waiting since Jan 4.*Offered Tue, Jan 12/);
+  });
+
+  test('leads to booking the service from the date that the patient asked for', async () => {
+    const entry = {
+      ...ENTRY,
+      appointmentId: null,
+      appointmentStartAt: null,
+      serviceId: SERVICE.id,
+      fromDate: '2027-02-01',
+    };
+    const {navigation} = await renderList(buildList([entry]));
+
+    await pressButton(/Maya Chen/);
+    await pressButton(/Book a visit/);
+
+    expect(navigation.getCurrentRoute().params).toEqual({
+      patientId: PATIENT_ID,
+      serviceId: SERVICE.id,
+      date: '2027-02-01',
+    });
   });
 
   test('leads to moving the visit', async () => {
