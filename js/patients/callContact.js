@@ -9,5 +9,5 @@ export function getCallContact({patientName, patientPhone = '', guardianContact}
     return {name: patientName, phoneNumber: patientPhone, label: formatPhoneNumber(patientPhone)};
   }
   const {name, phone} = guardianContact;
-  return {name, phoneNumber: phone, label: `${formatPhoneNumber(phone)} (guardian ${name})`};
+  return {name, phoneNumber: phone, label: `Guardian: ${name}\n${formatPhoneNumber(phone)}`};
 }

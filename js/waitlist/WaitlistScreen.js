@@ -14,9 +14,9 @@ import {
   Text,
   useDialer,
 } from '../components';
+import {getCallContact} from '../patients/callContact';
 import {formatDateTime, getDateInZone, getToday} from '../utilities/DateTime';
 import {joinDetails} from '../utilities/Formatting';
-import {formatPhoneNumber} from '../utilities/PhoneNumbers';
 import {formatMonthDay} from '../utilities/PlainDate';
 import {useSession} from '../utilities/SessionContext';
 import {useLeaveWaitlist} from './useWaitlist';
@@ -47,7 +47,8 @@ function EntryMenu({entry, navigation, onClose}) {
   const {timeZone} = useSession();
   const dialNumber = useDialer();
   const leaveWaitlist = useLeaveWaitlist();
-  const {patientId, patientName, patientPhone, appointmentId, serviceId, fromDate} = entry;
+  const {patientId, patientName, appointmentId, serviceId, fromDate} = entry;
+  const contact = getCallContact(entry);
   const date = fromDate > getToday(timeZone) ? fromDate : undefined;
   // The move screen needs the appointment before it can request slots.
   useGetAppointmentQuery({appointmentId}, {skip: !appointmentId});
@@ -57,11 +58,11 @@ function EntryMenu({entry, navigation, onClose}) {
     confirmLabel: 'Remove',
   };
   const actions = [
-    patientPhone && {
+    contact.phoneNumber && {
       label: 'Call',
-      subtitle: formatPhoneNumber(patientPhone),
+      subtitle: contact.label,
       icon: 'phone-outline',
-      onPress: () => dialNumber(patientPhone),
+      onPress: () => dialNumber(contact.phoneNumber),
     },
     {
       label: appointmentId ? 'Move their visit' : 'Book a visit',

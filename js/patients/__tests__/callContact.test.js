@@ -11,5 +11,5 @@ test('a guardian’s number says whose it is', () => {
 
   const contact = getCallContact({patientName: 'Leo Chen', patientPhone: '', guardianContact});
 
-  expect(contact).toEqual({name: 'Maya Chen', phoneNumber: '55501', label: '55501 (guardian Maya Chen)'});
+  expect(contact).toEqual({name: 'Maya Chen', phoneNumber: '55501', label: 'Guardian: Maya Chen\n55501'});
 });

@@ -97,7 +97,6 @@ export function OptometristForm({title, optometrist, savedHours, services}) {
       showSnackbar('Profile saved. Some visits are outside the new hours.');
       navigation.replace('AffectedVisits', {optometristId});
     } else if (shouldInvite && !isMe) {
-      showSnackbar('Profile saved');
       await createInvite({role: 'optometrist', targetId: optometristId});
     } else {
       showSnackbar('Profile saved');

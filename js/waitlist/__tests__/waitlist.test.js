@@ -229,6 +229,16 @@ describe('the staff list', () => {
     });
   });
 
+  test('calls the guardian of a patient without a phone', async () => {
+    const guardianContact = {name: 'Li Chen', phone: '+12075550177'};
+    const {device} = await renderList(buildList([{...ENTRY, offers: [], patientPhone: '', guardianContact}]));
+
+    await pressButton(/Maya Chen/);
+    await pressButton(/^Call/);
+
+    expect(device.controls.getState().dialedNumbers).toEqual([guardianContact.phone]);
+  });
+
   test('leads to moving the visit', async () => {
     const {navigation} = await renderList(listOffers());
 
