@@ -15,6 +15,7 @@ import {
   useConfirm,
   useMutationFeedback,
 } from '../components';
+import {createStyles} from '../theme';
 import {AccessLine, describeEnd, PersonHeading, RevokeButton} from './GuardianshipParts';
 
 function useGuardianshipActions({id: guardianshipId, guardianName, patientName, sharesEmail}) {
@@ -64,6 +65,7 @@ function useGuardianshipActions({id: guardianshipId, guardianName, patientName, 
 }
 
 export function GuardianCard({guardianship}) {
+  const styles = useStyles();
   const {guardianName, guardianEmail, guardianPhone, canReadCare, hasEnded, canRenew} = guardianship;
   const {changeCareAccess, isSavingCareAccess, renewAccess, revokeAccess} = useGuardianshipActions(guardianship);
   return (
@@ -80,7 +82,7 @@ export function GuardianCard({guardianship}) {
         <>
           <AccessLine icon="calendar-check-outline" text="Books visits and gets reminders" />
           <AccessLine icon="clock-outline" text={describeEnd(guardianship)} />
-          <Column gap="none">
+          <Column gap="none" style={styles.switchRow}>
             <Divider bold />
             <SwitchRow
               label="Can read care"
@@ -98,3 +100,6 @@ export function GuardianCard({guardianship}) {
     </Card>
   );
 }
+
+// The row's own padding replaces the card's gap.
+const useStyles = createStyles(({spacing}) => ({switchRow: {marginBottom: -spacing.md}}));
