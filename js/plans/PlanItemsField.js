@@ -7,10 +7,10 @@ import {
   DateField,
   FieldError,
   IconButton,
+  MultilineField,
   SectionHeader,
   SwitchField,
   Text,
-  TextField,
 } from '../components';
 import {MAX_ITEM_COUNT} from './planSchema';
 
@@ -25,9 +25,10 @@ export function PlanItemsField({today}) {
       {fields.length === 0 && <Text variant="secondary">What the patient should do, one step at a time.</Text>}
       {fields.map((field, index) => (
         <Card key={field.id} role="group" aria-label={`Details of step ${index + 1}`}>
-          <TextField
+          <MultilineField
             name={`items.${index}.text`}
             label={`Step ${index + 1}`}
+            submitBehavior="blurAndSubmit"
             trailing={
               <IconButton icon="delete-outline" label={`Remove step ${index + 1}`} onPress={() => remove(index)} />
             }

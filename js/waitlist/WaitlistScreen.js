@@ -2,18 +2,7 @@ import {useState} from 'react';
 import {useGetAppointmentQuery} from '../api/generatedApi';
 import {createPagedQuery} from '../api/pagedQuery';
 import {useRefetchOnFocus} from '../api/useRefetchOnFocus';
-import {
-  ActionMenu,
-  Avatar,
-  Chip,
-  EmptyState,
-  ListRow,
-  PagedList,
-  Screen,
-  SkeletonList,
-  Text,
-  useDialer,
-} from '../components';
+import {ActionMenu, Chip, EmptyState, ListRow, PagedList, Screen, SkeletonList, Text, useDialer} from '../components';
 import {getCallContact} from '../patients/callContact';
 import {formatDateTime, getDateInZone, getToday} from '../utilities/DateTime';
 import {joinDetails} from '../utilities/Formatting';
@@ -29,7 +18,6 @@ function EntryRow({entry, onPress}) {
   const offer = entry.offers.find(({isOpen}) => isOpen);
   return (
     <ListRow
-      leading={<Avatar name={entry.patientName} size={40} />}
       title={entry.patientName}
       chip={offer && <Chip tone="primary" label={`Offered ${formatDateTime(offer.startAt, timeZone)}`} />}
       onPress={onPress}
@@ -100,7 +88,7 @@ export function WaitlistScreen({navigation}) {
             <Text variant="secondary">When a time opens, those who have waited longest are told first.</Text>
           )
         }
-        skeleton={<SkeletonList rowCount={5} />}
+        skeleton={<SkeletonList rowCount={5} hasAvatar={false} />}
         empty={
           <EmptyState
             icon="bell-outline"
