@@ -1,8 +1,8 @@
-from dataclasses import asdict
 from typing import Any
 from uuid import UUID
 
 from django.db.models import F, QuerySet
+from django.db.models.expressions import RawSQL
 from django.urls import path
 from drf_spectacular.utils import extend_schema
 from rest_framework import serializers
@@ -27,12 +27,17 @@ from waitlist.offers import accept_offer, decline_offer, get_offer_states
 from waitlist.selectors import filter_waiting, get_accessible_entries
 
 ENTRY_FIELDS = ["pk", "patient_id", "service_id", "appointment_id", "from_date", "created_at"]
-RELATED_LOOKUPS = {
-    "patient_name": "patient__full_name",
-    "patient_phone": "patient__phone",
-    "service_name": "service__name",
-    "optometrist_name": "optometrist__display_name",
-    "appointment_start_at": "appointment__start_at",
+# PostgreSQL plans these faster than joins, and runs them only for the rows of the page.
+RELATED_VALUE_QUERIES = {
+    "service_name": "SELECT name FROM practices_service WHERE id = service_id",
+    "optometrist_name": "SELECT display_name FROM practices_optometrist WHERE id = optometrist_id",
+    "appointment_start_at": "SELECT start_at FROM scheduling_appointment WHERE id = appointment_id",
+}
+ANNOTATIONS: dict[str, Any] = {
+    "patient_name": F("patient__full_name"),
+    "patient_phone": F("patient__phone"),
+    "guardian_contact_rows": GUARDIAN_CONTACT_ROWS,
+    **{name: RawSQL(sql, []) for name, sql in RELATED_VALUE_QUERIES.items()},
 }
 
 
@@ -75,9 +80,7 @@ class NewWaitlistEntrySerializer(BaseSerializer):
 
 def select_entry_rows(entries: QuerySet[WaitlistEntry]) -> QuerySet[WaitlistEntry, Any]:
     """Select named tuples: five model instances for each entry cost several times the query."""
-    related_values = {name: F(lookup) for name, lookup in RELATED_LOOKUPS.items()}
-    annotations: dict[str, Any] = {**related_values, "guardian_contact_rows": GUARDIAN_CONTACT_ROWS}
-    return entries.annotate(**annotations).values_list(*ENTRY_FIELDS, *annotations, named=True)
+    return entries.annotate(**ANNOTATIONS).values_list(*ENTRY_FIELDS, *ANNOTATIONS, named=True)
 
 
 def format_entries(rows: list[Any], member: Member) -> list[dict[str, Any]]:
@@ -87,7 +90,7 @@ def format_entries(rows: list[Any], member: Member) -> list[dict[str, Any]]:
     for row in rows:
         entry = row._asdict()
         entry["id"] = entry.pop("pk")
-        entry["offers"] = [asdict(state) for state in offer_states.get(row.pk, [])]
+        entry["offers"] = [vars(state) for state in offer_states.get(row.pk, [])]
         guardian_contact_rows = entry.pop("guardian_contact_rows")
         if member.is_staff:
             entry["guardian_contact"] = format_guardian_contact(member.practice, guardian_contact_rows)

@@ -43,7 +43,7 @@ def copy_instances(instances: Sequence[Model]) -> None:
 
 
 def execute_prepared(sql: str, parameters: Sequence[object] | Mapping[str, object]) -> list[tuple[Any, ...]]:
-    """Run `sql` as a prepared statement and return its rows. For statements that a job runs once per row.
+    """Run `sql` as a prepared statement and return its rows. For those whose planning is a large part of their time.
 
     Django's cursors bind values on the client, so PostgreSQL plans each statement again, which can take longer than
     running it. `sql` must name its result columns: a migration would change the result type of `SELECT *`.

@@ -9,11 +9,11 @@ from functools import cached_property
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from django.db import connection
 from django.db.models import Count
 from django.db.models.expressions import RawSQL
 from django.utils import timezone
 
+from core.database import execute_prepared
 from practices.models import Practice
 from recalls.selectors import get_outstanding_recalls
 from scheduling.intervals import Interval, subtract_intervals
@@ -169,6 +169,4 @@ def _fetch_rows(sql: str, report_range: ReportRange) -> list[tuple[Any, ...]]:
         "start_at": report_range.boundaries[0],
         "end_at": report_range.boundaries[-1],
     }
-    with connection.cursor() as cursor:
-        cursor.execute(sql, parameters)
-        return list(cursor.fetchall())
+    return execute_prepared(sql, parameters)

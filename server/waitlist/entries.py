@@ -18,7 +18,7 @@ from scheduling.locks import lock_patient
 from scheduling.policy import can_move
 from scheduling.slots import Visit
 from waitlist.models import WaitlistEntry
-from waitlist.selectors import filter_waiting, get_accessible_entries
+from waitlist.selectors import build_waiting_condition, filter_waiting, get_accessible_entries
 
 MAX_ENTRY_COUNT = 10
 # Covers the day on which an entry's offers count against the daily limit.
@@ -75,8 +75,7 @@ def publish_entry_change(entry: WaitlistEntry) -> None:
 
 
 def purge_ended_entries() -> None:
-    entries = WaitlistEntry.objects.all()
-    ended = entries.exclude(id__in=filter_waiting(entries).values("id"))
+    ended = WaitlistEntry.objects.exclude(build_waiting_condition())
     ended.exclude(offers__created_at__gt=timezone.now() - OFFER_RETENTION).delete()
 
 

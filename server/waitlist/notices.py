@@ -36,9 +36,9 @@ class OfferHandler(DaytimeNotificationHandler):
     """Drops a delayed delivery once the time is taken."""
 
     def is_current(self) -> bool:
-        entries = filter_waiting(WaitlistEntry.objects.filter(practice=self.practice))
-        offers = WaitlistOffer.objects.filter(id=self.context["offer_id"], is_declined=False, entry__in=entries)
-        open_offers = find_open_offers(
-            self.practice, list(offers.select_related("entry__service", "entry__appointment"))
-        )
+        offers = WaitlistOffer.objects.select_related("optometrist", "entry__service", "entry__appointment")
+        offer = offers.filter(id=self.context["offer_id"], is_declined=False).first()
+        if offer is None or not filter_waiting(WaitlistEntry.objects.filter(id=offer.entry_id)).exists():
+            return False
+        open_offers = find_open_offers(self.practice, [offer])
         return bool(open_offers) and super().is_current()

@@ -4,6 +4,7 @@ from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from operator import attrgetter
 from uuid import UUID
 
 from django.db import transaction
@@ -51,15 +52,19 @@ def get_offer_states(practice: Practice, entry_ids: Sequence[UUID]) -> dict[UUID
     if not entry_ids:
         return {}
     now = timezone.now()
-    offers = list(
+    upcoming_offers = (
         WaitlistOffer.objects.filter(entry_id__in=entry_ids, start_at__gt=now)
         .select_related("optometrist", "entry__service", "entry__appointment")
         .only(*OFFER_STATE_FIELDS)
-        # A time that opened twice was offered twice. The later offer replaces the earlier one.
-        .order_by("start_at", "optometrist_id", "entry_id", "-created_at")
-        .distinct("start_at", "optometrist_id", "entry_id")
     )
-    offers = [offer for offer in offers if not offer.is_declined and _is_improvement(offer, offer.entry)]
+    # A time that opened twice was offered twice. The later offer replaces the earlier one.
+    latest_offers = {
+        (offer.start_at, offer.optometrist_id, offer.entry_id): offer
+        for offer in sorted(upcoming_offers, key=attrgetter("start_at", "optometrist_id", "created_at"))
+    }
+    offers = [
+        offer for offer in latest_offers.values() if not offer.is_declined and _is_improvement(offer, offer.entry)
+    ]
     open_offers = find_open_offers(practice, offers)
     states = defaultdict(list)
     for offer in offers:

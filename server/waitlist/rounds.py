@@ -50,7 +50,7 @@ def _build_candidate_offers(practice: Practice, opening: Opening) -> list[Waitli
     waiting = filter_waiting(practice.waitlist_entries.filter(created_at__lte=opening.created_at))
     if opening.appointment_id:
         waiting = waiting.exclude(patient__appointments=opening.appointment_id)
-    entries = list(waiting.order_by("created_at", "id"))
+    entries = list(waiting.select_related("patient", "service", "appointment").order_by("created_at", "id"))
     if not entries:
         return []
     matcher = Matcher(practice, entries, [opening.optometrist_id], opening.intervals)
