@@ -17,7 +17,7 @@ async function findViolations(phone, colorScheme) {
     .flatMap(({id, nodes}) => nodes.map(({html, failureSummary}) => ({colorScheme, id, html, failureSummary})));
 }
 
-for (const scenario of listScenarios()) {
+for (const scenario of listScenarios().filter(({isScreenshotOnly}) => !isScreenshotOnly)) {
   test(`${scenario.id} has no serious accessibility violation`, async ({openPhone, demoAccounts}) => {
     const phone = await openScenario(scenario, {openPhone, demoAccounts});
 

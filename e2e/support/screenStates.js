@@ -1,6 +1,8 @@
 const MIN_SNACKBAR_DURATION_MS = 4000;
 const INTERCEPT_METHOD_BY_STATE = {loading: 'hold', empty: 'returnEmptyList', error: 'fail'};
 
+const markScreenshotOnly = (scenarios) => scenarios.map((scenario) => ({...scenario, isScreenshotOnly: true}));
+
 function buildOfflineScenario(scenario) {
   return {
     ...scenario,
@@ -28,15 +30,15 @@ function buildInterceptedScenario(scenario, state, endpoint) {
 }
 
 /**
- * Returns `scenario`, followed by a copy named `<name>-<state>` for each of `states`.
+ * Returns `scenario`, followed by a copy named `<name>-<state>` for each of `states` and `screenshotOnlyStates`.
  * `loading`, `empty` and `error` intercept `endpoint`; `offline` disconnects after the steps.
  */
-function buildStateScenarios({endpoint, states, ...scenario}) {
-  const stateScenarios = states.map((state) => {
+function buildStateScenarios({endpoint, states = [], screenshotOnlyStates = [], ...scenario}) {
+  const buildState = (state) => {
     const copy = {...scenario, name: `${scenario.name}-${state}`};
     return state === 'offline' ? buildOfflineScenario(copy) : buildInterceptedScenario(copy, state, endpoint);
-  });
-  return [scenario, ...stateScenarios];
+  };
+  return [scenario, ...states.map(buildState), ...markScreenshotOnly(screenshotOnlyStates.map(buildState))];
 }
 
 /** Ignores the long timeouts that are set from now on, so that the next snackbar shows in every variant. */
@@ -48,4 +50,4 @@ function keepSnackbarVisible(phone) {
   }, MIN_SNACKBAR_DURATION_MS);
 }
 
-module.exports = {buildStateScenarios, keepSnackbarVisible};
+module.exports = {buildStateScenarios, keepSnackbarVisible, markScreenshotOnly};
