@@ -4,6 +4,8 @@ import {createStyles} from '../theme';
 import {capitalizeText} from '../utilities/Formatting';
 
 const MEASURED_FIELDS = ['od', 'os', 'iopOd', 'iopOs', 'pupillaryDistance'];
+// A no-break space keeps an empty tile as high as a filled one.
+const EMPTY_LABEL = '\u00a0';
 
 /** Watches the measurements only, so that typing a note does not render the tiles again. */
 export function useMeasuredValues() {
@@ -33,7 +35,7 @@ export function MeasurementGrid({
               {getCaption(measurement)}
             </Text>
             <Tile
-              label={measurement.format(exam) ?? ''}
+              label={measurement.format(exam) ?? EMPTY_LABEL}
               aria-label={`${measurement.label}, ${measurement.format(exam) ?? 'not entered'}`}
               active={measurement === activeMeasurement}
               style={[styles.tile, getError(measurement) && styles.invalid]}

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useGetSetupProgressQuery} from '../api/generatedApi';
-import {Button, Card, Column, Icon, Notice, ProgressBar, Row, SectionHeader, Text} from '../components';
+import {Button, Card, Column, InlineIcon, Notice, ProgressBar, Row, SectionHeader, Text} from '../components';
 import {useInviteSheet} from './invites/useInviteSheet';
 
 export function isSetupIncomplete(progress) {
@@ -40,7 +40,8 @@ function StepRow({title, hint, isDone, isNext}) {
   const label = [title, isDone ? 'Done' : 'To do', isNext && hint].filter(Boolean).join('. ');
   return (
     <Row accessible role="group" aria-label={label} gap="md" align="flex-start">
-      <Icon
+      <InlineIcon
+        size={24}
         name={isDone ? 'check-circle' : 'circle-outline'}
         color={isDone ? 'success' : isNext ? 'primary' : 'outline'}
       />

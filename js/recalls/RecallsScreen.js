@@ -20,7 +20,6 @@ import {
 } from '../components';
 import {getCallContact} from '../patients/callContact';
 import {getDateInZone, getToday} from '../utilities/DateTime';
-import {joinDetails} from '../utilities/Formatting';
 import {formatDate, formatMonthDay} from '../utilities/PlainDate';
 import {useSession} from '../utilities/SessionContext';
 
@@ -50,7 +49,7 @@ function RecallRow({recall, onPress}) {
         <ListRow
           leading={<Avatar name={patientName} />}
           title={patientName}
-          subtitle={joinDetails(planId ? 'Follow-up' : 'Exam', formatRecentDate(dueDate))}
+          subtitle={`${planId ? 'Follow-up' : 'Exam'} due ${formatRecentDate(dueDate)}`}
           chevron={false}
           onPress={onPress}
         >

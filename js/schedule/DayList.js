@@ -6,11 +6,11 @@ import {VisitRow} from './VisitRow';
 import {describeTimeOff, formatVisitTime} from './visitText';
 
 function ColumnSummary({column, date, timeZone, onOpenAvailability}) {
-  const hours = column.working.map((period) => formatVisitTime(period, timeZone)).join(', ');
+  const hours = column.working.map((period) => formatVisitTime(period, timeZone)).join(',\n');
   return (
     <Column gap="none">
       <ColumnHeader column={column} onPress={onOpenAvailability} />
-      <Text variant="secondary">{hours ? `Working ${hours}` : 'Not working'}</Text>
+      <Text variant="secondary">{hours ? `Working\n${hours}` : 'Not working'}</Text>
       {column.timeOff.map((timeOff) => (
         <Text key={timeOff.id} variant="secondary">
           {describeTimeOff(timeOff, date, timeZone)}

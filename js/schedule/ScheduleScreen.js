@@ -1,6 +1,6 @@
 import {useCallback, useState} from 'react';
 import {useWindowDimensions} from 'react-native';
-import {Column, EmptyState, IconButton, QueryState, Row, Screen, Skeleton} from '../components';
+import {Column, EmptyState, hasQueryFailed, IconButton, QueryState, Row, Screen, Skeleton} from '../components';
 import {createStyles} from '../theme';
 import {getDateInZone} from '../utilities/DateTime';
 import {capitalizeText, formatCount, joinDetails} from '../utilities/Formatting';
@@ -63,6 +63,8 @@ export function ScheduleScreen({navigation}) {
   const query = useDaySchedule(date);
   const day = query.currentData;
   const openVisit = day?.allVisits.find((visit) => visit.id === openVisitId);
+  // The day scrolls by itself. The error and empty states do not, and overflow at large text.
+  const showsMessage = hasQueryFailed(query) || day?.columns.length === 0;
   const Day = fontScale > MAX_TIMELINE_FONT_SCALE ? DayList : Timeline;
 
   const showVisit = useCallback((visit) => setOpenVisitId(visit.id), []);
@@ -97,7 +99,7 @@ export function ScheduleScreen({navigation}) {
   return (
     <Screen
       large
-      scroll={false}
+      scroll={showsMessage}
       title={formatTitle(date, today)}
       subtitle={formatSummary(date, today, day?.visits)}
       action={

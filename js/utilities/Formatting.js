@@ -18,7 +18,7 @@ export function formatDuration(minuteCount) {
 /** '42 years' or 'Under 1 year' */
 export function formatAge(dateOfBirth, today) {
   const age = getAge(dateOfBirth, today);
-  return age < 1 ? 'Under 1 year' : formatCount(age, 'year');
+  return age < 1 ? 'Under 1 year' : formatCount(age, 'year').replace(' ', '\u00a0');
 }
 
 export function capitalizeText(text) {

@@ -22,7 +22,7 @@ export function DigitTiles({value, onChange, digitCount, shortcuts}) {
 
   return (
     <>
-      <TileGrid columns={shortcuts.length} minTileWidth={48}>
+      <TileGrid columns={shortcuts.length} minTileWidth={40}>
         {shortcuts.map((shortcut) => (
           <Tile
             key={shortcut.label}
@@ -32,7 +32,7 @@ export function DigitTiles({value, onChange, digitCount, shortcuts}) {
           />
         ))}
       </TileGrid>
-      <TileGrid columns={5} minTileWidth={40}>
+      <TileGrid columns={5} minTileWidth={32}>
         {DIGITS.map((digit) => (
           <Tile key={digit} label={digit} onPress={() => appendDigit(digit)} />
         ))}

@@ -1,5 +1,6 @@
 import {get} from 'react-hook-form';
-import {Tile, TileGrid} from '../../components';
+import {Field, Tile, TileGrid} from '../../components';
+import {capitalizeText} from '../../utilities/Formatting';
 import {isMeasured, MINUS_SIGN} from '../formatting';
 import {RANGES} from '../measurements';
 import {AcuityTiles} from './AcuityTiles';
@@ -47,16 +48,19 @@ export function MeasurementTiles({measurement, exam, lastExam, onChange}) {
       return (
         <>
           <DioptreTiles {...tileProps} maxMagnitude={RANGES.prism.max} />
-          <TileGrid columns={4} minTileWidth={56} role="radiogroup" aria-label="Base">
-            {PRISM_BASES.map((base) => (
-              <Tile
-                key={base}
-                label={`Base ${base}`}
-                selected={base === exam[eye.key].prismBase}
-                onPress={() => onChange({[`${eye.key}.prismBase`]: base})}
-              />
-            ))}
-          </TileGrid>
+          <Field label="Base">
+            <TileGrid columns={4} minTileWidth={64} role="radiogroup" aria-label="Base">
+              {PRISM_BASES.map((base) => (
+                <Tile
+                  key={base}
+                  label={capitalizeText(base)}
+                  aria-label={`Base ${base}`}
+                  selected={base === exam[eye.key].prismBase}
+                  onPress={() => onChange({[`${eye.key}.prismBase`]: base})}
+                />
+              ))}
+            </TileGrid>
+          </Field>
         </>
       );
     default:

@@ -146,7 +146,7 @@ describe('the list', () => {
 
   test('books on the due date with the same optometrist', async () => {
     const {navigation} = await renderRecalls();
-    await pressButton(/Exam · Mar 30/);
+    await pressButton(/Exam due Mar 30/);
 
     await pressButton('Book a visit');
 
@@ -158,7 +158,7 @@ describe('the list', () => {
 
   test('dismisses a recall after a question', async () => {
     const {api} = await renderRecalls();
-    await pressButton(/Exam · Mar 30/);
+    await pressButton(/Exam due Mar 30/);
 
     await pressButton('Dismiss recall');
     await pressButton('Yes, dismiss it');
