@@ -1,13 +1,19 @@
 const {tapFirstButton} = require('../support/interactions');
 
 const markReminded = (appointment) => ({...appointment, status: 'booked', canConfirm: true, confirmedAt: null});
+const markCancelled = (appointment) => ({...appointment, status: 'cancelled', canConfirm: false});
+
+function editVisit(visit, index) {
+  if (index === 1) {
+    return markCancelled(visit);
+  }
+  return index % 4 === 0 ? markReminded(visit) : visit;
+}
 
 /** The demo's visits can be confirmed only at some hours of the day. */
 function stubReminders({network}) {
   return network.editResponse('GET /appointments', ({results, next}) => ({
-    results: results.map((visit, index) =>
-      index % 4 === 0 && visit.status !== 'cancelled' ? markReminded(visit) : visit,
-    ),
+    results: results.map(editVisit),
     next,
   }));
 }

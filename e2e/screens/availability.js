@@ -1,7 +1,8 @@
 const {createPractice} = require('../support');
 const {addAppointment} = require('../support/appointments');
-const {openTab, tapFirstButton} = require('../support/interactions');
+const {expectHeading, openTab, tapFirstButton} = require('../support/interactions');
 const {getPracticeInstant} = require('../support/practiceTime');
+const {buildStateScenarios} = require('../support/screenStates');
 
 const openAvailabilityTab = (phone) => openTab(phone, 'Availability');
 const openFromSchedule = (phone) => tapFirstButton(phone, 'Dr. Amara Okafor, availability');
@@ -27,13 +28,13 @@ async function createAffectedPractice() {
 }
 
 module.exports = [
-  {name: 'tab', role: 'optometrist', steps: openAvailabilityTab},
-  {
-    name: 'loading',
+  ...buildStateScenarios({
+    name: 'tab',
     role: 'optometrist',
-    beforeLaunch: ({network}) => network.hold('GET /optometrists/*/availability'),
     steps: openAvailabilityTab,
-  },
+    endpoint: 'GET /optometrists/*/availability',
+    states: ['loading', 'error', 'offline'],
+  }),
   {name: 'affected', createAccount: createAffectedPractice, steps: openFromSchedule},
   {
     name: 'time-off',
@@ -44,6 +45,14 @@ module.exports = [
     },
   },
   {
+    name: 'time-off-add',
+    role: 'optometrist',
+    async steps(phone) {
+      await openAvailabilityTab(phone);
+      await tapFirstButton(phone, 'Add time off');
+    },
+  },
+  {
     name: 'saved',
     createAccount: createAffectedPractice,
     async steps(phone) {
@@ -51,8 +60,10 @@ module.exports = [
       await tapFirstButton(phone, 'Save hours');
     },
   },
-  {
+  ...buildStateScenarios({
     name: 'deactivate',
+    endpoint: 'GET /optometrists/*/upcoming-appointments',
+    states: ['empty'],
     createAccount: createAffectedPractice,
     async steps(phone) {
       await phone.getByRole('tab', {name: 'Practice'}).click();
@@ -60,15 +71,17 @@ module.exports = [
       await tapFirstButton(phone, /Dr. Amara Okafor(?!, availability|$)/);
       await phone.getByRole('switch', {name: 'Active'}).click();
       await tapFirstButton(phone, 'Save profile');
-      await phone.getByRole('button', {name: 'Reassign all'}).waitFor();
+      await expectHeading(phone, 'Deactivate optometrist');
     },
-  },
-  {
+  }),
+  ...buildStateScenarios({
     name: 'review',
+    endpoint: 'GET /optometrists/*/affected-appointments',
+    states: ['empty'],
     createAccount: createAffectedPractice,
     async steps(phone) {
       await openFromSchedule(phone);
       await tapFirstButton(phone, 'Review');
     },
-  },
+  }),
 ];

@@ -1,17 +1,10 @@
 const {openTab, tapLastButton} = require('../support/interactions');
+const {openRecordTab} = require('../support/records');
 const {buildStateScenarios} = require('../support/screenStates');
 
 async function openCare(phone, section = 'Plans') {
   await openTab(phone, 'My care');
   await openTab(phone, section);
-}
-
-async function openRecordTab(phone, name) {
-  await openTab(phone, 'Patients');
-  await phone.getByRole('searchbox').fill('Maya Chen');
-  await phone.getByRole('button', {name: 'Add a new patient'}).waitFor();
-  await tapLastButton(phone, 'Maya Chen');
-  await openTab(phone, name);
 }
 
 async function openPlan(phone) {

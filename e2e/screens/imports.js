@@ -1,5 +1,7 @@
 const {createPractice} = require('../support');
 const {chooseFile, openPracticeRow} = require('../support/imports');
+const {tapButton} = require('../support/interactions');
+const {buildStateScenarios} = require('../support/screenStates');
 
 const PATIENT_LIST = [
   'Patient name,DOB,E-mail,Mobile,Deceased',
@@ -39,6 +41,7 @@ async function openComparison(phone) {
 
 module.exports = [
   {name: 'no-patients', createAccount, steps: (phone) => phone.getByRole('tab', {name: 'Patients'}).click()},
+  {name: 'file-choice', createAccount, steps: (phone) => openPracticeRow(phone, /Import patients/)},
   {name: 'refused-file', createAccount, steps: (phone) => uploadList(phone, 'Name,DOB\n')},
   {name: 'preview', createAccount, steps: (phone) => uploadList(phone)},
   {name: 'date-questions', createAccount, steps: (phone) => uploadList(phone, 'Name,DOB\nAnn Lee,02/01/24\n')},
@@ -60,6 +63,8 @@ module.exports = [
   },
   {name: 'running', createAccount, steps: (phone) => showImport(phone, {status: 'running', progress: 0.6})},
   {name: 'completed', createAccount, steps: (phone) => showImport(phone, {status: 'completed'})},
+  {name: 'failed', createAccount, steps: (phone) => showImport(phone, {status: 'failed'})},
+  {name: 'invite-empty', createAccount, steps: (phone) => openPracticeRow(phone, /Email all patients a code/)},
   {name: 'invite', role: 'admin', steps: (phone) => openPracticeRow(phone, /Email all patients a code/)},
   {
     name: 'invites-waiting',
@@ -80,7 +85,22 @@ module.exports = [
     createAccount: createAccountWithDuplicate,
     steps: (phone) => openPracticeRow(phone, /Duplicate records/),
   },
-  {name: 'compare', createAccount: createAccountWithDuplicate, steps: openComparison},
+  {name: 'duplicates-empty', createAccount, steps: (phone) => openPracticeRow(phone, /Duplicate records/)},
+  ...buildStateScenarios({
+    name: 'compare',
+    createAccount: createAccountWithDuplicate,
+    steps: openComparison,
+    endpoint: 'GET /patients/*/duplicates/*',
+    states: ['loading'],
+  }),
+  {
+    name: 'merge-question',
+    createAccount: createAccountWithDuplicate,
+    async steps(phone) {
+      await openComparison(phone);
+      await tapButton(phone, 'Merge records');
+    },
+  },
   {
     name: 'flagged-record',
     createAccount: createAccountWithDuplicate,

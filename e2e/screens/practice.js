@@ -1,5 +1,6 @@
 const {createAccount, createPractice} = require('../support');
-const {tapButton} = require('../support/interactions');
+const {fillField, tapButton} = require('../support/interactions');
+const {buildStateScenarios} = require('../support/screenStates');
 
 const createNewAdmin = async () => (await createPractice()).admin;
 
@@ -25,10 +26,22 @@ async function createAdminWithInvites() {
 
 module.exports = [
   {name: 'create', createAccount, steps: (phone) => tapButton(phone, 'Create practice')},
+  {
+    name: 'create-invalid',
+    createAccount,
+    async steps(phone) {
+      await tapButton(phone, 'Create practice');
+      await fillField(phone, /^Phone/, '555');
+      await tapButton(phone, 'Create practice');
+    },
+  },
   {name: 'hub', role: 'admin', steps: openFromPractice()},
   {name: 'hub-setup', createAccount: createNewAdmin, steps: openFromPractice()},
   {name: 'details', createAccount: createNewAdmin, steps: openFromPractice(/^Practice details/)},
-  {name: 'services', role: 'admin', steps: openFromPractice(/^Services/)},
+  {name: 'details-saved', createAccount: createNewAdmin, steps: openFromPractice(/^Practice details/, 'Save details')},
+  {name: 'time-zone', role: 'admin', steps: openFromPractice(/^Practice details/, /^Time zone/)},
+  {name: 'deletion', createAccount: createNewAdmin, steps: openFromPractice(/^Practice details/, 'Delete practice')},
+  ...buildStateScenarios({name: 'services', role: 'admin', steps: openFromPractice(/^Services/), states: ['offline']}),
   {name: 'services-empty', createAccount: createNewAdmin, steps: openFromPractice(/^Services/)},
   {
     name: 'services-setup',
@@ -49,7 +62,19 @@ module.exports = [
     },
   },
   {name: 'optometrists', role: 'admin', steps: openFromPractice(/^Optometrists/)},
-  {name: 'optometrist-form', role: 'admin', steps: openFromPractice(/^Optometrists/, /Dr. Priya Raman/)},
+  {name: 'optometrists-empty', createAccount: createNewAdmin, steps: openFromPractice(/^Optometrists/)},
+  ...buildStateScenarios({
+    name: 'optometrist-form',
+    role: 'admin',
+    steps: openFromPractice(/^Optometrists/, /Dr. Priya Raman/),
+    endpoint: 'GET /optometrists/*/availability',
+    states: ['loading'],
+  }),
+  {
+    name: 'optometrist-invalid',
+    role: 'admin',
+    steps: openFromPractice(/^Optometrists/, 'Add optometrist', 'Save profile'),
+  },
   {
     name: 'weekly-hours',
     role: 'admin',
@@ -64,7 +89,14 @@ module.exports = [
     steps: openFromPractice(/^Optometrists/, 'Add optometrist', /^Edit Monday/, 'Add a break'),
   },
   {name: 'invites', createAccount: createAdminWithInvites, steps: openFromPractice(/^Invites/)},
+  {name: 'invites-empty', createAccount: createNewAdmin, steps: openFromPractice(/^Invites/)},
+  {name: 'invite-role', role: 'admin', steps: openFromPractice(/^Invites/, 'New invite')},
   {name: 'invite-code', createAccount: createAdminWithInvites, steps: openFromPractice(/^Invites/, /Maximiliana/)},
   {name: 'staff', role: 'admin', steps: openFromPractice(/^Staff accounts/)},
   {name: 'staff-actions', role: 'admin', steps: openFromPractice(/^Staff accounts/, /Dr. Amara Okafor/)},
+  {
+    name: 'staff-removal',
+    role: 'admin',
+    steps: openFromPractice(/^Staff accounts/, /Dr. Amara Okafor/, 'Remove from practice'),
+  },
 ];

@@ -1,5 +1,7 @@
 const {createPractice} = require('../support');
+const {openTab} = require('../support/interactions');
 const {addRecall, openRecalls} = require('../support/recalls');
+const {buildStateScenarios} = require('../support/screenStates');
 
 async function openMenu(phone) {
   await openRecalls(phone);
@@ -12,7 +14,21 @@ async function openRecord(phone) {
 }
 
 module.exports = [
-  {name: 'due', role: 'optometrist', steps: openRecalls},
+  ...buildStateScenarios({
+    name: 'due',
+    role: 'optometrist',
+    steps: openRecalls,
+    endpoint: 'GET /recalls',
+    states: ['loading', 'error'],
+  }),
+  {
+    name: 'overdue',
+    role: 'admin',
+    async steps(phone) {
+      await openRecalls(phone);
+      await openTab(phone, 'Overdue');
+    },
+  },
   {name: 'actions', role: 'admin', steps: openMenu},
   {name: 'empty', createAccount: async () => (await createPractice()).admin, steps: openRecalls},
   {name: 'record', role: 'admin', steps: openRecord},

@@ -1,21 +1,12 @@
-const {tapLastButton} = require('../support/interactions');
+const {fillDateOfBirth, fillField, openTab, tapLastButton} = require('../support/interactions');
+const {openRecord, openRecordTab, searchPatients} = require('../support/records');
+const {buildStateScenarios} = require('../support/screenStates');
 
-const openPatients = (phone) => phone.getByRole('tab', {name: 'Patients'}).click();
+const NEW_PATIENT_NAME = 'Daniel Kim';
 
-async function searchPatients(phone, text) {
-  await openPatients(phone);
-  await phone.getByRole('searchbox').fill(text);
-}
-
-async function openRecord(phone, name = 'Maya Chen') {
+async function openAddSheet(phone, name) {
   await searchPatients(phone, name);
-  await phone.getByRole('button', {name: 'Add a new patient'}).waitFor();
-  await tapLastButton(phone, name);
-}
-
-async function openRecordTab(phone, name) {
-  await openRecord(phone);
-  await phone.getByRole('tab', {name}).click();
+  await tapLastButton(phone, 'Add a new patient');
 }
 
 async function openRecordMenu(phone) {
@@ -28,42 +19,43 @@ async function chooseRecordAction(phone, name) {
   await tapLastButton(phone, name);
 }
 
-async function openExamForm(phone) {
-  await openRecord(phone);
-  await tapLastButton(phone, 'New exam');
-  await tapLastButton(phone, 'Start from last exam');
-}
-
-async function openPicker(phone, name) {
-  await openExamForm(phone);
-  await tapLastButton(phone, name);
-}
-
-function addCorrection(exam) {
-  const od = {...exam.od, add: 1.25, prism: 1.5, prismBase: 'down'};
-  const earlierVersion = {...exam.versions[0], od: {...od, sphere: -2}};
-  return {...exam, od, version: 2, versions: [{...exam.versions[0], od, version: 2}, earlierVersion]};
-}
+const markArchived = (record) => ({...record, patient: {...record.patient, archived: true}});
 
 const scenarios = [
-  {name: 'patients', steps: openPatients},
-  {name: 'patients-empty', beforeLaunch: ({network}) => network.returnEmptyList('GET /patients'), steps: openPatients},
+  ...buildStateScenarios({
+    name: 'patients',
+    steps: (phone) => openTab(phone, 'Patients'),
+    endpoint: 'GET /patients',
+    states: ['loading', 'empty', 'offline'],
+  }),
+  {name: 'patients-no-match', steps: (phone) => searchPatients(phone, 'priya nair')},
+  {name: 'patient-add', steps: (phone) => openAddSheet(phone, 'priya nair')},
   {
-    name: 'patient-add',
+    name: 'patient-add-invalid',
     async steps(phone) {
-      await searchPatients(phone, 'priya nair');
-      await tapLastButton(phone, 'Add a new patient');
+      await openAddSheet(phone, 'priya nair');
+      await fillDateOfBirth(phone, '1990-02-31');
+      await fillField(phone, /^Email/, 'priya@');
+      await tapLastButton(phone, 'Save patient');
     },
   },
-  {name: 'record', steps: (phone) => openRecord(phone)},
+  {name: 'contact-details', steps: (phone) => chooseRecordAction(phone, 'Contact details')},
+  {name: 'edit-details', steps: (phone) => chooseRecordAction(phone, 'Edit details')},
+  ...buildStateScenarios({
+    name: 'record',
+    steps: (phone) => openRecord(phone),
+    endpoint: 'GET /patients/*/record',
+    states: ['loading', 'error', 'offline'],
+  }),
   {name: 'record-long-name', steps: (phone) => openRecord(phone, 'Maria Alexandra')},
-  {name: 'record-new', steps: (phone) => openRecord(phone, 'Daniel Kim')},
+  {name: 'record-new', steps: (phone) => openRecord(phone, NEW_PATIENT_NAME)},
   {
-    name: 'record-loading',
-    beforeLaunch: ({network}) => network.hold('GET /patients/*/record'),
+    name: 'record-archived',
+    beforeLaunch: ({network}) => network.editResponse('GET /patients/*/record', markArchived),
     steps: (phone) => openRecord(phone),
   },
   {name: 'history', steps: (phone) => openRecordTab(phone, 'History')},
+  {name: 'history-empty', steps: (phone) => openRecordTab(phone, 'History', NEW_PATIENT_NAME)},
   {
     name: 'history-add',
     async steps(phone) {
@@ -71,22 +63,17 @@ const scenarios = [
       await tapLastButton(phone, 'Add to history');
     },
   },
-  {name: 'visits', steps: (phone) => openRecordTab(phone, 'Visits')},
+  {name: 'plans-empty', steps: (phone) => openRecordTab(phone, 'Plans', NEW_PATIENT_NAME)},
+  {name: 'prescriptions-empty', steps: (phone) => openRecordTab(phone, 'Rx', NEW_PATIENT_NAME)},
+  ...buildStateScenarios({
+    name: 'visits',
+    steps: (phone) => openRecordTab(phone, 'Visits'),
+    endpoint: 'GET /appointments',
+    states: ['empty'],
+  }),
   {name: 'record-menu', role: 'admin', steps: openRecordMenu},
   {name: 'deletion', role: 'admin', steps: (phone) => chooseRecordAction(phone, 'Delete patient')},
   {name: 'audit-log', role: 'admin', steps: (phone) => chooseRecordAction(phone, 'Audit log')},
-  {name: 'exam-form', steps: openExamForm},
-  {name: 'exam-sphere', steps: (phone) => openPicker(phone, /^Left sphere/)},
-  {name: 'exam-axis', steps: (phone) => openPicker(phone, /^Right axis/)},
-  {name: 'exam-acuity', steps: (phone) => openPicker(phone, /^Right acuity/)},
-  {
-    name: 'exam-details',
-    beforeLaunch: ({network}) => network.editResponse('GET /exams/*', addCorrection),
-    async steps(phone) {
-      await openRecord(phone);
-      await tapLastButton(phone, /^Latest refraction/);
-    },
-  },
 ];
 
 module.exports = scenarios.map((scenario) => ({role: 'optometrist', ...scenario}));

@@ -1,6 +1,6 @@
 const {createPractice} = require('../support');
 const {addAppointment} = require('../support/appointments');
-const {tapFirstButton} = require('../support/interactions');
+const {tapButton, tapFirstButton, tapRadio} = require('../support/interactions');
 const {DEMO_TIME_ZONE, getPracticeInstant} = require('../support/practiceTime');
 
 const STATUSES = ['completed', 'no_show', 'checked_in', 'booked', 'booked', 'cancelled'];
@@ -107,6 +107,13 @@ module.exports = [
   {name: 'error', role: 'admin', beforeLaunch: ({network}) => network.fail('GET /schedule')},
   {name: 'offline', role: 'admin', steps: (phone) => phone.network.goOffline()},
   {name: 'first-run', createAccount: async () => (await createPractice()).admin},
+  {name: 'date-picker', role: 'admin', steps: (phone) => tapButton(phone, 'Go to a date')},
+  {
+    name: 'cancelled-visits',
+    role: 'optometrist',
+    beforeLaunch: editVisits({status: 'cancelled', canConfirm: false, nextStatuses: []}),
+    steps: (phone) => tapButton(phone, /^\d+ cancelled visit/),
+  },
   {name: 'sheet', role: 'admin', beforeLaunch: stubBookedVisits, steps: (phone) => tapFirstButton(phone, /, Booked$/)},
   {
     name: 'sheet-checked-in',
@@ -120,7 +127,20 @@ module.exports = [
     beforeLaunch: stubBookedVisits,
     steps: (phone) => openSheetAction(phone, 'Reassign'),
   },
+  {
+    name: 'cancel-question',
+    role: 'admin',
+    beforeLaunch: stubBookedVisits,
+    steps: (phone) => openSheetAction(phone, 'Cancel appointment'),
+  },
   {name: 'move', role: 'admin', beforeLaunch: stubBookedVisits, steps: (phone) => openSheetAction(phone, 'Move')},
+  {name: 'booking-patient', role: 'admin', steps: (phone) => tapButton(phone, 'Book a visit')},
+  {
+    name: 'booking-empty',
+    role: 'admin',
+    beforeLaunch: ({network}) => network.returnEmptyList('GET /services'),
+    steps: (phone) => tapButton(phone, 'Book a visit'),
+  },
   {name: 'booking-service', role: 'admin', steps: (phone) => choosePatient(phone, 'Book a visit')},
   {name: 'booking-open-times', role: 'admin', steps: (phone) => chooseService(phone, 'Book a visit')},
   {
@@ -128,7 +148,15 @@ module.exports = [
     role: 'admin',
     async steps(phone) {
       await chooseService(phone, 'Book a visit');
-      await phone.getByRole('radio', {name: 'Set time'}).click();
+      await tapRadio(phone, 'Set time');
+    },
+  },
+  {
+    name: 'booking-walk-in',
+    role: 'admin',
+    async steps(phone) {
+      await chooseService(phone, 'Book a visit');
+      await tapRadio(phone, 'Now');
     },
   },
 ];

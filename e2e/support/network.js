@@ -38,7 +38,7 @@ function createNetworkControls(page) {
     // `unrouteAll` sends held requests on to the API. `abort` rejects for a request that `restore` already released.
     abortHeldRequests: () => Promise.allSettled(heldRoutes.splice(0).map((route) => route.abort())),
     fail: (endpoint) => respond(endpoint, SERVER_ERROR, 500),
-    returnEmptyList: (endpoint) => respond(endpoint, {results: [], next: null}),
+    returnEmptyList: (endpoint) => respond(endpoint, {results: [], count: 0, next: null}),
     editResponse: (endpoint, editBody) =>
       intercept(endpoint, async (route) => {
         const response = await route.fetch();
