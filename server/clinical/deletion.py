@@ -6,6 +6,7 @@ from accounts.codes import delete_codes
 from core.database import get_or_raise_not_found, save_changes
 from core.errors import InvalidInputError
 from core.events import get_practice_group, get_staff_group, publish_access_change, publish_change
+from core.outbox import lock_patient_entries
 from core.text import collapse_whitespace, normalize_name
 from members.access import get_accessible_patients
 from members.dependants import get_dependants
@@ -22,7 +23,9 @@ def delete_patient(*, actor: Member, patient_id: UUID, confirmed_name: str) -> N
 
     A patient who has dependants keeps the login, as a guardian without a record.
     """
-    patient = get_or_raise_not_found(get_accessible_patients(actor).select_for_update(), id=patient_id)
+    patients = get_accessible_patients(actor)
+    lock_patient_entries(patients.filter(id=patient_id))
+    patient = get_or_raise_not_found(patients.select_for_update(), id=patient_id)
     if _get_comparable_name(confirmed_name) != _get_comparable_name(patient.full_name):
         raise InvalidInputError(fields={"confirmed_name": f"Type “{patient.full_name}” to confirm."})
     member = Member.objects.select_for_update(of=["self"]).filter(patient=patient).select_related("account").first()

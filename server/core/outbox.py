@@ -12,6 +12,7 @@ from collections.abc import Sequence
 from contextlib import closing
 from datetime import timedelta
 from functools import partial
+from typing import Any
 
 from celery import current_app
 from django.conf import settings
@@ -63,6 +64,15 @@ def get_pending_entries(channel: str) -> QuerySet[OutboxEntry]:
 
 def get_due_entries(channel: str) -> QuerySet[OutboxEntry]:
     return get_pending_entries(channel).filter(next_attempt_at__lte=timezone.now())
+
+
+def lock_patient_entries(patients: QuerySet[Any]) -> None:
+    """Wait for a delivery to `patients` that is in progress, and start no other until the transaction ends.
+
+    Call it before locking a patient FOR UPDATE: a delivery holds its entry, and storing a push then locks the patient.
+    """
+    entries = OutboxEntry.objects.filter(patient__in=patients, status=OutboxEntry.Status.PENDING)
+    list(entries.select_for_update().order_by("id").values_list("id"))
 
 
 def send_due_entries() -> None:

@@ -7,6 +7,7 @@ from django.db.models import Exists, OuterRef, QuerySet
 from core.database import save_changes
 from core.errors import ConflictError, NotFoundError
 from core.events import get_patient_group, get_staff_group, publish_change
+from core.outbox import lock_patient_entries
 from duplicates.models import DistinctPatient, MergedRecord
 from duplicates.relations import move_related_rows
 from members.access import get_accessible_patients
@@ -64,6 +65,7 @@ def merge_patients(
     lock_practice(actor.practice)
     if MergedRecord.objects.filter(id=duplicate_id, patient__in=patients.filter(id=patient_id)).exists():
         return
+    lock_patient_entries(patients.filter(id__in=[patient_id, duplicate_id]))
     # FOR UPDATE also blocks the commit of any new row that refers to either record.
     survivor, duplicate = get_pair(patients.select_for_update(), patient_id, duplicate_id)
     _check_appointments_are_disjoint(survivor, duplicate)
