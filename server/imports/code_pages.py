@@ -7,9 +7,13 @@ from enum import StrEnum
 from imports.columns import NAME_PART_FIELDS, ColumnMapping
 from imports.tables import Table, shorten_text
 
-# Matches every byte but ASCII and those that mean the same in the three Windows code pages for Latin script:
-# the apostrophe, the no-break space and some accented letters.
-AMBIGUOUS_BYTE_PATTERN = re.compile(r"[^\x00-\x7f\x92\xa0áâäçéëíîóôöúüßÁÂÄÇÉËÍÎÓÔÖÚÜ]")
+AMBIGUOUS_BYTE_PATTERN = re.compile(
+    # Every byte but ASCII and those that mean the same in the three Windows code pages for Latin script:
+    # the apostrophe, the no-break space and some accented letters.
+    r"[^\x00-\x7f\x92\xa0áâäçéëíîóôöúüßÁÂÄÇÉËÍÎÓÔÖÚÜ]"
+    # In Mac Roman that apostrophe is "í", and these letters are capitals: "Garc’a", "çlvarez", "LîPEZ".
+    r"|\x92(?![A-Z])|\b[çéëíîóô]|[çéëíîóô][A-Z]"
+)
 
 
 class CodePage(StrEnum):

@@ -120,6 +120,13 @@ def test_ambiguous_name_is_not_imported_without_a_code_page(owner_client):
     assert response.json()["code"] == "code_page_required"
 
 
+@pytest.mark.parametrize("name", ["Ana García", "Luis Álvarez", "ANA LÓPEZ"])
+def test_mac_roman_name_that_is_valid_windows_text_needs_a_code_page(owner_client, name):
+    preview = upload_file(owner_client, f"Name,DOB\n{name},1984-03-27\n".encode("mac-roman")).json()
+
+    assert confirm_preview(owner_client, preview).json()["code"] == "code_page_required"
+
+
 @pytest.mark.parametrize("encoding", ["utf-8", "utf-8-sig", "utf-16", "utf-16-le"])
 def test_unicode_file_needs_no_code_page(owner_client, practice, encoding):
     import_file(owner_client, AMBIGUOUS_CSV.encode(encoding))
