@@ -31,7 +31,7 @@ def delete_patient(*, actor: Member, patient_id: UUID, confirmed_name: str) -> N
     member = Member.objects.select_for_update(of=["self"]).filter(patient=patient).select_related("account").first()
     is_guardian = bool(member and get_dependants(member))
     if member and is_guardian:
-        save_changes(member, {"patient": None, "guardian_name": patient.full_name})
+        save_changes(member, {"patient": None, "guardian_name": patient.full_name, "guardian_phone": patient.phone})
     publish_guardian_change(patient.id)
     for appointment in filter_upcoming(patient.appointments.all()):
         record_opening(appointment.optometrist_id, [get_interval(appointment)])

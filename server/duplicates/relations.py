@@ -54,7 +54,8 @@ def move_login(rows: QuerySet[Member], survivor: Patient) -> None:
     if member is None:
         return
     if Member.objects.filter(patient=survivor).exists():
-        save_changes(member, {"patient": None, "guardian_name": survivor.full_name})
+        phone = rows.values_list("patient__phone", flat=True).get()
+        save_changes(member, {"patient": None, "guardian_name": survivor.full_name, "guardian_phone": phone})
         approved_on = survivor.practice.get_local_date()
         member.guardianships.update_or_create(
             patient=survivor, defaults={"can_read_care": True, "approved_on": approved_on}

@@ -30,7 +30,7 @@ class Member(UuidModel):
     email_enabled = models.BooleanField(default=True)
     # The name and phone number of a guardian who has no patient record.
     guardian_name = models.CharField(max_length=150, blank=True)
-    guardian_phone = models.CharField(max_length=20, blank=True)
+    guardian_phone = models.CharField(max_length=20, blank=True, default="", db_default="")
 
     # The value of members.dependants.GUARDIANSHIP_ROWS, if it was selected with this member.
     guardianship_rows: list[list[Any]] | None = None

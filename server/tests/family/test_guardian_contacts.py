@@ -1,7 +1,10 @@
 from datetime import date
 
 import pytest
+from django.db import connection
 
+from members.models import Member
+from tests.duplicates.support import merge_records
 from tests.family.support import get_birth_date, list_links
 from tests.recalls.factories import RecallFactory
 from tests.scheduling.factories import AppointmentFactory
@@ -120,3 +123,33 @@ def test_guardian_who_becomes_a_patient_keeps_their_phone(practice, owner_client
     client.post("/invites/redeem", {"code": InviteFactory(practice=practice).code, **details})
 
     assert get_visit(owner_client, record)["guardianContact"] == CONTACT
+
+
+def test_guardian_whose_record_is_deleted_keeps_its_phone(practice, owner_client, record):
+    parent = PatientMemberFactory(
+        practice=practice, guardian_phone="2075550100", patient__full_name="Grace Guardian", patient__phone=PHONE
+    )
+    GuardianshipFactory(member=parent, patient=record)
+
+    owner_client.post(f"/patients/{parent.patient_id}/deletion", {"confirmedName": "Grace Guardian"})
+
+    assert get_visit(owner_client, record)["guardianContact"] == CONTACT
+
+
+def test_guardian_whose_record_is_merged_into_another_login_keeps_its_phone(practice, owner_client, record):
+    identity = {"patient__full_name": "Grace Guardian", "patient__date_of_birth": date(1984, 3, 2)}
+    survivor = PatientMemberFactory(practice=practice, **identity).patient
+    parent = PatientMemberFactory(practice=practice, patient__phone=PHONE, **identity)
+    GuardianshipFactory(member=parent, patient=record)
+
+    merge_records(owner_client, survivor, parent.patient)
+
+    assert get_visit(owner_client, record)["guardianContact"] == CONTACT
+
+
+def test_process_that_predates_the_phone_column_can_write_a_member(owner):
+    with connection.cursor() as cursor:
+        # An INSERT that omits the column stores the same value.
+        cursor.execute("UPDATE members_member SET guardian_phone = DEFAULT")
+
+    assert Member.objects.get().guardian_phone == ""
