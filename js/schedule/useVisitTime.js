@@ -2,12 +2,13 @@ import {useState} from 'react';
 import {useSlotPicker} from '../booking/useSlotPicker';
 import {createInstant, getToday} from '../utilities/DateTime';
 import {useSession} from '../utilities/SessionContext';
+import {useNow} from './useNow';
 
 const STEP_MS = 5 * 60 * 1000;
 const DEFAULT_TIME = '09:00';
 
-function getCurrentStep() {
-  return new Date(Math.floor(Date.now() / STEP_MS) * STEP_MS).toISOString();
+function floorToStep(epochMs) {
+  return new Date(Math.floor(epochMs / STEP_MS) * STEP_MS).toISOString();
 }
 
 /**
@@ -21,9 +22,15 @@ export function useVisitTime({initialStartAt, sentStartAt, ...slotArguments}) {
   const [exactStartAt, setExactStartAt] = useState(initialStartAt);
   const picker = useSlotPicker({...slotArguments, skip: mode !== 'slot'});
 
+  // 'now' follows the clock until it is sent, since a retry must repeat the same request.
+  const currentStep = floorToStep(useNow());
+  if (mode === 'now' && currentStep > exactStartAt && exactStartAt !== sentStartAt) {
+    setExactStartAt(currentStep);
+  }
+
   function selectMode(newMode) {
     if (newMode === 'now') {
-      setExactStartAt(getCurrentStep());
+      setExactStartAt(floorToStep(Date.now()));
     } else if (mode === 'slot') {
       const date = picker.date ?? slotArguments.fromDate ?? getToday(timeZone);
       setExactStartAt(picker.slot?.startAt ?? createInstant(date, DEFAULT_TIME, timeZone));

@@ -7,6 +7,7 @@ import {MoveAppointmentScreen} from '../MoveAppointmentScreen';
 import {StaffBookingScreen} from '../StaffBookingScreen';
 import {buildVisit, getInstant, NOW, OKAFOR, PATIENT, PRACTICE_STUBS, SERVICE, TODAY} from './fixtures';
 
+const MINUTE_MS = 60 * 1000;
 const SLOT = {startAt: getInstant('14:00'), endAt: getInstant('14:30')};
 const TAPPED_TIME = {optometristId: OKAFOR.id, startAt: getInstant('11:00')};
 const OUTSIDE_HOURS = new ApiError(409, 'outside_hours', 'That time is outside the working hours.');
@@ -70,6 +71,29 @@ test('books a walk-in at the current five minutes and checks them in', async () 
 
   expect(getBodies(api, 'createAppointment')).toMatchObject([{startAt: getInstant('10:10')}]);
   expect(getBodies(api, 'updateAppointment')).toEqual([{status: 'checked_in'}]);
+});
+
+test('books a walk-in at the time of the save, not of the tap on Now', async () => {
+  const {api} = await renderBooking({patientId: PATIENT.id});
+  await pressControl('radio', 'Now');
+  await advanceTime(4 * MINUTE_MS);
+
+  await pressButton('Book and check in');
+
+  expect(getBodies(api, 'createAppointment')).toMatchObject([{startAt: getInstant('10:15')}]);
+});
+
+test('repeats the time of a walk-in after a timeout', async () => {
+  const {api} = await renderBooking({patientId: PATIENT.id}, {createAppointment: createTimeoutError});
+  await pressControl('radio', 'Now');
+  await pressButton('Book and check in');
+  api.stub({createAppointment: buildVisit()});
+  await advanceTime(4 * MINUTE_MS);
+
+  await pressButton('Book and check in');
+
+  const [firstBody, secondBody] = getBodies(api, 'createAppointment');
+  expect(secondBody).toEqual(firstBody);
 });
 
 test.each([
