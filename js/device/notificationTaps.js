@@ -33,6 +33,8 @@ export function createNotificationTaps() {
     }
   }
 
+  // Under iOS's scene life cycle there is no initial notification. Notifee emits the launching tap once, shortly after
+  // its module loads, so this subscription cannot wait for a component to mount.
   notifee.onForegroundEvent(handleEvent);
   notifee.onBackgroundEvent(handleEvent);
 

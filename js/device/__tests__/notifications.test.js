@@ -155,6 +155,13 @@ describe('taps', () => {
     expect(await subscribe(notifications)).not.toHaveBeenCalled();
   });
 
+  test('on iOS, the tap that launched the app arrives only as an event, before any listener', async () => {
+    const {notifications, emitForegroundEvent} = loadNotifications({platform: 'ios'});
+    emitForegroundEvent(EVENT_TYPE.press);
+
+    expect((await subscribe(notifications)).mock.calls).toEqual([[TAP]]);
+  });
+
   test('the tap that launched the app is reported once when it also arrives as an event', async () => {
     const initialNotification = {notification: REMINDER};
     const {notifications, emitForegroundEvent} = loadNotifications({platform: 'android', initialNotification});
