@@ -1,6 +1,7 @@
 import {useUpdatePreferencesMutation} from '../api/generatedApi';
 import {FormScreen, useSchemaForm, useSubmit} from '../components';
 import {GuardianPhoneField} from '../family/GuardianPhoneField';
+import {formatPhoneNumber} from '../utilities/PhoneNumbers';
 import {useSession} from '../utilities/SessionContext';
 import {guardianPhoneSchema} from './schemas';
 
@@ -8,7 +9,7 @@ import {guardianPhoneSchema} from './schemas';
 export function GuardianPhoneScreen({navigation}) {
   const {member} = useSession();
   const [updatePreferences] = useUpdatePreferencesMutation();
-  const form = useSchemaForm(guardianPhoneSchema, {guardianPhone: member.guardianPhone});
+  const form = useSchemaForm(guardianPhoneSchema, {guardianPhone: formatPhoneNumber(member.guardianPhone)});
   const submit = useSubmit(form, (values) => updatePreferences({patchedPreferencesRequest: values}), {
     successMessage: 'Contact details saved',
     onSuccess: () => navigation.goBack(),
