@@ -1,6 +1,7 @@
 """A Redis server, a worker and an API that a test starts, stops and owns."""
 
 import os
+import signal
 import subprocess
 import sys
 import time
@@ -38,7 +39,7 @@ class ServerProcesses:
         self._commands = {
             "redis": ["redis-server", "--bind", LOOPBACK_HOST, "--port", str(redis_port), "--dir", working_directory],
             "api": [sys.executable, "-m", "uvicorn", "config.asgi:application", "--port", str(self.api_port)],
-            "worker": [*celery, "worker", "--pool", "threads", "--concurrency", "2", "--without-mingle"],
+            "worker": [*celery, "worker", "--pool", "prefork", "--concurrency", "2", "--without-mingle"],
             "beat": [*celery, "beat", "--schedule", working_directory / "schedule"],
         }
         self._processes = {}
@@ -46,11 +47,14 @@ class ServerProcesses:
 
     def start(self, *names):
         for name in names:
-            self._processes[name] = subprocess.Popen(self._commands[name], cwd=settings.BASE_DIR, env=self._environment)
+            self._processes[name] = subprocess.Popen(
+                self._commands[name], cwd=settings.BASE_DIR, env=self._environment, process_group=0
+            )
 
     def kill(self, name):
         process = self._processes.pop(name)
-        process.kill()
+        # The group includes a worker's child processes.
+        os.killpg(process.pid, signal.SIGKILL)
         process.wait()
 
     def try_queue_task(self, task_name):
