@@ -60,7 +60,7 @@ def update_preferences(*, member: Member, changes: Mapping[str, bool | str]) -> 
     save_changes(member, changes)
     publish_change([get_account_group(member.account_id)], ["me"])
     if "guardian_phone" in changes:
-        publish_change([get_staff_group(member.practice_id)], ["patients"])
+        publish_change([get_staff_group(member.practice_id)], ["patients", "appointments"])
 
 
 @transaction.atomic

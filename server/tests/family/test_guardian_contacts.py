@@ -3,6 +3,8 @@ from datetime import date
 import pytest
 from django.db import connection
 
+from core.events import get_staff_group
+from members import memberships
 from members.models import Member
 from tests.duplicates.support import merge_records
 from tests.family.support import get_birth_date, list_links
@@ -114,6 +116,15 @@ def test_guardian_changes_their_phone(owner_client, record):
     client.patch("/me", {"guardianPhone": PHONE})
 
     assert get_visit(owner_client, record)["guardianContact"] == CONTACT
+
+
+def test_changed_phone_refreshes_the_appointments_of_staff(practice, record, monkeypatch):
+    client, events = ApiClient(add_guardian(record).account), []
+    monkeypatch.setattr(memberships, "publish_change", lambda groups, resources: events.append((groups, resources)))
+
+    client.patch("/me", {"guardianPhone": "2075550142"})
+
+    assert ([get_staff_group(practice.id)], ["patients", "appointments"]) in events
 
 
 def test_guardian_who_becomes_a_patient_keeps_their_phone(practice, owner_client, record):
