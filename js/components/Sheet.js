@@ -4,7 +4,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createStyles, MAX_BAR_FONT_SCALE, spacing} from '../theme';
 import {IconButton} from './Button';
 import {BarFontScale} from './FontScale';
-import {Row} from './Layout';
+import {Divider, Row} from './Layout';
 import {ModalLayer} from './ModalLayer';
 import {Text} from './Text';
 
@@ -47,10 +47,22 @@ function SheetScrollView({children}) {
   );
 }
 
+function RowSeparator() {
+  return <Divider bold />;
+}
+
 function SheetBody({list, scroll, children}) {
   const styles = useStyles();
   if (list) {
-    return <FlatList initialNumToRender={15} style={styles.scroll} contentContainerStyle={styles.list} {...list} />;
+    return (
+      <FlatList
+        initialNumToRender={15}
+        ItemSeparatorComponent={RowSeparator}
+        style={styles.scroll}
+        contentContainerStyle={styles.list}
+        {...list}
+      />
+    );
   }
   return scroll ? <SheetScrollView>{children}</SheetScrollView> : <View style={styles.fill}>{children}</View>;
 }
@@ -143,6 +155,6 @@ const useStyles = createStyles(({colors, isDark, radius}) => ({
   header: {paddingLeft: spacing.lg, paddingRight: spacing.xs, paddingBottom: spacing.xs},
   scroll: {flexGrow: 0},
   content: {gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg},
-  list: {gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg},
+  list: {paddingHorizontal: spacing.lg, paddingBottom: spacing.lg},
   footer: {gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.md},
 }));
