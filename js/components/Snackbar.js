@@ -24,7 +24,7 @@ function Snackbar({message, tone}) {
     >
       <View role="status" aria-live="polite" style={styles.snackbar}>
         <Icon name={tone === 'error' ? 'alert-circle-outline' : 'check-circle-outline'} size={20} color="background" />
-        <Text color="background" style={styles.message}>
+        <Text color="background" style={styles.fill}>
           {message}
         </Text>
       </View>
@@ -33,6 +33,7 @@ function Snackbar({message, tone}) {
 }
 
 export function SnackbarProvider({children}) {
+  const styles = useStyles();
   const [snackbar, setSnackbar] = useState(null);
   const showSnackbar = useCallback((message, {tone = 'success'} = {}) => setSnackbar({message, tone}), []);
 
@@ -44,9 +45,18 @@ export function SnackbarProvider({children}) {
     return () => clearTimeout(timer);
   }, [snackbar]);
 
+  // Otherwise it would cover the main button of a sheet that the touch opens. An error stays for its full duration.
+  function hideSuccessMessage() {
+    if (snackbar?.tone === 'success') {
+      setSnackbar(null);
+    }
+  }
+
   return (
     <SnackbarContext.Provider value={showSnackbar}>
-      {children}
+      <View onTouchStart={hideSuccessMessage} style={styles.fill}>
+        {children}
+      </View>
       {snackbar ? <Snackbar {...snackbar} /> : null}
     </SnackbarContext.Provider>
   );
@@ -58,6 +68,7 @@ export function useSnackbar() {
 }
 
 const useStyles = createStyles(({colors, radius, spacing}) => ({
+  fill: {flex: 1},
   layer: {position: 'absolute', left: spacing.lg, right: spacing.lg, pointerEvents: 'none'},
   snackbar: {
     flexDirection: 'row',
@@ -68,5 +79,4 @@ const useStyles = createStyles(({colors, radius, spacing}) => ({
     borderRadius: radius.field,
     backgroundColor: colors.text,
   },
-  message: {flex: 1},
 }));

@@ -1,4 +1,4 @@
-import {screen, within} from '@testing-library/react-native';
+import {fireEvent, screen, within} from '@testing-library/react-native';
 import {pressButton} from '../../../test/interactions';
 import {Button} from '../Button';
 import {useSnackbar} from '../Snackbar';
@@ -12,13 +12,25 @@ jest.mock('react-native-keyboard-controller', () => {
   };
 });
 
-function SaveButton() {
+function SaveButton({tone}) {
   const showSnackbar = useSnackbar();
-  return <Button label="Save" onPress={() => showSnackbar('Draft saved')} />;
+  return <Button label="Save" onPress={() => showSnackbar('Draft saved', {tone})} />;
 }
 
 test('a snackbar stays above the keyboard', async () => {
   await renderComponent(<SaveButton />);
   await pressButton('Save');
   expect(within(screen.getByTestId('above-keyboard')).getByText('Draft saved')).toBeOnTheScreen();
+});
+
+test.each([
+  ['success', false],
+  ['error', true],
+])('after the next touch, a snackbar with tone=%s is visible=%s', async (tone, expectedIsVisible) => {
+  await renderComponent(<SaveButton tone={tone} />);
+  await pressButton('Save');
+
+  fireEvent(screen.getByRole('button', {name: 'Save'}), 'touchStart');
+
+  expect(screen.queryByText('Draft saved') !== null).toBe(expectedIsVisible);
 });
