@@ -11,9 +11,16 @@ export function AddChildScreen({navigation}) {
   const [id] = useClientId();
   const [addDependant] = useAddDependantMutation();
   const {currentData: ownRecord} = useGetPatientQuery({patientId: member.patientId}, {skip: !member.patientId});
-  const values = {fullName: '', dateOfBirth: '', phone: formatPhoneNumber(ownRecord?.phone ?? member.guardianPhone)};
+  const ownPhone = ownRecord?.phone ?? member.guardianPhone;
+  const values = {fullName: '', dateOfBirth: '', phone: formatPhoneNumber(ownPhone)};
   const form = useSchemaForm(childSchema, values, {values});
-  const submit = useSubmit(form, (child) => addDependant({newDependantRequest: {id, ...child}}), {
+
+  // Staff call the guardian about a record with no phone. A copy of `ownPhone` would not follow a change to it.
+  function addChild({phone, ...child}) {
+    return addDependant({newDependantRequest: {id, ...child, phone: phone === ownPhone ? '' : phone}});
+  }
+
+  const submit = useSubmit(form, addChild, {
     successMessage: 'Child added',
     onSuccess({patientId}) {
       choosePatient(patientId);

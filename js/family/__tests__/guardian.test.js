@@ -26,6 +26,16 @@ async function switchToLeo() {
   await pressControl('radio', /Leo Chen/);
 }
 
+async function fillChildForm() {
+  await pressControl('tab', 'Settings');
+  await pressButton('Family');
+  await pressButton('Add a child');
+  await typeText('Child’s full name', 'Leo Chen');
+  await typeText('Date of birth, day', '12');
+  await typeText('Date of birth, month', '5');
+  await typeText('Date of birth, year', '2018');
+}
+
 /** Returns whether Leo's visit shows after a restart without a connection, under a `GET /me` that lists him. */
 async function isVisitCached({device, unmount}) {
   await advanceTime(5000);
@@ -76,17 +86,25 @@ test('care that is not shared is explained and not requested', async () => {
 
 test('adding a child selects them', async () => {
   const {api} = await renderGuardianApp({me: {dependants: []}, stubs: {addDependant: LEO}});
-  await pressControl('tab', 'Settings');
-  await pressButton('Family');
-  await pressButton('Add a child');
-  await typeText('Child’s full name', 'Leo Chen');
-  await typeText('Date of birth, day', '12');
-  await typeText('Date of birth, month', '5');
-  await typeText('Date of birth, year', '2018');
+  await fillChildForm();
   api.stub({getMe: buildMe('patient', {dependants: [LEO]})});
   await pressButton('Add child');
   expect(api.getRequests('addDependant')).toMatchObject([{body: {fullName: 'Leo Chen', dateOfBirth: '2018-05-12'}}]);
   expect(api.getRequests('listAppointments').at(-1).query.patientId).toBe(LEO.patientId);
+});
+
+test.each([
+  ['207 555 0177', ''],
+  ['207 555 0199', '2075550199'],
+])('a child’s record stores only a phone that differs from the guardian’s: %s', async (typedPhone, expectedPhone) => {
+  const me = {member: {patientId: null, guardianPhone: '2075550177'}};
+  const {api} = await renderGuardianApp({me, stubs: {addDependant: LEO}});
+  await fillChildForm();
+  await typeText('Your phone', typedPhone);
+
+  await pressButton('Add child');
+
+  expect(api.getRequests('addDependant')).toMatchObject([{body: {phone: expectedPhone}}]);
 });
 
 test('a dependant’s visits are cached', async () => {
