@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {createPagedQuery} from '../api/pagedQuery';
 import {Avatar, Button, Column, EmptyState, ListRow, PagedList, SearchField, SkeletonList} from '../components';
 import {createStyles} from '../theme';
@@ -16,14 +16,20 @@ const MAX_SEARCH_LENGTH = 200;
 const usePatientPages = createPagedQuery('listPatients');
 
 /** Holds the typed text and reports it to `onSearch` after a pause, so that a keystroke does not render the list. */
-function DebouncedSearchField({onSearch, ...props}) {
+function DebouncedSearchField({onChangeText, onSearch, ...props}) {
   const [text, setText] = useState('');
   const searchText = text.trim();
   useEffect(() => {
     const timer = setTimeout(() => onSearch(searchText), SEARCH_DEBOUNCE_MS);
     return () => clearTimeout(timer);
   }, [searchText, onSearch]);
-  return <SearchField value={text} onChangeText={setText} {...props} />;
+
+  function changeText(newText) {
+    setText(newText);
+    onChangeText(newText);
+  }
+
+  return <SearchField value={text} onChangeText={changeText} {...props} />;
 }
 
 /** Keeps the previous rows while the next search loads, so that the list does not flash on each keystroke. */
@@ -99,6 +105,8 @@ export function PatientSearch({
   const styles = useStyles();
   const today = getToday(useSession().timeZone);
   const [searchText, setSearchText] = useState('');
+  // `searchText` lags behind the field, and a new patient's name needs every typed character.
+  const typedTextRef = useRef('');
   const [isAdding, setIsAdding] = useState(false);
   const query = usePatientPages({q: searchText || undefined, archived});
   const patients = useLatestResults(query);
@@ -126,6 +134,9 @@ export function PatientSearch({
         <DebouncedSearchField
           label="Search patients"
           placeholder="Name or date of birth"
+          onChangeText={(text) => {
+            typedTextRef.current = text;
+          }}
           onSearch={setSearchText}
           maxLength={MAX_SEARCH_LENGTH}
           autoFocus={autoFocus}
@@ -145,7 +156,9 @@ export function PatientSearch({
           />
         )}
       />
-      {isAdding && <AddPatientSheet searchText={searchText} onAdd={onSelect} onClose={() => setIsAdding(false)} />}
+      {isAdding && (
+        <AddPatientSheet searchText={typedTextRef.current} onAdd={onSelect} onClose={() => setIsAdding(false)} />
+      )}
     </Column>
   );
 }
