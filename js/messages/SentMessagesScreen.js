@@ -36,7 +36,7 @@ export function SentMessagesScreen({navigation}) {
       title="Messages"
       eyebrow="Sent to patients"
       scroll={false}
-      footer={query.currentData?.results.length > 0 && <Button {...composeAction} />}
+      footer={query.currentData?.results.length !== 0 && <Button {...composeAction} />}
     >
       <PagedList
         query={query}

@@ -3,7 +3,7 @@ import {buildList, PATIENT_ID} from '../../../test/fixtures';
 import {expectFormLimitsToMatchApi} from '../../../test/formLimits';
 import {pressButton, typeText} from '../../../test/interactions';
 import {advanceTime, emitLiveChange, renderApp, renderScreen} from '../../../test/render';
-import {createTimeoutError} from '../../../test/stubApi';
+import {ApiError, createTimeoutError} from '../../../test/stubApi';
 import {ComposeMessageScreen} from '../ComposeMessageScreen';
 import {MessageScreen} from '../MessageScreen';
 import * as messages from '../routes';
@@ -68,6 +68,13 @@ describe('inbox', () => {
 describe('sent messages', () => {
   const delivery = {recipientName: null, senderName: 'admin@example.com', recipientCount: 40, readCount: 12};
   const stubs = {listMessages: buildList([{...MESSAGE, delivery}]), getEmailQuota: QUOTA};
+
+  test('a message can be written although the list failed to load', async () => {
+    const listMessages = new ApiError(500, 'server_error', 'Something went wrong.');
+    await renderScreen(SentMessagesScreen, {role: 'admin', stubs: {...stubs, listMessages}});
+
+    expect(screen.getByRole('button', {name: 'New message'})).toBeEnabled();
+  });
 
   test('a broadcast shows how many have read it', async () => {
     await renderScreen(SentMessagesScreen, {role: 'admin', stubs});
