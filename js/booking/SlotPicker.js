@@ -52,6 +52,7 @@ export function SlotPicker({picker}) {
       <Card padded={false} style={styles.calendar}>
         <DatePicker
           value={picker.date}
+          initialDate={picker.fromDate}
           onChange={picker.selectDate}
           onRangeChange={(visibleRange) => setPaging({date: picker.date, range: visibleRange})}
           today={today}

@@ -37,6 +37,12 @@ test('the open days of a later month do not wait for the slots', async () => {
   expect(api.getRequests('listSlotDays').map(({query}) => query.from.slice(0, 7))).toEqual(['2027-03']);
 });
 
+test('the calendar shows the requested week while the slots load', async () => {
+  await renderTimeStep({listSlots: holdRequest, listSlotDays: holdRequest}, '2027-03-10');
+
+  expect(screen.getByRole('radio', {name: /March 10, 2027/})).toBeOnTheScreen();
+});
+
 test('the initial slots are withdrawn when the next request for them fails', async () => {
   await renderTimeStep({listSlots: stubDateRequest(createNetworkError)});
   await advanceTime(1000);

@@ -30,9 +30,10 @@ export function getCalendarRange(date) {
 
 /**
  * A week strip that expands to a month or, with `monthOnly`, a month with year buttons.
+ * Without a `value` it shows `initialDate`, or today.
  * `onRangeChange({from, to})` reports the dates that may be on screen. See CalendarDay for the other props.
  */
-export function DatePicker({monthOnly = false, onRangeChange, onChange, ...selection}) {
+export function DatePicker({monthOnly = false, initialDate, onRangeChange, onChange, ...selection}) {
   const styles = useStyles();
   const {value, today, minDate, maxDate} = selection;
   const [isExpanded, setIsExpanded] = useState(monthOnly);
@@ -41,7 +42,7 @@ export function DatePicker({monthOnly = false, onRangeChange, onChange, ...selec
   if (paging && paging.value !== value) {
     setPaging(null);
   }
-  const visibleDate = paging?.date ?? (value || clampDate(today, minDate, maxDate));
+  const visibleDate = paging?.date ?? (value || clampDate(initialDate ?? today, minDate, maxDate));
   const monthStart = getMonthStart(visibleDate);
   const periodName = isExpanded ? 'month' : 'week';
 
