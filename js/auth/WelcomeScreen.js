@@ -33,7 +33,12 @@ export function WelcomeScreen({navigation}) {
         <Text color="textSecondary" align="center">
           Running your own practice?
         </Text>
-        <Button variant="tonal" label="Create practice" onPress={() => navigation.navigate('CreatePractice')} />
+        <Button
+          variant="tonal"
+          label="Create practice"
+          requiresConnection
+          onPress={() => navigation.navigate('CreatePractice')}
+        />
       </Column>
     </BrandScreen>
   );

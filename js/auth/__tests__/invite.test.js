@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {buildMe} from '../../../test/fixtures';
 import {expectFormLimitsToMatchApi} from '../../../test/formLimits';
 import {pressButton, typeText} from '../../../test/interactions';
@@ -39,6 +39,12 @@ test('a staff code typed with a hyphen and spaces opens the schedule, unlocked',
   const {api} = await enterCode(' ABCD-2345 ', {redeemInvite: me, getMe: me});
   expect(api.getRequests('redeemInvite')).toMatchObject([{body: {code: 'ABCD2345'}}]);
   expect(await screen.findByRole('tab', {name: 'Schedule'})).toBeOnTheScreen();
+});
+
+test('a practice cannot be created offline', async () => {
+  const {device} = await renderApp({role: 'noPractice', features: [auth, HOME_TABS]});
+  act(() => device.controls.setOnline(false));
+  expect(screen.getByRole('button', {name: 'Create practice'})).toBeDisabled();
 });
 
 test('an incomplete code is refused without a request', async () => {
