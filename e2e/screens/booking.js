@@ -1,5 +1,5 @@
 const {openTimeStep} = require('../support/appointments');
-const {openTab, tapFirstButton} = require('../support/interactions');
+const {fillField, openTab, tapButton, tapFirstButton} = require('../support/interactions');
 const {buildStateScenarios} = require('../support/screenStates');
 
 const VISIT = {serviceName: 'Comprehensive eye exam', optometristName: 'Dr. Amara Okafor'};
@@ -36,6 +36,7 @@ module.exports = [
     steps: (phone) => tapFirstButton(phone, 'Book an appointment'),
     endpoint: 'GET /services',
     states: ['loading', 'empty'],
+    screenshotOnlyStates: ['error', 'offline', 'long-list'],
   }),
   ...buildStateScenarios({
     name: 'optometrist',
@@ -46,6 +47,7 @@ module.exports = [
       await tapFirstButton(phone, 'Book an appointment');
       await tapFirstButton(phone, VISIT.serviceName);
     },
+    screenshotOnlyStates: ['loading', 'error', 'offline', 'long-text'],
   }),
   ...buildStateScenarios({name: 'time', role: 'patient', steps: selectSlot, states: ['offline']}),
   {
@@ -82,7 +84,32 @@ module.exports = [
       await tapFirstButton(phone, VISIT.serviceName);
     },
   },
-  {name: 'confirm', role: 'patient', steps: openConfirmStep},
+  ...buildStateScenarios({
+    name: 'confirm',
+    role: 'patient',
+    steps: openConfirmStep,
+    endpoint: 'GET /(services|optometrists)',
+    form: {
+      endpoint: 'POST /appointments',
+      submitLabel: 'Confirm booking',
+      fillInvalid: (phone) => fillField(phone, /^Reason/, 'My eyes feel dry. '.repeat(30)),
+    },
+    screenshotOnlyStates: ['offline', 'invalid', 'long-text', 'saved'],
+  }),
+  {
+    name: 'confirm-unsaved',
+    role: 'patient',
+    isScreenshotOnly: true,
+    async steps(phone) {
+      await openConfirmStep(phone);
+      await fillField(phone, /^Reason/, 'My eyes feel dry.');
+      for (const stepNumber of [4, 3, 2, 1]) {
+        await phone.getByText(`${stepNumber} of 4`).waitFor();
+        await tapButton(phone, 'Back');
+      }
+      await phone.getByRole('alertdialog').waitFor();
+    },
+  },
   {
     name: 'confirm-saving',
     role: 'patient',

@@ -1,6 +1,6 @@
-const {openTab, tapLastButton} = require('../support/interactions');
+const {fillField, getButton, openTab, tapLastButton} = require('../support/interactions');
 const {openRecordTab} = require('../support/records');
-const {buildStateScenarios} = require('../support/screenStates');
+const {buildStateScenarios, respondNotFound} = require('../support/screenStates');
 
 async function openCare(phone, section = 'Plans') {
   await openTab(phone, 'My care');
@@ -49,45 +49,79 @@ const patientScenarios = [
     steps: (phone) => openCare(phone),
     endpoint: 'GET /plans',
     states: ['loading', 'empty', 'error', 'offline'],
+    screenshotOnlyStates: ['long-text'],
   }),
   {
     name: 'plans-unbooked',
     beforeLaunch: ({network}) => network.editResponse('GET /plans', addUnbookedPlans),
     steps: (phone) => openCare(phone),
   },
-  {
+  ...buildStateScenarios({
     name: 'past-plan',
     async steps(phone) {
       await openCare(phone);
       await tapLastButton(phone, /Completed/);
     },
-  },
+    screenshotOnlyStates: ['offline'],
+  }),
   ...buildStateScenarios({
     name: 'prescriptions',
     steps: (phone) => openCare(phone, 'Prescriptions'),
     endpoint: 'GET /prescriptions',
     states: ['empty'],
+    screenshotOnlyStates: ['loading', 'error', 'offline', 'long-list'],
   }),
-  {
+  ...buildStateScenarios({
     name: 'prescription',
     async steps(phone) {
       await openCare(phone, 'Prescriptions');
       await tapLastButton(phone, 'Details');
     },
-  },
+    endpoint: 'GET /prescriptions/*',
+    screenshotOnlyStates: ['loading', 'error', 'offline', 'long-text'],
+  }),
   ...buildStateScenarios({
     name: 'history',
     steps: (phone) => openCare(phone, 'History'),
     endpoint: 'GET /history',
     states: ['empty'],
+    screenshotOnlyStates: ['loading', 'error', 'offline', 'long-list'],
   }),
 ];
 
 const staffScenarios = [
   {name: 'record-plans', steps: (phone) => openRecordTab(phone, 'Plans')},
   {name: 'record-prescriptions', steps: (phone) => openRecordTab(phone, 'Rx')},
-  {name: 'plan-details', steps: openPlan},
-  {name: 'plan-editor', steps: openEditor},
+  ...buildStateScenarios({
+    name: 'plan-details',
+    steps: openPlan,
+    endpoint: 'GET /plans/*',
+    screenshotOnlyStates: ['loading', 'error', 'offline', 'long-text'],
+  }),
+  ...buildStateScenarios({
+    name: 'plan-editor',
+    steps: openEditor,
+    endpoint: 'GET /plans/*',
+    form: {
+      endpoint: 'PUT /plans',
+      submitLabel: 'Save plan',
+      fill: (phone) => fillField(phone, 'Title', 'Dry eye care'),
+    },
+    screenshotOnlyStates: ['offline', 'saving', 'unsaved', 'long-text', 'saved'],
+  }),
+  {
+    name: 'plan-editor-error',
+    isScreenshotOnly: true,
+    async steps(phone) {
+      await openPlan(phone);
+      await getButton(phone, 'Edit plan').waitFor();
+      await respondNotFound(phone, 'GET /plans/*');
+      // The editor requests the plan again only if the cached one is stale.
+      await phone.clock.setFixedTime(Date.now() + 60_000);
+      await tapLastButton(phone, 'Edit plan');
+      await getButton(phone, 'Try again').waitFor();
+    },
+  },
   {
     name: 'plan-editor-invalid',
     async steps(phone) {
@@ -107,7 +141,18 @@ const staffScenarios = [
       await phone.getByRole('dialog').waitFor();
     },
   },
-  {name: 'prescription-issue', steps: openIssueForm},
+  ...buildStateScenarios({
+    name: 'prescription-issue',
+    steps: openIssueForm,
+    endpoint: 'GET /exams/*/prescription-preview',
+    form: {
+      endpoint: 'POST /prescriptions',
+      submitLabel: /^Issue (correction|prescription)$/,
+      fill: (phone) => fillField(phone, /^Remarks/, 'For night driving'),
+      fillInvalid: (phone) => fillField(phone, /^Remarks/, 'For driving. '.repeat(25)),
+    },
+    screenshotOnlyStates: ['loading', 'error', 'offline', 'invalid', 'saving', 'unsaved'],
+  }),
   {
     name: 'prescription-blocked',
     beforeLaunch: ({network}) =>

@@ -1,3 +1,5 @@
+const {buildStateScenarios} = require('../support/screenStates');
+
 const ENDPOINT = 'GET /exports/latest';
 const EXPORT = {
   id: '7b0e6f0c-58a1-4d0b-9d55-0c1c3f6f2a10',
@@ -16,7 +18,11 @@ function createPracticeScenario(name, beforeLaunch) {
 }
 
 module.exports = [
-  createPracticeScenario('practice'),
+  ...buildStateScenarios({
+    ...createPracticeScenario('practice'),
+    form: {endpoint: 'POST /exports', submitLabel: 'Create export'},
+    screenshotOnlyStates: ['offline', 'saving'],
+  }),
   ...['building', 'ready', 'failed', 'withdrawn'].map((status) =>
     createPracticeScenario(`practice-${status}`, ({network}) =>
       network.respond(ENDPOINT, {export: {...EXPORT, status}}),
@@ -24,12 +30,13 @@ module.exports = [
   ),
   createPracticeScenario('practice-loading', ({network}) => network.hold(ENDPOINT)),
   createPracticeScenario('practice-error', ({network}) => network.fail(ENDPOINT)),
-  {
+  ...buildStateScenarios({
     name: 'own-record',
     role: 'patient',
     async steps(phone) {
       await phone.getByRole('tab', {name: 'Settings'}).click();
       await phone.getByText(/The file is in FHIR/).scrollIntoViewIfNeeded();
     },
-  },
+    screenshotOnlyStates: ['offline'],
+  }),
 ];

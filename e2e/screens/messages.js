@@ -38,6 +38,7 @@ module.exports = [
     steps: openMessages,
     endpoint: 'GET /messages',
     states: ['loading', 'empty', 'error'],
+    screenshotOnlyStates: ['offline', 'long-list'],
   }),
   ...buildStateScenarios({
     name: 'message',
@@ -45,6 +46,7 @@ module.exports = [
     steps: openMessage,
     endpoint: 'GET /messages/*-*-*',
     states: ['loading'],
+    screenshotOnlyStates: ['error', 'offline'],
   }),
   {
     name: 'message-long',
@@ -54,16 +56,41 @@ module.exports = [
       await tapFirstButton(phone, /An important change/);
     },
   },
-  {
+  ...buildStateScenarios({
     name: 'sent',
     role: 'admin',
     beforeLaunch: ({network}) =>
       network.respond('GET /messages/email-quota', {dailyLimit: 2000, remainingCount: 0, waitingCount: 1350}),
     steps: openMessages,
-  },
+    endpoint: 'GET /messages',
+    screenshotOnlyStates: ['loading', 'error', 'offline', 'long-list'],
+  }),
   {name: 'sent-empty', role: 'admin', beforeLaunch: returnEmptyList, steps: openMessages},
-  {name: 'sent-message', role: 'admin', steps: openMessage},
-  ...buildStateScenarios({name: 'compose', role: 'admin', steps: openComposer, states: ['offline']}),
+  ...buildStateScenarios({
+    name: 'sent-message',
+    role: 'admin',
+    steps: openMessage,
+    endpoint: 'GET /messages/*-*-*',
+    screenshotOnlyStates: ['offline', 'long-text'],
+  }),
+  ...buildStateScenarios({
+    name: 'compose',
+    role: 'admin',
+    steps: openComposer,
+    states: ['offline'],
+    form: {
+      endpoint: 'POST /messages',
+      submitLabel: 'Send',
+      async fill(phone) {
+        await tapFirstButton(phone, 'Patient, Choose a patient');
+        await phone.getByRole('searchbox').fill('Maya Chen');
+        await tapFirstButton(phone, /Maya Chen/);
+        await fillField(phone, 'Subject', 'Your glasses are ready');
+        await fillField(phone, 'Message', 'Collect them any weekday.');
+      },
+    },
+    screenshotOnlyStates: ['saving', 'saved'],
+  }),
   {
     name: 'compose-unsaved',
     role: 'admin',
@@ -73,7 +100,12 @@ module.exports = [
       await tapButton(phone, 'Back');
     },
   },
-  {name: 'choose-patient', role: 'admin', steps: openPatientChooser},
+  ...buildStateScenarios({
+    name: 'choose-patient',
+    role: 'admin',
+    steps: openPatientChooser,
+    screenshotOnlyStates: ['offline'],
+  }),
   {
     name: 'compose-no-account',
     role: 'admin',

@@ -1,4 +1,5 @@
 const {createPractice} = require('../support');
+const {buildStateScenarios} = require('../support/screenStates');
 
 async function openOverview(phone) {
   await phone.getByRole('tab', {name: 'Practice'}).click();
@@ -6,7 +7,13 @@ async function openOverview(phone) {
 }
 
 module.exports = [
-  {name: 'visits', role: 'admin', steps: openOverview},
+  ...buildStateScenarios({
+    name: 'visits',
+    role: 'admin',
+    steps: openOverview,
+    endpoint: 'GET /overview',
+    screenshotOnlyStates: ['offline', 'long-text'],
+  }),
   {
     name: 'one-optometrist',
     role: 'admin',

@@ -20,16 +20,23 @@ async function openStaffList(phone) {
 }
 
 module.exports = [
-  {name: 'offer', role: 'patient', beforeLaunch: stubOffer({isOpen: true})},
+  ...buildStateScenarios({
+    name: 'offer',
+    role: 'patient',
+    beforeLaunch: stubOffer({isOpen: true}),
+    screenshotOnlyStates: ['offline'],
+  }),
   {name: 'offer-taken', role: 'patient', beforeLaunch: stubOffer({isOpen: false})},
-  {
+  ...buildStateScenarios({
     name: 'join',
     role: 'patient',
     async steps(phone) {
       await tapFirstButton(phone, /Next visit/);
       await tapFirstButton(phone, /Want an earlier time/);
     },
-  },
+    form: {endpoint: 'POST /waitlist', submitLabel: 'Join the waitlist'},
+    screenshotOnlyStates: ['offline', 'saving', 'saved'],
+  }),
   {
     name: 'time-step',
     role: 'patient',
@@ -47,13 +54,15 @@ module.exports = [
     steps: openStaffList,
     endpoint: 'GET /waitlist',
     states: ['loading', 'empty'],
+    screenshotOnlyStates: ['error', 'offline', 'long-list'],
   }),
-  {
+  ...buildStateScenarios({
     name: 'staff-actions',
     role: 'admin',
     async steps(phone) {
       await openStaffList(phone);
       await tapFirstButton(phone, /Waiting since/);
     },
-  },
+    screenshotOnlyStates: ['offline'],
+  }),
 ];
