@@ -1,5 +1,6 @@
+import {useWindowDimensions} from 'react-native';
 import {Avatar, Button, Column, Divider, InlineIcon, Row, Text} from '../components';
-import {createStyles} from '../theme';
+import {createStyles, MAX_FONT_SCALE_WITH_AVATAR} from '../theme';
 import {formatDate} from '../utilities/PlainDate';
 
 export function describeEnd({endsOn, hasEnded}) {
@@ -10,9 +11,10 @@ export function describeEnd({endsOn, hasEnded}) {
 }
 
 export function PersonHeading({name, detail}) {
+  const {fontScale} = useWindowDimensions();
   return (
     <Row gap="md">
-      <Avatar name={name} />
+      {fontScale <= MAX_FONT_SCALE_WITH_AVATAR && <Avatar name={name} />}
       <Column gap="none" flex={1}>
         <Text variant="rowTitle">{name}</Text>
         <Text variant="secondary">{detail}</Text>

@@ -1,13 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {useWindowDimensions} from 'react-native';
 import {Avatar, Chip, Column, Row, Text, Touchable} from '../components';
-import {createStyles} from '../theme';
+import {createStyles, MAX_FONT_SCALE_WITH_AVATAR} from '../theme';
 import {useSession} from '../utilities/SessionContext';
 import {formatSentAt, getMessageAvatar, getReadStatus, getRecipientLabel} from './presentation';
 
 const PREVIEW_LENGTH = 140;
-// Above this, the text needs the avatar's width.
-const MAX_FONT_SCALE_WITH_AVATAR = 1.5;
 
 /** A row of the inbox or, for a message with `delivery`, of the sent list. */
 export function MessageRow({message}) {

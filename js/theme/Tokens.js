@@ -7,6 +7,9 @@ export const sizes = {touchTarget: 48, control: 52};
 // Text in a bar that does not scroll scales less than content, to leave room for it.
 export const MAX_BAR_FONT_SCALE = 1.4;
 
+// Above this, the text beside an avatar needs the avatar's width.
+export const MAX_FONT_SCALE_WITH_AVATAR = 1.5;
+
 // Each weight is a family of its own: with `fontWeight`, Android falls back to the system font.
 export const fonts = {
   regular: 'AtkinsonHyperlegibleNext-Regular',

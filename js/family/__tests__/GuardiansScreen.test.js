@@ -1,4 +1,5 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {Dimensions} from 'react-native';
 import {pressButton} from '../../../test/interactions';
 import {buildRecord} from '../../../test/recordFixtures';
 import {advanceTime, renderScreen} from '../../../test/render';
@@ -51,4 +52,19 @@ test('revoking warns that the guardian’s address leaves the record', async () 
   await renderGuardians({sharesEmail: true});
   await pressButton('Revoke access');
   expect(screen.getByText(/email address on this record is theirs/)).toBeOnTheScreen();
+});
+
+describe('the avatar', () => {
+  const initialWindow = Dimensions.get('window');
+  afterEach(() => act(() => Dimensions.set({window: initialWindow})));
+
+  test.each([
+    [1, 1],
+    [2, 0],
+  ])('at font scale %i is rendered %i times', async (fontScale, expectedCount) => {
+    Dimensions.set({window: {...initialWindow, fontScale}});
+    await renderGuardians();
+
+    expect(screen.queryAllByText('AM', {includeHiddenElements: true})).toHaveLength(expectedCount);
+  });
 });
