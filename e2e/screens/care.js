@@ -1,6 +1,6 @@
 const {fillField, getButton, openTab, tapLastButton} = require('../support/interactions');
 const {openRecordTab} = require('../support/records');
-const {buildStateScenarios, respondNotFound} = require('../support/screenStates');
+const {buildStateScenarios, keepSnackbarVisible, respondNotFound} = require('../support/screenStates');
 
 async function openCare(phone, section = 'Plans') {
   await openTab(phone, 'My care');
@@ -153,6 +153,20 @@ const staffScenarios = [
     },
     screenshotOnlyStates: ['loading', 'error', 'offline', 'invalid', 'saving', 'unsaved'],
   }),
+  {
+    name: 'prescription-issue-saved',
+    isScreenshotOnly: true,
+    async steps(phone) {
+      const [previewResponse] = await Promise.all([
+        phone.waitForResponse(/prescription-preview/),
+        openIssueForm(phone),
+      ]);
+      await phone.network.respond('POST /prescriptions', (await previewResponse.json()).supersedes);
+      await keepSnackbarVisible(phone);
+      await tapLastButton(phone, 'Issue correction');
+      await phone.getByText('Prescription issued').waitFor();
+    },
+  },
   {
     name: 'prescription-blocked',
     beforeLaunch: ({network}) =>
