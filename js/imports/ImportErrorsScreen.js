@@ -1,5 +1,5 @@
 import {createPagedQuery} from '../api/pagedQuery';
-import {EmptyState, Icon, ListRow, PagedList, Screen, Text} from '../components';
+import {EmptyState, Icon, ListRow, PagedList, Screen, SkeletonList, Text} from '../components';
 
 const useErrorPages = createPagedQuery('listImportErrors');
 
@@ -24,10 +24,13 @@ export function ImportErrorsScreen({route}) {
         // No row can take focus, so the list itself must, for a keyboard to scroll it.
         tabIndex={0}
         header={
-          <Text color="textSecondary">
-            These rows are left out. Fix them in your file and import it again. Nobody is added twice.
-          </Text>
+          query.currentData?.results.length > 0 && (
+            <Text color="textSecondary">
+              These rows are left out. Fix them in your file and import it again. Nobody is added twice.
+            </Text>
+          )
         }
+        skeleton={<SkeletonList hasAvatar={false} />}
         keyExtractor={({rowNumber, columnLetter, message}) => `${rowNumber} ${columnLetter} ${message}`}
         empty={<EmptyState icon="check" title="No errors" message="Go back to finish the import." />}
         renderItem={(error) => <RowErrorItem error={error} />}

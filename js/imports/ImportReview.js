@@ -15,6 +15,7 @@ import {
   useConfirm,
   useMutationFeedback,
 } from '../components';
+import {useConnection} from '../utilities/ConnectionContext';
 import {formatCount, joinDetails} from '../utilities/Formatting';
 import {formatPhoneNumber} from '../utilities/PhoneNumbers';
 import {formatDate} from '../utilities/PlainDate';
@@ -73,6 +74,7 @@ function getSubmitLabel({isComplete, missingFields, nameExample, options, newCou
 export function ImportReview({initialPreview, onClose, onConfirm}) {
   const confirm = useConfirm();
   const runMutation = useMutationFeedback();
+  const {isOffline} = useConnection();
   const [preview, setPreview] = useState(initialPreview);
   const [isConfirmed, setIsConfirmed] = useState(false);
   const [setImportOptions, {isLoading: isUpdating}] = useSetImportOptionsMutation();
@@ -130,9 +132,9 @@ export function ImportReview({initialPreview, onClose, onConfirm}) {
           message={`Choose the column for ${missingFields.map((name) => MISSING_FIELD_NAMES[name]).join(' and ')}.`}
         />
       )}
-      <FileQuestions preview={preview} disabled={isUpdating} onChange={changeOptions} />
+      <FileQuestions preview={preview} disabled={isUpdating || isOffline} onChange={changeOptions} />
       {isComplete && <RowCounts counts={preview} newLabel="New" />}
-      <ColumnMapping preview={preview} disabled={isUpdating} onChange={changeOptions} />
+      <ColumnMapping preview={preview} disabled={isUpdating || isOffline} onChange={changeOptions} />
       {isComplete && preview.firstRows.length > 0 && (
         <>
           <SectionHeader title="First rows, as they’ll be saved" />

@@ -1,9 +1,10 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {buildList} from '../../../test/fixtures';
 import {pressButton, pressControl} from '../../../test/interactions';
 import {advanceTime, renderScreen} from '../../../test/render';
 import {ApiError} from '../../../test/stubApi';
 import {assignColumn} from '../ColumnMapping';
+import {ImportErrorsScreen} from '../ImportErrorsScreen';
 import {ImportPatientsScreen} from '../ImportPatientsScreen';
 import {ImportProgressScreen, POLLING_INTERVAL_MS} from '../ImportProgressScreen';
 import {InvitePatientsScreen} from '../InvitePatientsScreen';
@@ -43,6 +44,7 @@ const PREVIEW = {
   firstErrors: [],
   errorCount: 0,
 };
+const ORDER_EXAMPLE = {rowNumber: 2, text: '02/01/2010', dayFirst: '2010-01-02', monthFirst: '2010-02-01'};
 const RUNNING_IMPORT = {
   id: IMPORT_ID,
   fileName: 'patients.csv',
@@ -70,10 +72,9 @@ test('a refused file shows the reason', async () => {
 });
 
 test('an ambiguous date order is answered before the import can start', async () => {
-  const orderExample = {rowNumber: 2, text: '02/01/2010', dayFirst: '2010-01-02', monthFirst: '2010-02-01'};
   const {api, navigation} = await uploadFile({
-    createImport: {...PREVIEW, orderExample, isComplete: false},
-    setImportOptions: ({body}) => ({...PREVIEW, orderExample, options: body, dateOrder: body.dateOrder}),
+    createImport: {...PREVIEW, orderExample: ORDER_EXAMPLE, isComplete: false},
+    setImportOptions: ({body}) => ({...PREVIEW, orderExample: ORDER_EXAMPLE, options: body, dateOrder: body.dateOrder}),
     confirmImport: RUNNING_IMPORT,
   });
   expect(screen.getByRole('button', {name: 'Choose the dates first'})).toBeDisabled();
@@ -104,6 +105,16 @@ test('an ambiguous spelling is answered before the import can start', async () =
   expect(api.getRequests('confirmImport')).toMatchObject([{body: {codePage: 'cp1250'}}]);
 });
 
+test('the answers and columns cannot be changed offline', async () => {
+  const {device} = await uploadFile({createImport: {...PREVIEW, orderExample: ORDER_EXAMPLE, isComplete: false}});
+
+  act(() => device.controls.setOnline(false));
+  await advanceTime();
+
+  expect(screen.getByRole('radio', {name: /Day first/})).toBeDisabled();
+  expect(screen.getByRole('button', {name: /^Date of birth/})).toBeDisabled();
+});
+
 test('going back asks, then deletes the upload', async () => {
   const {api} = await uploadFile({discardImport: null});
 
@@ -112,6 +123,17 @@ test('going back asks, then deletes the upload', async () => {
 
   expect(api.getRequests('discardImport')).toHaveLength(1);
   expect(screen.getByRole('button', {name: 'Choose a file'})).toBeOnTheScreen();
+});
+
+test('an empty error list does not say that rows are left out', async () => {
+  await renderScreen(ImportErrorsScreen, {
+    role: 'admin',
+    params: {importId: IMPORT_ID},
+    stubs: {listImportErrors: buildList([])},
+  });
+
+  expect(screen.getByText('No errors')).toBeOnTheScreen();
+  expect(screen.queryByText(/These rows are left out/)).not.toBeOnTheScreen();
 });
 
 test('a name part replaces the full name', () => {
