@@ -19,7 +19,7 @@ import {appendRange, END_OF_DAY, formatHoursRange, getRangeError, insertBreak} f
 
 const TIME_PICKER_WIDTH = 112;
 
-function TimePicker({label, value, onChange}) {
+function TimePicker({label, value, isInvalid, onChange}) {
   const {fontScale} = useWindowDimensions();
   const [isOpen, setIsOpen] = useState(false);
   const layout = {flexGrow: 1, flexBasis: TIME_PICKER_WIDTH * fontScale};
@@ -29,6 +29,7 @@ function TimePicker({label, value, onChange}) {
         label={label}
         text={formatClockTime(value)}
         icon={null}
+        isInvalid={isInvalid}
         onPress={() => setIsOpen(true)}
         style={layout}
       />
@@ -42,10 +43,16 @@ function RangeEditor({range, error, onChange, onRemove}) {
     <Column gap="xs">
       <Row gap="xs" align="flex-end">
         <Row flex={1} wrap>
-          <TimePicker label="From" value={range.start} onChange={(start) => onChange({...range, start})} />
+          <TimePicker
+            label="From"
+            value={range.start}
+            isInvalid={Boolean(error)}
+            onChange={(start) => onChange({...range, start})}
+          />
           <TimePicker
             label="To"
             value={range.end}
+            isInvalid={Boolean(error)}
             onChange={(end) => onChange({...range, end: end === '00:00' ? END_OF_DAY : end})}
           />
         </Row>

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {Button, Card, Column, PagedList, Row, Text} from '../components';
+import {Button, Card, Column, PagedList, Row, SkeletonList, Text} from '../components';
 import {ReassignSheet} from '../schedule/ReassignSheet';
 import {useStatusChange} from '../schedule/useAppointmentChanges';
 import {useHasColleague} from '../schedule/useHasColleague';
@@ -56,6 +56,7 @@ export function VisitList(listProps) {
     <>
       <PagedList
         grouped={false}
+        skeleton={<SkeletonList hasAvatar={false} />}
         getSectionTitle={(visit) => formatLongDate(getDateInZone(visit.startAt, timeZone))}
         renderItem={(visit) => <VisitCard visit={visit} onReassign={() => setReassignedVisit(visit)} />}
         {...listProps}

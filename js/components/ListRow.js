@@ -56,7 +56,7 @@ export function ListRow({
         {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       </View>
       {accessory}
-      {hasChevron && <Icon name="chevron-right" />}
+      {hasChevron && <Icon name="chevron-right" color={disabled ? 'textDisabled' : 'textSecondary'} />}
     </Container>
   );
 }

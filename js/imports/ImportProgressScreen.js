@@ -2,7 +2,18 @@ import {useEffect} from 'react';
 import {useDispatch} from 'react-redux';
 import {baseApi} from '../api/baseApi';
 import {useGetImportQuery} from '../api/generatedApi';
-import {Button, Card, EmptyState, Notice, ProgressBar, QueryState, Row, Screen, Text} from '../components';
+import {
+  Button,
+  Card,
+  EmptyState,
+  Notice,
+  ProgressBar,
+  QueryState,
+  Row,
+  Screen,
+  SkeletonCard,
+  Text,
+} from '../components';
 import {formatCount} from '../utilities/Formatting';
 import {RowCounts} from './RowCounts';
 
@@ -94,7 +105,7 @@ export function ImportProgressScreen({navigation, route}) {
 
   return (
     <Screen title="Import" footer={footers[status]}>
-      <QueryState query={query}>
+      <QueryState query={query} skeleton={<SkeletonCard detailCount={2} />}>
         {(patientImport) => {
           const StatusView = STATUS_VIEWS[patientImport.status];
           return <StatusView patientImport={patientImport} />;

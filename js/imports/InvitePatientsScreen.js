@@ -13,6 +13,7 @@ import {
   QueryState,
   RowGroup,
   Screen,
+  SkeletonCard,
   Text,
   useConfirm,
   useMutationFeedback,
@@ -136,7 +137,7 @@ export function InvitePatientsScreen({navigation}) {
         )
       }
     >
-      <QueryState query={query}>
+      <QueryState query={query} skeleton={<SkeletonCard />}>
         {(summary) => (
           <>
             <InvitationHeading summary={summary} onImport={() => navigation.navigate('ImportPatients')} />

@@ -5,7 +5,7 @@ import {Touchable} from '../Touchable';
 import {Field} from './Field';
 import {useInputStyles} from './Input';
 
-/** Looks like a text field and opens a picker. */
+/** Looks like a text field and opens a picker. `isInvalid` sets the error outline when the message is elsewhere. */
 export function PickerButton({
   label,
   text,
@@ -13,6 +13,7 @@ export function PickerButton({
   icon = 'chevron-down',
   onPress,
   disabled,
+  isInvalid,
   ...fieldProps
 }) {
   const inputStyles = useInputStyles();
@@ -24,7 +25,11 @@ export function PickerButton({
         accessibilityHint={fieldProps.error}
         onPress={onPress}
         disabled={disabled}
-        style={[inputStyles.frame, disabled && inputStyles.readOnly, fieldProps.error && inputStyles.invalid]}
+        style={[
+          inputStyles.frame,
+          disabled && inputStyles.readOnly,
+          (isInvalid || fieldProps.error) && inputStyles.invalid,
+        ]}
       >
         <Text color={text ? 'text' : 'textSecondary'} style={styles.text}>
           {text || placeholder}

@@ -1,6 +1,6 @@
 import {useWindowDimensions} from 'react-native';
 import {useListOptometristsQuery, useListServicesQuery, useUpdateServiceMutation} from '../../api/generatedApi';
-import {Column, Icon, ListRow, Row, Switch, Text, useMutationFeedback} from '../../components';
+import {Column, Icon, ListRow, Row, SkeletonList, Switch, Text, useMutationFeedback} from '../../components';
 import {formatDuration, joinDetails} from '../../utilities/Formatting';
 import {SetupListScreen} from '../SetupListScreen';
 
@@ -60,6 +60,7 @@ export function ServicesScreen({navigation}) {
     <SetupListScreen
       title="Services"
       query={query}
+      skeleton={<SkeletonList hasAvatar={false} />}
       empty={EMPTY_STATE}
       addLabel="Add service"
       onAdd={() => navigation.navigate('ServiceForm')}

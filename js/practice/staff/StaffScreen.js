@@ -32,7 +32,9 @@ export function StaffScreen({navigation}) {
       title="Staff accounts"
       scroll={false}
       footer={
-        <Button icon="plus" label="Invite staff" requiresConnection onPress={() => navigation.navigate('Invites')} />
+        query.currentData && (
+          <Button icon="plus" label="Invite staff" requiresConnection onPress={() => navigation.navigate('Invites')} />
+        )
       }
     >
       <PagedList
