@@ -1,4 +1,5 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {Dimensions, StyleSheet} from 'react-native';
 import {pressButton, typeText} from '../../../test/interactions';
 import {buildExam, buildRecordStubs} from '../../../test/recordFixtures';
 import {advanceTime, renderScreen} from '../../../test/render';
@@ -7,6 +8,10 @@ import {buildVisit} from '../../schedule/__tests__/fixtures';
 import {ExamCorrectionScreen} from '../ExamCorrectionScreen';
 import {ExamDetailsScreen} from '../ExamDetailsScreen';
 import {ExamFormScreen} from '../ExamFormScreen';
+
+const initialWindow = Dimensions.get('window');
+
+afterEach(() => act(() => Dimensions.set({window: initialWindow})));
 
 function renderExamForm(recordFields) {
   return renderScreen(ExamFormScreen, {
@@ -102,6 +107,16 @@ describe('exam entry', () => {
     await pressTiles('Start from last exam', /^Right cylinder/, 'DS', 'Done');
 
     expect((await saveExam(api)).od).toMatchObject({cylinder: 0, axis: null});
+  });
+
+  test('the whole-dioptre tiles wrap at five columns on a 320-point screen', async () => {
+    Dimensions.set({window: {...initialWindow, width: 320, fontScale: 1}});
+    await renderExamForm();
+    await pressButton(/^Right sphere/);
+
+    const grid = screen.getByLabelText('Whole dioptres');
+    const [firstCell] = grid.findAll(({type, props}) => type === 'View' && StyleSheet.flatten(props.style)?.width);
+    expect(firstCell).toHaveStyle({width: '20%'});
   });
 
   test('a retry after a timeout sends the same id and values', async () => {

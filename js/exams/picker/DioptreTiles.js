@@ -47,7 +47,7 @@ export function DioptreTiles({value, onChange, maxMagnitude, zeroLabel, defaultS
           <Tile label={zeroLabel} active={value === 0} onPress={() => onChange(0)} />
         </TileGrid>
       ) : null}
-      <TileGrid columns={6} minTileWidth={40} role="radiogroup" aria-label="Whole dioptres">
+      <TileGrid columns={6} minTileWidth={48} role="radiogroup" aria-label="Whole dioptres">
         {integers.map((option) => (
           <Tile
             key={option}
