@@ -2,12 +2,37 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {get} from 'react-hook-form';
 import {useCorrectExamMutation, useGetExamQuery} from '../api/generatedApi';
-import {FormScreen, Notice, QueryScreen, Text, useSchemaForm, useSubmit} from '../components';
+import {Button, FormScreen, Notice, QueryScreen, Sheet, Text, useSchemaForm, useSubmit} from '../components';
 import {formatDate} from '../utilities/PlainDate';
 import {useClientId} from '../utilities/useClientId';
 import {ExamFields} from './ExamFields';
 import {examSchema} from './examSchema';
 import {describeChanges, FIELD_NAMES, getExamValues} from './measurements';
+
+/** Lists the changes in a sheet, since the screen's header does not scroll. */
+function NewerVersionNotice({baseExam, exam, onMerge}) {
+  const [isReviewing, setIsReviewing] = useState(false);
+  return (
+    <>
+      <Notice
+        tone="warning"
+        message={`${exam.versions[0].authorName} saved a newer version`}
+        action={{label: 'Review', onPress: () => setIsReviewing(true)}}
+      />
+      <Sheet
+        visible={isReviewing}
+        title="Newer version"
+        footer={<Button label="Merge" onPress={onMerge} />}
+        onClose={() => setIsReviewing(false)}
+      >
+        {describeChanges(baseExam, exam).map((line) => (
+          <Text key={line}>{line}</Text>
+        ))}
+        <Text variant="secondary">Your own edits are kept when you merge.</Text>
+      </Sheet>
+    </>
+  );
+}
 
 function CorrectionForm({exam}) {
   const navigation = useNavigation();
@@ -42,16 +67,7 @@ function CorrectionForm({exam}) {
   return (
     <FormScreen
       title={`Correct exam · ${exam.patientName}`}
-      header={
-        isOutdated && (
-          <Notice
-            tone="warning"
-            title={`${exam.versions[0].authorName} saved a newer version`}
-            message={[...describeChanges(baseExam, exam), 'Your own edits are kept when you merge.'].join('. ')}
-            action={{label: 'Merge', onPress: mergeLatestVersion}}
-          />
-        )
-      }
+      header={isOutdated && <NewerVersionNotice baseExam={baseExam} exam={exam} onMerge={mergeLatestVersion} />}
       form={form}
       onSubmit={submit}
       submitLabel="Save correction"

@@ -138,6 +138,7 @@ describe('correction', () => {
     const newerExam = buildExam({os: {sphere: -2}, earlierVersions: [buildExam()]});
     api.stub({getExam: newerExam, correctExam: new ApiError(409, 'stale_version', 'Someone else corrected this.')});
     await pressButton('Save correction');
+    await pressButton('Review');
     expect(screen.getByText(/Left sphere: −2.00 \(was −1.75\)/)).toBeOnTheScreen();
 
     api.stub({correctExam: newerExam});
