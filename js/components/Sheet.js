@@ -2,6 +2,7 @@ import {useEffect, useMemo, useRef, useState} from 'react';
 import {Animated, Easing, FlatList, Keyboard, PanResponder, ScrollView, TextInput, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createStyles, MAX_BAR_FONT_SCALE, spacing} from '../theme';
+import {useConnection} from '../utilities/ConnectionContext';
 import {IconButton} from './Button';
 import {BarFontScale} from './FontScale';
 import {Divider, Row} from './Layout';
@@ -10,6 +11,7 @@ import {Text} from './Text';
 
 const ENTRY_OFFSET = 160;
 const DISMISS_DISTANCE = 64;
+const OFFLINE_BANNER_HEIGHT = 52;
 const FIELD_LABEL_HEIGHT = 56;
 
 function animateToRest(offset) {
@@ -70,6 +72,7 @@ function SheetBody({list, scroll, children}) {
 function SheetPanel({onClose, title, label = title, footer, list, scroll = true, children}) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const {isOffline} = useConnection();
   const [offset] = useState(() => new Animated.Value(ENTRY_OFFSET));
   const {panHandlers} = useMemo(
     () =>
@@ -89,7 +92,8 @@ function SheetPanel({onClose, title, label = title, footer, list, scroll = true,
   useEffect(() => animateToRest(offset), [offset]);
 
   const placement = {
-    marginTop: insets.top + spacing.xl,
+    // The banner explains the sheet's disabled buttons, so it stays uncovered.
+    marginTop: insets.top + (isOffline ? OFFLINE_BANNER_HEIGHT : spacing.xl),
     paddingBottom: insets.bottom,
     transform: [{translateY: offset}],
   };

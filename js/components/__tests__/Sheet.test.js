@@ -2,7 +2,8 @@ import {act, screen} from '@testing-library/react-native';
 import {useForm} from 'react-hook-form';
 import {BackHandler, Platform} from 'react-native';
 import {pressButton, typeText} from '../../../test/interactions';
-import {Button, FormSheet, Sheet, TextField} from '..';
+import {ConnectionContext} from '../../utilities/ConnectionContext';
+import {Button, FormSheet, OverlayProvider, Sheet, TextField} from '..';
 import {renderComponent} from './renderComponent';
 
 function NoteSheet({onClose}) {
@@ -26,6 +27,18 @@ test('hides the screen under it from screen readers', async () => {
 
   expect(screen.queryByRole('button', {name: 'Under'})).toBeNull();
   expect(screen.getByRole('heading', {name: 'Actions'})).toBeOnTheScreen();
+});
+
+test('leaves room for the offline banner', async () => {
+  await renderComponent(
+    <ConnectionContext value={{isOffline: true}}>
+      <OverlayProvider>
+        <Sheet title="Actions" />
+      </OverlayProvider>
+    </ConnectionContext>,
+  );
+
+  expect(screen.getByLabelText('Actions')).toHaveStyle({marginTop: 52});
 });
 
 test("closes on Android's back button", async () => {
