@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {createPagedQuery} from '../api/pagedQuery';
-import {Button, Card, Chip, EmptyState, ListRow, PagedList, Row, Text} from '../components';
+import {Button, Card, Chip, EmptyState, ListRow, PagedList, Row, SkeletonList, Text} from '../components';
 import {enteredInErrorStyles} from '../patients/enteredInError';
 import {NextExamRow} from '../recalls/NextExamRow';
 import {joinDetails} from '../utilities/Formatting';
@@ -86,6 +86,7 @@ export function ExamsTab({patient, record, header}) {
           <ExamOverview record={record} onOpenExam={openExam} />
         </>
       }
+      skeleton={<SkeletonList hasAvatar={false} />}
       getSectionTitle={() => 'All exams'}
       renderItem={(exam) => <ExamRow exam={exam} onPress={() => openExam(exam)} />}
       empty={

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {createPagedQuery} from '../api/pagedQuery';
-import {Button, Card, Detail, EmptyState, PagedList, Row, Text} from '../components';
+import {Button, Card, Detail, EmptyState, PagedList, Row, SkeletonCard, Text} from '../components';
 import {formatDate} from '../utilities/PlainDate';
 import {useSession} from '../utilities/SessionContext';
 import {FollowUpVisitChip} from './FollowUpVisitChip';
@@ -40,6 +40,7 @@ export function PlansTab({patient, header}) {
       query={query}
       header={header}
       grouped={false}
+      skeleton={<SkeletonCard />}
       empty={<EmptyState compact icon="clipboard-text-outline" title="No treatment plans yet" message={message} />}
       renderItem={(plan) => <PlanSummary plan={plan} />}
     />

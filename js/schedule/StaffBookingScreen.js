@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {combineQueries} from '../api/combineQueries';
 import {useGetPatientQuery, useListOptometristsQuery, useListServicesQuery} from '../api/generatedApi';
-import {EmptyState, QueryState, Screen, Text} from '../components';
+import {EmptyState, QueryState, Screen, SkeletonCard, Text} from '../components';
 import {PatientSearch} from '../patients/PatientSearch';
 import {formatDateTime} from '../utilities/DateTime';
 import {joinDetails} from '../utilities/Formatting';
@@ -50,7 +50,10 @@ export function StaffBookingScreen({navigation, route}) {
   if (!patient || !services || !optometrists) {
     return (
       <Screen title={TITLE}>
-        <QueryState query={combineQueries([servicesQuery, optometristsQuery, ...(patient ? [] : [patientQuery])])} />
+        <QueryState
+          query={combineQueries([servicesQuery, optometristsQuery, ...(patient ? [] : [patientQuery])])}
+          skeleton={<SkeletonCard />}
+        />
       </Screen>
     );
   }
