@@ -1,4 +1,5 @@
 const {tapFirstButton} = require('../support/interactions');
+const {buildStateScenarios} = require('../support/screenStates');
 
 const markReminded = (appointment) => ({...appointment, status: 'booked', canConfirm: true, confirmedAt: null});
 const markCancelled = (appointment) => ({...appointment, status: 'cancelled', canConfirm: false});
@@ -28,19 +29,21 @@ module.exports = [
         next,
       })),
   },
-  {
+  ...buildStateScenarios({
     name: 'details',
     role: 'patient',
     beforeLaunch: ({network}) => network.editResponse('GET /appointments/*', markReminded),
     steps: (phone) => tapFirstButton(phone, /Next visit/),
-  },
+    screenshotOnlyStates: ['offline'],
+  }),
   {name: 'schedule', role: 'admin', beforeLaunch: stubReminders},
-  {
+  ...buildStateScenarios({
     name: 'call-list',
     role: 'admin',
     beforeLaunch: stubReminders,
     steps: (phone) => tapFirstButton(phone, /^\d+ not confirmed/),
-  },
+    screenshotOnlyStates: ['offline'],
+  }),
   {
     name: 'visit',
     role: 'admin',

@@ -1,7 +1,7 @@
 const {createPractice} = require('../support');
-const {openTab} = require('../support/interactions');
+const {openTab, tapButton, tapRadio} = require('../support/interactions');
 const {addRecall, openRecalls} = require('../support/recalls');
-const {buildStateScenarios} = require('../support/screenStates');
+const {buildStateScenarios, markScreenshotOnly} = require('../support/screenStates');
 
 async function openMenu(phone) {
   await openRecalls(phone);
@@ -20,19 +20,32 @@ module.exports = [
     steps: openRecalls,
     endpoint: 'GET /recalls',
     states: ['loading', 'error'],
+    screenshotOnlyStates: ['offline'],
   }),
-  {
+  ...buildStateScenarios({
     name: 'overdue',
     role: 'admin',
     async steps(phone) {
       await openRecalls(phone);
       await openTab(phone, 'Overdue');
     },
-  },
-  {name: 'actions', role: 'admin', steps: openMenu},
+    endpoint: 'GET /recalls',
+    screenshotOnlyStates: ['empty'],
+  }),
+  ...buildStateScenarios({name: 'actions', role: 'admin', steps: openMenu, screenshotOnlyStates: ['offline']}),
+  ...markScreenshotOnly([
+    {
+      name: 'dismiss-question',
+      role: 'admin',
+      async steps(phone) {
+        await openMenu(phone);
+        await tapButton(phone, 'Dismiss recall');
+      },
+    },
+  ]),
   {name: 'empty', createAccount: async () => (await createPractice()).admin, steps: openRecalls},
   {name: 'record', role: 'admin', steps: openRecord},
-  {
+  ...buildStateScenarios({
     name: 'next-exam',
     role: 'admin',
     async steps(phone) {
@@ -40,7 +53,13 @@ module.exports = [
       await phone.getByRole('button', {name: /^Next exam .*Due soon/}).click();
       await phone.getByRole('radio', {name: '12 months'}).click();
     },
-  },
+    form: {
+      endpoint: 'PUT /patients/*/next-exam',
+      submitLabel: 'Save recall',
+      fill: (phone) => tapRadio(phone, '24 months'),
+    },
+    screenshotOnlyStates: ['offline', 'saving', 'unsaved'],
+  }),
   {
     name: 'exam-field',
     role: 'optometrist',

@@ -1,8 +1,12 @@
-const {fillDateOfBirth, fillField, openTab, tapLastButton} = require('../support/interactions');
+const {fillDateOfBirth, fillField, getButton, openTab, tapLastButton, tapRadio} = require('../support/interactions');
 const {openRecord, openRecordTab, searchPatients} = require('../support/records');
-const {buildStateScenarios} = require('../support/screenStates');
+const {buildStateScenarios, markScreenshotOnly, respondNotFound} = require('../support/screenStates');
 
 const NEW_PATIENT_NAME = 'Daniel Kim';
+const DUPLICATE_ERROR = {
+  code: 'duplicate_patient',
+  message: 'Priya Nair already has a record with this date of birth.',
+};
 
 async function openAddSheet(phone, name) {
   await searchPatients(phone, name);
@@ -19,6 +23,21 @@ async function chooseRecordAction(phone, name) {
   await tapLastButton(phone, name);
 }
 
+async function openHistorySheet(phone) {
+  await openRecordTab(phone, 'History');
+  await tapLastButton(phone, 'Add to history');
+}
+
+async function fillHistoryEntry(phone) {
+  await tapRadio(phone, 'Allergy');
+  await fillField(phone, 'Details', 'Latex');
+}
+
+async function openHistoryMenu(phone) {
+  await openRecordTab(phone, 'History');
+  await tapLastButton(phone, /Allergy · /);
+}
+
 const markArchived = (record) => ({...record, patient: {...record.patient, archived: true}});
 
 const scenarios = [
@@ -27,9 +46,19 @@ const scenarios = [
     steps: (phone) => openTab(phone, 'Patients'),
     endpoint: 'GET /patients',
     states: ['loading', 'empty', 'offline'],
+    screenshotOnlyStates: ['error'],
   }),
   {name: 'patients-no-match', steps: (phone) => searchPatients(phone, 'priya nair')},
-  {name: 'patient-add', steps: (phone) => openAddSheet(phone, 'priya nair')},
+  ...buildStateScenarios({
+    name: 'patient-add',
+    steps: (phone) => openAddSheet(phone, 'priya nair'),
+    form: {
+      endpoint: 'POST /patients',
+      submitLabel: 'Save patient',
+      fill: (phone) => fillDateOfBirth(phone, '1990-02-14'),
+    },
+    screenshotOnlyStates: ['offline', 'saving', 'unsaved'],
+  }),
   {
     name: 'patient-add-invalid',
     async steps(phone) {
@@ -40,7 +69,20 @@ const scenarios = [
     },
   },
   {name: 'contact-details', steps: (phone) => chooseRecordAction(phone, 'Contact details')},
-  {name: 'edit-details', steps: (phone) => chooseRecordAction(phone, 'Edit details')},
+  ...buildStateScenarios({
+    name: 'edit-details',
+    steps: (phone) => chooseRecordAction(phone, 'Edit details'),
+    form: {
+      endpoint: 'PATCH /patients/*',
+      submitLabel: 'Save details',
+      fill: (phone) => fillField(phone, 'Full name', 'Maya Chen-Alvarez'),
+      async fillInvalid(phone) {
+        await fillField(phone, 'Full name', '');
+        await fillField(phone, /^Phone/, '12');
+      },
+    },
+    screenshotOnlyStates: ['offline', 'invalid', 'saving', 'unsaved'],
+  }),
   ...buildStateScenarios({
     name: 'record',
     steps: (phone) => openRecord(phone),
@@ -54,15 +96,19 @@ const scenarios = [
     beforeLaunch: ({network}) => network.editResponse('GET /patients/*/record', markArchived),
     steps: (phone) => openRecord(phone),
   },
-  {name: 'history', steps: (phone) => openRecordTab(phone, 'History')},
+  ...buildStateScenarios({
+    name: 'history',
+    steps: (phone) => openRecordTab(phone, 'History'),
+    endpoint: 'GET /history',
+    screenshotOnlyStates: ['loading', 'error', 'offline'],
+  }),
   {name: 'history-empty', steps: (phone) => openRecordTab(phone, 'History', NEW_PATIENT_NAME)},
-  {
+  ...buildStateScenarios({
     name: 'history-add',
-    async steps(phone) {
-      await openRecordTab(phone, 'History');
-      await tapLastButton(phone, 'Add to history');
-    },
-  },
+    steps: openHistorySheet,
+    form: {endpoint: 'POST /history', submitLabel: 'Save entry', fill: fillHistoryEntry},
+    screenshotOnlyStates: ['offline', 'invalid', 'saving', 'unsaved'],
+  }),
   {name: 'plans-empty', steps: (phone) => openRecordTab(phone, 'Plans', NEW_PATIENT_NAME)},
   {name: 'prescriptions-empty', steps: (phone) => openRecordTab(phone, 'Rx', NEW_PATIENT_NAME)},
   ...buildStateScenarios({
@@ -70,10 +116,84 @@ const scenarios = [
     steps: (phone) => openRecordTab(phone, 'Visits'),
     endpoint: 'GET /appointments',
     states: ['empty'],
+    screenshotOnlyStates: ['loading', 'error', 'offline'],
   }),
-  {name: 'record-menu', role: 'admin', steps: openRecordMenu},
-  {name: 'deletion', role: 'admin', steps: (phone) => chooseRecordAction(phone, 'Delete patient')},
-  {name: 'audit-log', role: 'admin', steps: (phone) => chooseRecordAction(phone, 'Audit log')},
+  ...buildStateScenarios({
+    name: 'record-menu',
+    role: 'admin',
+    steps: openRecordMenu,
+    screenshotOnlyStates: ['offline'],
+  }),
+  ...buildStateScenarios({
+    name: 'deletion',
+    role: 'admin',
+    steps: (phone) => chooseRecordAction(phone, 'Delete patient'),
+    form: {
+      endpoint: 'POST /patients/*/deletion',
+      submitLabel: 'Delete permanently',
+      // The name is incomplete, so the server would keep the demo patient if the held request reached it.
+      fill: (phone) => fillField(phone, 'Type the patient’s name', 'Maya'),
+    },
+    screenshotOnlyStates: ['offline', 'invalid', 'saving', 'unsaved'],
+  }),
+  ...buildStateScenarios({
+    name: 'audit-log',
+    role: 'admin',
+    steps: (phone) => chooseRecordAction(phone, 'Audit log'),
+    endpoint: 'GET /patients/*/audit',
+    screenshotOnlyStates: ['loading', 'empty', 'error', 'offline'],
+  }),
+  ...markScreenshotOnly([
+    ...[
+      ['exams', 'Exams'],
+      ['plans', 'Plans'],
+      ['prescriptions', 'Rx'],
+    ].flatMap(([resource, tabName]) =>
+      buildStateScenarios({
+        name: resource,
+        steps: (phone) => openRecordTab(phone, tabName, NEW_PATIENT_NAME),
+        endpoint: `GET /${resource}`,
+        states: ['loading', 'error'],
+      }).slice(1),
+    ),
+    {
+      name: 'patients-archived-empty',
+      async steps(phone) {
+        await openTab(phone, 'Patients');
+        await phone.network.returnEmptyList('GET /patients');
+        await openTab(phone, 'Archived');
+      },
+    },
+    {
+      name: 'patient-add-duplicate',
+      beforeLaunch: ({network}) => network.respond('POST /patients', DUPLICATE_ERROR, 409),
+      async steps(phone) {
+        await openAddSheet(phone, 'priya nair');
+        await fillDateOfBirth(phone, '1990-02-14');
+        await tapLastButton(phone, 'Save patient');
+      },
+    },
+    {
+      name: 'edit-details-error',
+      async steps(phone) {
+        await openRecordMenu(phone);
+        await respondNotFound(phone, 'GET /patients/*/record');
+        // The screen requests its data again only if the cached response is stale.
+        await phone.clock.setFixedTime(Date.now() + 60_000);
+        await tapLastButton(phone, 'Edit details');
+        await getButton(phone, 'Try again').last().waitFor();
+      },
+    },
+    {name: 'archive-question', steps: (phone) => chooseRecordAction(phone, 'Archive patient')},
+    {name: 'history-menu', steps: openHistoryMenu},
+    {
+      name: 'history-in-error-question',
+      async steps(phone) {
+        await openHistoryMenu(phone);
+        await tapLastButton(phone, 'Mark as entered in error');
+      },
+    },
+  ]),
 ];
 
 module.exports = scenarios.map((scenario) => ({role: 'optometrist', ...scenario}));

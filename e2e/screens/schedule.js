@@ -1,8 +1,10 @@
 const {createPractice} = require('../support');
 const {addAppointment} = require('../support/appointments');
-const {tapButton, tapFirstButton, tapRadio} = require('../support/interactions');
+const {fillField, tapButton, tapFirstButton, tapRadio} = require('../support/interactions');
 const {DEMO_TIME_ZONE, getPracticeInstant} = require('../support/practiceTime');
+const {buildStateScenarios, markScreenshotOnly} = require('../support/screenStates');
 
+const OUTSIDE_HOURS_ERROR = {code: 'outside_hours', message: 'That time is outside the optometrist’s working hours.'};
 const STATUSES = ['completed', 'no_show', 'checked_in', 'booked', 'booked', 'cancelled'];
 const PATIENT_NAMES = ['Tomás Herrera', 'Maria de los Ángeles Featherstonehaugh-Wolfeschlegel', 'Zoë O’Neill'];
 
@@ -75,9 +77,11 @@ const stubBookedVisits = editVisits({
   noticeStatus: 'unread',
 });
 
-async function openSheetAction(phone, name) {
-  await tapFirstButton(phone, /, Booked$/);
-  await phone.getByRole('button', {name, exact: true}).click();
+const stubCheckedInVisits = editVisits({status: 'checked_in', nextStatuses: ['completed']});
+
+async function openSheetAction(phone, name, visitName = /, Booked$/) {
+  await tapFirstButton(phone, visitName);
+  await tapButton(phone, name);
 }
 
 async function choosePatient(phone, startButtonName) {
@@ -89,6 +93,25 @@ async function choosePatient(phone, startButtonName) {
 async function chooseService(phone, startButtonName) {
   await choosePatient(phone, startButtonName);
   await phone.getByRole('radio', {name: 'Comprehensive eye exam'}).click();
+}
+
+async function fillBooking(phone) {
+  await tapRadio(phone, 'Set time');
+  await fillField(phone, /^Reason for the visit/, 'Blurry at night');
+}
+
+/** Returns a scenario that saves a booking at a set time, which the server rejects with `error`. */
+function buildRejectedBookingScenario(name, error) {
+  return {
+    name,
+    role: 'admin',
+    beforeLaunch: ({network}) => network.respond('POST /appointments', error, 409),
+    async steps(phone) {
+      await chooseService(phone, 'Book a visit');
+      await fillBooking(phone);
+      await tapButton(phone, 'Book visit');
+    },
+  };
 }
 
 module.exports = [
@@ -114,26 +137,42 @@ module.exports = [
     beforeLaunch: editVisits({status: 'cancelled', canConfirm: false, nextStatuses: []}),
     steps: (phone) => tapButton(phone, /^\d+ cancelled visit/),
   },
-  {name: 'sheet', role: 'admin', beforeLaunch: stubBookedVisits, steps: (phone) => tapFirstButton(phone, /, Booked$/)},
+  ...buildStateScenarios({
+    name: 'sheet',
+    role: 'admin',
+    beforeLaunch: stubBookedVisits,
+    steps: (phone) => tapFirstButton(phone, /, Booked$/),
+    screenshotOnlyStates: ['offline'],
+  }),
   {
     name: 'sheet-checked-in',
     role: 'optometrist',
-    beforeLaunch: editVisits({status: 'checked_in', nextStatuses: ['completed']}),
+    beforeLaunch: stubCheckedInVisits,
     steps: (phone) => tapFirstButton(phone, /, Checked in$/),
   },
-  {
+  ...buildStateScenarios({
     name: 'reassign',
     role: 'admin',
     beforeLaunch: stubBookedVisits,
     steps: (phone) => openSheetAction(phone, 'Reassign'),
-  },
+    endpoint: 'GET /appointments/*/candidates',
+    screenshotOnlyStates: ['loading', 'empty', 'error', 'offline'],
+  }),
   {
     name: 'cancel-question',
     role: 'admin',
     beforeLaunch: stubBookedVisits,
     steps: (phone) => openSheetAction(phone, 'Cancel appointment'),
   },
-  {name: 'move', role: 'admin', beforeLaunch: stubBookedVisits, steps: (phone) => openSheetAction(phone, 'Move')},
+  ...buildStateScenarios({
+    name: 'move',
+    role: 'admin',
+    beforeLaunch: stubBookedVisits,
+    steps: (phone) => openSheetAction(phone, 'Move'),
+    endpoint: 'GET /appointments/*',
+    form: {endpoint: 'PATCH /appointments/*', submitLabel: 'Move visit', fill: (phone) => tapRadio(phone, 'Set time')},
+    screenshotOnlyStates: ['loading', 'error', 'offline', 'saving'],
+  }),
   {name: 'booking-patient', role: 'admin', steps: (phone) => tapButton(phone, 'Book a visit')},
   {
     name: 'booking-empty',
@@ -141,8 +180,27 @@ module.exports = [
     beforeLaunch: ({network}) => network.returnEmptyList('GET /services'),
     steps: (phone) => tapButton(phone, 'Book a visit'),
   },
-  {name: 'booking-service', role: 'admin', steps: (phone) => choosePatient(phone, 'Book a visit')},
-  {name: 'booking-open-times', role: 'admin', steps: (phone) => chooseService(phone, 'Book a visit')},
+  ...buildStateScenarios({
+    name: 'booking-service',
+    role: 'admin',
+    steps: (phone) => choosePatient(phone, 'Book a visit'),
+    endpoint: 'GET /services',
+    form: {
+      submitLabel: 'Book visit',
+      async fillInvalid(phone) {
+        await tapButton(phone, 'Close');
+        await tapRadio(phone, 'Set time');
+      },
+    },
+    screenshotOnlyStates: ['loading', 'error', 'invalid'],
+  }),
+  ...buildStateScenarios({
+    name: 'booking-open-times',
+    role: 'admin',
+    steps: (phone) => chooseService(phone, 'Book a visit'),
+    form: {endpoint: 'POST /appointments', submitLabel: 'Book visit', fill: fillBooking},
+    screenshotOnlyStates: ['offline', 'saving', 'unsaved'],
+  }),
   {
     name: 'booking-exact-time',
     role: 'admin',
@@ -159,4 +217,36 @@ module.exports = [
       await tapRadio(phone, 'Now');
     },
   },
+  ...markScreenshotOnly([
+    buildRejectedBookingScenario('booking-outside-hours', OUTSIDE_HOURS_ERROR),
+    buildRejectedBookingScenario('booking-overlap', {code: 'slot_taken', message: 'That time was just taken.'}),
+    {
+      name: 'inactive-profile',
+      role: 'optometrist',
+      beforeLaunch: ({network}) => network.respond('GET /schedule', {columns: []}),
+    },
+    {
+      name: 'no-show-question',
+      role: 'admin',
+      beforeLaunch: stubBookedVisits,
+      steps: (phone) => openSheetAction(phone, 'No-show'),
+    },
+    {
+      name: 'complete-question',
+      role: 'admin',
+      beforeLaunch: stubCheckedInVisits,
+      steps: (phone) => openSheetAction(phone, 'Complete', /, Checked in$/),
+    },
+    // Opened from the record, the exam form has its data cached.
+    ...Object.entries({loading: 'hold', error: 'fail'}).map(([state, interceptMethod]) => ({
+      name: `exam-form-${state}`,
+      role: 'admin',
+      async beforeLaunch(phone) {
+        await stubCheckedInVisits(phone);
+        await phone.network.returnEmptyList('GET /exams');
+        await phone.network[interceptMethod]('GET /patients/*/record');
+      },
+      steps: (phone) => openSheetAction(phone, 'New exam', /, Checked in$/),
+    })),
+  ]),
 ];
