@@ -13,19 +13,20 @@ function ConfirmDialog({title, message, confirmLabel = 'OK', cancelLabel = 'Canc
   return (
     <ModalLayer onDismiss={() => onAnswer(false)} style={styles.layer}>
       <View role="alertdialog" aria-label={title} style={styles.dialog}>
-        <ScrollView contentContainerStyle={[styles.content, cancelLabel && styles.withCancel]}>
+        <ScrollView contentContainerStyle={styles.content}>
           <Text variant="section" role="heading" aria-level={2}>
             {title}
           </Text>
           {message ? <Text color="textSecondary">{message}</Text> : null}
+        </ScrollView>
+        <View style={[styles.actions, cancelLabel && styles.withCancel]}>
           <Button
             label={confirmLabel}
             variant={destructive ? 'destructiveFilled' : 'primary'}
             onPress={() => onAnswer(true)}
-            style={styles.confirm}
           />
           {cancelLabel ? <Button label={cancelLabel} variant="text" onPress={() => onAnswer(false)} /> : null}
-        </ScrollView>
+        </View>
       </View>
     </ModalLayer>
   );
@@ -73,7 +74,7 @@ const useStyles = createStyles(({colors, isDark, radius, spacing}) => ({
     borderWidth: 1,
     borderColor: isDark ? colors.outline : colors.surface,
   },
-  content: {gap: spacing.sm, padding: spacing.xl},
+  content: {gap: spacing.sm, padding: spacing.xl, paddingBottom: spacing.sm},
+  actions: {gap: spacing.sm, padding: spacing.xl, paddingTop: spacing.lg},
   withCancel: {paddingBottom: spacing.lg},
-  confirm: {marginTop: spacing.lg},
 }));
