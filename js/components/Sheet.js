@@ -1,5 +1,15 @@
 import {useEffect, useMemo, useRef, useState} from 'react';
-import {Animated, Easing, FlatList, Keyboard, PanResponder, ScrollView, TextInput, View} from 'react-native';
+import {
+  Animated,
+  Easing,
+  FlatList,
+  Keyboard,
+  PanResponder,
+  ScrollView,
+  TextInput,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createStyles, MAX_BAR_FONT_SCALE, spacing} from '../theme';
 import {useConnection} from '../utilities/ConnectionContext';
@@ -73,6 +83,7 @@ function SheetPanel({onClose, title, label = title, footer, list, scroll = true,
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const {isOffline} = useConnection();
+  const bannerHeight = OFFLINE_BANNER_HEIGHT * Math.min(useWindowDimensions().fontScale, MAX_BAR_FONT_SCALE);
   const [offset] = useState(() => new Animated.Value(ENTRY_OFFSET));
   const {panHandlers} = useMemo(
     () =>
@@ -93,7 +104,7 @@ function SheetPanel({onClose, title, label = title, footer, list, scroll = true,
 
   const placement = {
     // The banner explains the sheet's disabled buttons, so it stays uncovered.
-    marginTop: insets.top + (isOffline ? OFFLINE_BANNER_HEIGHT : spacing.xl),
+    marginTop: insets.top + (isOffline ? bannerHeight : spacing.xl),
     paddingBottom: insets.bottom,
     transform: [{translateY: offset}],
   };
