@@ -83,7 +83,7 @@ const scenarios = [
     steps: openLatestExam,
     endpoint: 'GET /exams/*',
     states: ['loading'],
-    screenshotOnlyStates: ['error', 'offline'],
+    screenshotOnlyStates: ['error', 'offline', 'long-text'],
   }),
   {name: 'details-in-error', beforeLaunch: editExam(markInError), steps: openLatestExam},
   {
@@ -99,7 +99,7 @@ const scenarios = [
       name: 'correction',
       steps: openCorrection,
       form: {endpoint: 'POST /exams/*/versions', submitLabel: 'Save correction', fill: fillNotes},
-      states: ['offline', 'saving', 'unsaved'],
+      states: ['offline', 'saving', 'saved', 'unsaved'],
     }),
     {
       name: 'correction-error',

@@ -20,7 +20,7 @@ module.exports = [
     steps: openRecalls,
     endpoint: 'GET /recalls',
     states: ['loading', 'error'],
-    screenshotOnlyStates: ['offline'],
+    screenshotOnlyStates: ['offline', 'long-list'],
   }),
   ...buildStateScenarios({
     name: 'overdue',
@@ -58,7 +58,7 @@ module.exports = [
       submitLabel: 'Save recall',
       fill: (phone) => tapRadio(phone, '24 months'),
     },
-    screenshotOnlyStates: ['offline', 'saving', 'unsaved'],
+    screenshotOnlyStates: ['offline', 'saving', 'saved', 'unsaved'],
   }),
   {
     name: 'exam-field',

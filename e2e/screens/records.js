@@ -81,7 +81,7 @@ const scenarios = [
         await fillField(phone, /^Phone/, '12');
       },
     },
-    screenshotOnlyStates: ['offline', 'invalid', 'saving', 'unsaved'],
+    screenshotOnlyStates: ['offline', 'invalid', 'saving', 'saved', 'unsaved'],
   }),
   ...buildStateScenarios({
     name: 'record',
@@ -107,7 +107,7 @@ const scenarios = [
     name: 'history-add',
     steps: openHistorySheet,
     form: {endpoint: 'POST /history', submitLabel: 'Save entry', fill: fillHistoryEntry},
-    screenshotOnlyStates: ['offline', 'invalid', 'saving', 'unsaved'],
+    screenshotOnlyStates: ['offline', 'invalid', 'saving', 'saved', 'unsaved'],
   }),
   {name: 'plans-empty', steps: (phone) => openRecordTab(phone, 'Plans', NEW_PATIENT_NAME)},
   {name: 'prescriptions-empty', steps: (phone) => openRecordTab(phone, 'Rx', NEW_PATIENT_NAME)},
@@ -116,7 +116,7 @@ const scenarios = [
     steps: (phone) => openRecordTab(phone, 'Visits'),
     endpoint: 'GET /appointments',
     states: ['empty'],
-    screenshotOnlyStates: ['loading', 'error', 'offline'],
+    screenshotOnlyStates: ['loading', 'error', 'offline', 'long-list'],
   }),
   ...buildStateScenarios({
     name: 'record-menu',
@@ -131,7 +131,6 @@ const scenarios = [
     form: {
       endpoint: 'POST /patients/*/deletion',
       submitLabel: 'Delete permanently',
-      // The name is incomplete, so the server would keep the demo patient if the held request reached it.
       fill: (phone) => fillField(phone, 'Type the patient’s name', 'Maya'),
     },
     screenshotOnlyStates: ['offline', 'invalid', 'saving', 'unsaved'],
@@ -153,7 +152,7 @@ const scenarios = [
         name: resource,
         steps: (phone) => openRecordTab(phone, tabName, NEW_PATIENT_NAME),
         endpoint: `GET /${resource}`,
-        states: ['loading', 'error'],
+        states: ['loading', 'error', 'offline'],
       }).slice(1),
     ),
     {

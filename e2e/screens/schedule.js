@@ -2,6 +2,7 @@ const {createPractice} = require('../support');
 const {addAppointment} = require('../support/appointments');
 const {fillField, tapButton, tapFirstButton, tapRadio} = require('../support/interactions');
 const {DEMO_TIME_ZONE, getPracticeInstant} = require('../support/practiceTime');
+const {waitUntilRendered} = require('../support/scenarios');
 const {buildStateScenarios, markScreenshotOnly} = require('../support/screenStates');
 
 const OUTSIDE_HOURS_ERROR = {code: 'outside_hours', message: 'That time is outside the optometrist’s working hours.'};
@@ -156,7 +157,7 @@ module.exports = [
     beforeLaunch: stubBookedVisits,
     steps: (phone) => openSheetAction(phone, 'Reassign'),
     endpoint: 'GET /appointments/*/candidates',
-    screenshotOnlyStates: ['loading', 'empty', 'error', 'offline'],
+    screenshotOnlyStates: ['loading', 'empty', 'error', 'offline', 'long-text'],
   }),
   {
     name: 'cancel-question',
@@ -168,12 +169,21 @@ module.exports = [
     name: 'move',
     role: 'admin',
     beforeLaunch: stubBookedVisits,
-    steps: (phone) => openSheetAction(phone, 'Move'),
+    async steps(phone) {
+      await openSheetAction(phone, 'Move');
+      await phone.network.waitUntilIdle();
+      await waitUntilRendered(phone);
+    },
     endpoint: 'GET /appointments/*',
     form: {endpoint: 'PATCH /appointments/*', submitLabel: 'Move visit', fill: (phone) => tapRadio(phone, 'Set time')},
-    screenshotOnlyStates: ['loading', 'error', 'offline', 'saving'],
+    screenshotOnlyStates: ['loading', 'error', 'offline', 'saving', 'long-text'],
   }),
-  {name: 'booking-patient', role: 'admin', steps: (phone) => tapButton(phone, 'Book a visit')},
+  ...buildStateScenarios({
+    name: 'booking-patient',
+    role: 'admin',
+    steps: (phone) => tapButton(phone, 'Book a visit'),
+    screenshotOnlyStates: ['offline'],
+  }),
   {
     name: 'booking-empty',
     role: 'admin',

@@ -52,7 +52,7 @@ const FINAL_STEPS_BY_STATE = {
   },
   async unsaved(phone, form) {
     await form.fill(phone);
-    await tapLastButton(phone, /^Back$/);
+    await tapLastButton(phone, /^(Back|Close)$/);
     await phone.getByRole('alertdialog').waitFor();
   },
 };
