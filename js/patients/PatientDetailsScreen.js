@@ -2,13 +2,14 @@ import {useNavigation} from '@react-navigation/native';
 import {useGetPatientRecordQuery, useUpdatePatientMutation} from '../api/generatedApi';
 import {FormScreen, QueryScreen, useSchemaForm, useSubmit} from '../components';
 import {getChangedValues} from '../utilities/changedValues';
+import {formatPhoneNumber} from '../utilities/PhoneNumbers';
 import {PatientFields} from './PatientFields';
 import {patientSchema} from './patientSchema';
 
 function PatientDetailsForm({patient: {id, fullName, dateOfBirth, email, phone}}) {
   const navigation = useNavigation();
   const [updatePatient] = useUpdatePatientMutation();
-  const savedValues = {fullName, dateOfBirth, email, phone};
+  const savedValues = {fullName, dateOfBirth, email, phone: formatPhoneNumber(phone)};
   const form = useSchemaForm(patientSchema, savedValues, {values: savedValues});
 
   function saveChanges(values) {

@@ -115,6 +115,16 @@ describe('Patients', () => {
     expect(navigation.getCurrentRoute()).toMatchObject({name: 'PatientRecord', params: {patientId: 'patient-maya'}});
   });
 
+  test('the saved phone is shown in groups', async () => {
+    await renderScreen(PatientDetailsScreen, {
+      role: 'admin',
+      params: {patientId: 'patient-maya'},
+      stubs: buildRecordStubs({patient: {phone: '+12075550101'}}),
+    });
+
+    expect(await screen.findByDisplayValue('+1 207 555 0101')).toBeOnTheScreen();
+  });
+
   test('editing the phone sends no date of birth', async () => {
     const {api} = await renderScreen(PatientDetailsScreen, {
       role: 'admin',
