@@ -1,7 +1,6 @@
 const {createPractice} = require('../support');
 const {chooseFile, openPracticeRow} = require('../support/imports');
 const {expectHeading, tapButton, tapLastButton} = require('../support/interactions');
-const {waitUntilRendered} = require('../support/scenarios');
 const {buildStateScenarios, markScreenshotOnly} = require('../support/screenStates');
 
 const PATIENT_LIST = [
@@ -35,7 +34,6 @@ async function startImport(phone) {
   await uploadList(phone);
   await tapButton(phone, 'Import 3 patients');
   await expectHeading(phone, 'Import');
-  await waitUntilRendered(phone);
 }
 
 const overrideImport =

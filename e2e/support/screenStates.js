@@ -1,5 +1,6 @@
 const {tapButton, tapLastButton} = require('./interactions');
 const {lengthenList, lengthenText} = require('./longContent');
+const {waitUntilRendered} = require('./scenarios');
 
 const MIN_SNACKBAR_DURATION_MS = 4000;
 const NOT_FOUND_ERROR = {code: 'not_found', message: 'We couldn’t find that. It may have been removed.'};
@@ -28,6 +29,8 @@ const INTERCEPTS_BY_STATE = {
 
 const FINAL_STEPS_BY_STATE = {
   async offline(phone) {
+    // A screen that has just opened may not have sent its request yet.
+    await waitUntilRendered(phone);
     await phone.network.waitUntilIdle();
     await phone.network.goOffline();
     await phone.getByText('Offline — changes disabled').last().waitFor();
