@@ -17,7 +17,7 @@ export function AffectedVisitsScreen({navigation, route}) {
             <Notice
               tone="warning"
               title={`${formatAffectedCount(count)} outside working time`}
-              message="Each stays booked until you move, reassign or cancel it."
+              message="Each stays booked until you change or cancel it."
             />
           )
         }

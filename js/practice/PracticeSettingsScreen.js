@@ -1,6 +1,7 @@
 import {useDeletePracticeMutation, useGetSetupProgressQuery, useUpdatePracticeMutation} from '../api/generatedApi';
 import {Button, FormScreen, useConfirm, useMutationFeedback, useSchemaForm, useSubmit} from '../components';
 import {getChangedValues} from '../utilities/changedValues';
+import {formatPhoneNumber} from '../utilities/PhoneNumbers';
 import {useSession} from '../utilities/SessionContext';
 import {PracticeFields} from './PracticeFields';
 import {practiceSchema} from './schemas';
@@ -9,7 +10,7 @@ function getFormValues({name, timeZone, phone, address, reminderLeadHours, cance
   return {
     name,
     timeZone,
-    phone,
+    phone: formatPhoneNumber(phone),
     address,
     reminderLeadHours: String(reminderLeadHours),
     cancelCutoffHours: String(cancelCutoffHours),
