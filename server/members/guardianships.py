@@ -42,8 +42,8 @@ def get_guardianship_end(guardianship: Guardianship) -> date | None:
 
 
 def has_care_guardian(patient: Patient, today: date) -> bool:
-    approval_dates = patient.guardianships.filter(can_read_care=True).values_list("approved_on", flat=True)
-    return any(not has_ended(get_end_date(patient.date_of_birth, approved_on), today) for approved_on in approval_dates)
+    guardianships = patient.guardianships.filter(can_read_care=True)
+    return any(not has_ended(get_guardianship_end(guardianship), today) for guardianship in guardianships)
 
 
 def can_renew(ends_on: date | None, today: date) -> bool:
